@@ -1,0 +1,9 @@
+- { id: teacher, name: Mësuesja, voice: teacher, about: Your teacher }
+- { id: ema, name: Ema, voice: ema, about: "29, from Manchester. Takes everything literally." }
+- { id: arben, name: Arbeni, voice: arben, about: "31, Ema's partner. An architect who is always five minutes away." }
+- { id: drita, name: Drita, voice: drita, about: "Arben's mother. Nobody leaves her table hungry." }
+- { id: sokol, name: Gjyshi Sokol, voice: sokol, about: "Arben's grandfather, in Berat. Dominoes, vines and proverbs." }
+- { id: era, name: Era, voice: era, about: "Arben's niece, 9. Corrects everyone." }
+- { id: leo, name: Leo, voice: leo, about: "24, from the Bronx. Looking for his grandmother's house in Prizren." }
+- { id: vlora, name: Vlora, voice: vlora, about: "Leo's cousin, a doctor in Prishtina." }
+- { id: goni, name: Goni, voice: goni, about: Runs the corner café and has a cousin for every problem. }
