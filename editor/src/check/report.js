@@ -1,0 +1,14 @@
+import { join, relative } from 'node:path';
+
+/** Prints faults in file order, and fails the command if there are any. */
+export function reportFaults(faults, courseDir) {
+  // The words of an unreadable file are missing everywhere, which would bury the real cause.
+  const unreadable = faults.filter((fault) => fault.unreadable);
+  const rows = (unreadable.length ? unreadable : faults)
+    .toSorted((one, other) => one.file.localeCompare(other.file) || one.line - other.line)
+    .map(({ file, line, cause }) => `${relative('', join(courseDir, file))}:${line}: ${cause}`);
+  const distinct = [...new Set(rows)];
+  if (!distinct.length) return;
+  console.error([...distinct, `${distinct.length} to mend.`].join('\n'));
+  process.exitCode = 1;
+}

@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { check } from './commands/check.js';
+import { ids } from './commands/ids.js';
+import { show } from './commands/show.js';
+
+const program = new Command('editor')
+  .description("The school's tools for the Fole course")
+  .option(
+    '--course <dir>',
+    "the course's folder",
+    fileURLToPath(new URL('../../course', import.meta.url)),
+  );
+
+check(program);
+ids(program);
+show(program);
+
+await program.parseAsync().catch((error) => program.error(error.message));
