@@ -1,0 +1,1 @@
+export { LottiePlayer as Player } from './LottiePlayer';
