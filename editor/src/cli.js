@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import { build } from './commands/build.js';
 import { check } from './commands/check.js';
+import { exportJson } from './commands/export.js';
 import { ids } from './commands/ids.js';
 import { show } from './commands/show.js';
 
@@ -12,7 +14,9 @@ const program = new Command('editor')
     fileURLToPath(new URL('../../course', import.meta.url)),
   );
 
+build(program);
 check(program);
+exportJson(program);
 ids(program);
 show(program);
 

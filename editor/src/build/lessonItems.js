@@ -1,0 +1,93 @@
+import {
+  buildItem,
+  completeItem,
+  listenSentenceItem,
+  listenWordItem,
+  pairsItem,
+  pictureItem,
+  shuffle,
+  typeSentenceItem,
+  typeWordItem,
+} from '@fole/core';
+
+const MOST_ITEMS = 16;
+const FEWEST_RIVALS = 12;
+const NEW_WORDS_IN_PAIRS = 3;
+const TYPED_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number', 'adverb'];
+
+const overlap = (one, other) => one.wordIds.some((id) => other.wordIds.includes(id));
+
+/** Adds a stage's items in the order that keeps neighbours most unlike. */
+function appendVaried(items, stage) {
+  const waiting = [...stage];
+  while (waiting.length) {
+    const last = items.at(-1);
+    const likeness = (item) =>
+      (item.type === last?.type ? 1 : 0) + (last && overlap(item, last) ? 2 : 0);
+    waiting.sort((one, other) => likeness(one) - likeness(other));
+    items.push(waiting.shift());
+  }
+}
+
+/** Shows half of the new words and asks each of them back, then the other half. */
+function meetWords({ words, earlierWords, laterWords }, asked, random) {
+  const known = [...words, ...earlierWords];
+  const pictured = [...known, ...laterWords].filter((word) => word.imageFile);
+  const pictures = pictured.filter((word, at) => at < FEWEST_RIVALS || known.includes(word));
+  const half = Math.ceil(words.length / 2);
+  return [words.slice(0, half), words.slice(half)].flatMap((shown) => {
+    const items = [];
+    const questions = shuffle(shown, random)
+      .filter((word) => asked.includes(word))
+      .map(
+        (word) =>
+          pictureItem(word, pictures, random) ??
+          listenWordItem(word, known, random, { showText: true }),
+      );
+    appendVaried(items, questions);
+    return [{ ...items[0], introduces: shown }, ...items.slice(1)];
+  });
+}
+
+/** Gives each sentence one job: the shortest late one is typed, and the rest are shared out. */
+function castSentences(sentences) {
+  const completed = sentences.filter((sentence) => sentence.gap).slice(-2);
+  const [first, ...rest] = sentences.filter((sentence) => !completed.includes(sentence));
+  const [typed] = rest.toSorted((one, other) => one.albanian.length - other.albanian.length);
+  const left = rest.filter((sentence) => sentence !== typed);
+  return { completed, typed, built: left.slice(0, 2), heard: [first, ...left.slice(2)] };
+}
+
+/**
+ * A lesson's exercises, climbing from recognising its words, through understanding and arranging
+ * its sentences, to writing them. The pairs and one sentence come from earlier lessons.
+ * @param {{words, sentences, earlierWords, laterWords, earlierSentences}} material
+ */
+export function lessonItems(material, random) {
+  const { words, sentences, earlierWords, earlierSentences } = material;
+  const recycled = shuffle(earlierSentences, random).slice(0, 1);
+  const pool = [...sentences, ...earlierSentences];
+  const { completed, typed, built, heard } = castSentences(sentences);
+
+  // A word that finds no room for a question of its own is asked in the pairs.
+  const room = MOST_ITEMS - sentences.length - recycled.length - ['pairs', 'typed word'].length;
+  const byNeed = shuffle(words, random).sort((one, other) => !one.imageFile - !other.imageFile);
+  const items = meetWords(material, byNeed.slice(0, room), random);
+  const paired = byNeed.toReversed().slice(0, NEW_WORDS_IN_PAIRS);
+
+  const typeable = words.filter((word) => TYPED_PARTS_OF_SPEECH.includes(word.partOfSpeech));
+  const [typedWord] = [...shuffle(typeable, random), ...words].sort(
+    (one, other) => typed.wordIds.includes(one.id) - typed.wordIds.includes(other.id),
+  );
+
+  items.push(pairsItem([...paired, ...shuffle(earlierWords, random), ...words], random));
+  appendVaried(items, [
+    ...heard.map((sentence) => listenSentenceItem(sentence, pool, random)),
+    ...completed.map((sentence) => completeItem(sentence, random)),
+  ]);
+  appendVaried(items, [
+    ...[...built, ...recycled].map((sentence) => buildItem(sentence, pool, random)),
+    typeWordItem(typedWord, [...words, ...earlierWords], random),
+  ]);
+  return [...items, typeSentenceItem(typed, pool, random)];
+}
