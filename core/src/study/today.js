@@ -41,7 +41,7 @@ export function planToday(saved, progress, { catalogue, fullAccess, now, date })
     date,
     basis,
     lessonId: keepLesson ? saved.lessonId : next.lesson.id,
-    placeId: talk.id,
+    placeId: talk?.id,
     review: stands('reviewDone') ? saved.review : chooseReview(progress, now, date),
   };
 }
