@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { useKeys } from '../hooks/useKeys';
+import { useLeave } from '../hooks/useLeave';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+const WAYS_OUT = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+};
+
+function LeaveButton({ kind, fallback, onLeave }) {
+  const goBack = useLeave(fallback);
+  const leave = () => (onLeave ?? goBack)();
+  useKeys({ Escape: leave });
+  return <IconButton once {...WAYS_OUT[kind]} color="text" onPress={leave} style={styles.leave} />;
+}
+
+/**
+ * A caption over a heading. `leave` adds a back or close button, which Escape presses too; it goes
+ * to `fallback` when there is no screen to go back to. `level={2}` heads a section.
+ */
+export function Header({
+  caption,
+  title,
+  lang,
+  level = 1,
+  leave,
+  fallback,
+  onLeave,
+  right,
+  style,
+}) {
+  return (
+    <Row style={style}>
+      {leave && <LeaveButton kind={leave} fallback={fallback} onLeave={onLeave} />}
+      <Stack grow gap={0}>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+        {title ? (
+          <Text variant={level === 1 || caption ? 'title' : 'heading'} level={level} lang={lang}>
+            {title}
+          </Text>
+        ) : null}
+      </Stack>
+      {right}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  leave: { marginLeft: -10, marginRight: -4 },
+});

@@ -1,0 +1,6 @@
+/** Keyboard shortcuts belong to the website: see `useKeys.web.js`. */
+export function useKeys() {}
+
+export function KeyScope({ children }) {
+  return children;
+}
