@@ -1,10 +1,10 @@
 import { createContext, useContext } from 'react';
 
 /**
- * What an entry point hands to the app. Any but `reminders` may be absent.
+ * What an entry point hands to the app. Any may be absent.
  * @typedef {object} Services
  * @property {object|null} billing The store behind the Paywall.
- * @property {object} reminders Schedules the daily reminder.
+ * @property {object|null} reminders Schedules the daily reminder.
  * @property {string} [apiUrl] The backend.
  * @property {string} [schoolUrl] The school's website.
  * @property {string} [bookingUrl] Where 1:1 lessons are booked.

@@ -7,6 +7,8 @@ const VERSION = 1;
 
 /** About twenty times the file of a learner with the whole course and ten years of days. */
 export const MAX_PROGRESS_FILE_SIZE = 20_000_000;
+export const PROGRESS_FILE_TOO_LARGE =
+  'This file is over 20 MB, which is too large to be a Fole progress file.';
 
 const refusal = (message) => ({ ok: false, message });
 const NOT_OURS = 'This is not a Fole progress file.';
@@ -18,7 +20,7 @@ export const writeProgressFile = (progress) =>
 /** @returns {{ ok: true, records: object } | { ok: false, message: string }} all of it, or why not */
 export function parseProgressFile(text, now) {
   if (text.length > MAX_PROGRESS_FILE_SIZE) {
-    return refusal('This file is over 20 MB, which is too large to be a Fole progress file.');
+    return refusal(PROGRESS_FILE_TOO_LARGE);
   }
   // Trimming also drops the byte order mark that some editors add.
   const json = text.trim();

@@ -26,6 +26,8 @@ export const APP_ICONS = [
   icon('wedding', 'Wedding', ink.violet, 'greeting', 'flower-crown', 'filigree-necklace'),
 ];
 
+export const appIcon = (id) => APP_ICONS.find((entry) => entry.id === id) ?? APP_ICONS[0];
+
 /** The name under which the phone knows an alternate icon. */
 export const nativeIconName = (id) => id[0].toUpperCase() + id.slice(1);
 

@@ -55,7 +55,7 @@ const sparkles = [
 
 const charge = group(
   { id: 'charge', pivot: [32, 76], opacity: 0 },
-  group({ x: 32, y: 76, rotate: -24, scaleX: -1 }, bolt),
+  group({ x: 32, y: 76, rotate: -4, scaleX: -1 }, bolt),
 );
 
 const drop = group(

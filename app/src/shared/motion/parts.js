@@ -1,3 +1,4 @@
 // Everything that needs Reanimated or Gesture Handler. Reach it only through `lazyMotion`: on the
 // web, a library that two lazy chunks import is moved into the first load.
 export { SheetPanel } from '../components/SheetPanel';
+export { LightningStrike } from '../mascot/LightningStrike';

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+import { Card } from '../../../shared/components/Card';
+import { Chip } from '../../../shared/components/Chip';
+import { Header } from '../../../shared/components/Header';
+import { IconButton } from '../../../shared/components/IconButton';
+import { IconDisc } from '../../../shared/components/IconDisc';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Row } from '../../../shared/components/Row';
+import { Screen } from '../../../shared/components/Screen';
+import { Text } from '../../../shared/components/Text';
+import { Mascot } from '../../../shared/mascot/Mascot';
+import { BalanceChip } from '../../../shared/shop/BalanceChip';
+import { selectStreak, selectUser } from '../../../shared/store';
+import { Figures } from '../components/Figures';
+import { Wardrobe } from '../components/Wardrobe';
+import { WeekChart } from '../components/WeekChart';
+import { useSchoolPages } from '../hooks/useSchoolPages';
+import { openSchoolPage } from '../services/openSchoolPage';
+
+const goTo = (route) => () => router.push(route);
+
+export function ProfileScreen() {
+  const user = useSelector(selectUser);
+  const { current } = useSelector(selectStreak);
+  const schoolPages = useSchoolPages();
+
+  return (
+    <Screen>
+      <Header
+        caption="Your nest"
+        title="Profile"
+        right={
+          <IconButton
+            once
+            icon="settings-outline"
+            label="Settings"
+            variant="tint"
+            onPress={goTo('/settings')}
+          />
+        }
+      />
+      <Card gap="xs" style={{ alignItems: 'center' }}>
+        <IconDisc size={176} tone="halo">
+          <Mascot size={160} />
+        </IconDisc>
+        <Row wrap justify="center">
+          <Chip
+            icon="flame"
+            iconColor={current > 0 ? 'flame' : 'quiet'}
+            label={`${current}-day streak`}
+            onPress={goTo('/streak')}
+          />
+          <BalanceChip onPress={goTo('/shop')} />
+        </Row>
+        <Text variant="small" align="center" style={{ maxWidth: '100%' }}>
+          {user ? user.email : 'Guest · saved on this device'}
+        </Text>
+      </Card>
+      <Figures />
+      <Wardrobe />
+      <WeekChart />
+      {schoolPages.length > 0 && (
+        <ListGroup title="The school">
+          {schoolPages.map((page) => (
+            <ListRow
+              key={page.id}
+              role="link"
+              icon={page.icon}
+              title={page.title}
+              subtitle={page.subtitle}
+              onPress={() => openSchoolPage(page)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const openSchoolPage = (page) => window.open(page.url, '_blank', 'noreferrer');

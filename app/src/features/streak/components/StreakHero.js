@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { Row } from '../../../shared/components/Row';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { MovingDrawing } from '../../../shared/drawing/MovingDrawing';
+import { Mascot } from '../../../shared/mascot/Mascot';
+import { burning, FLAME_BOX } from '../drawings/flame';
+import { milestoneOf, outlook } from '../milestones';
+
+/** The flame that a streak has reached, with Pupla beside it and the count beneath. */
+export function StreakHero({ streak, mood }) {
+  const { flame, picture, albanian, english } = milestoneOf(streak);
+
+  return (
+    <Stack align="center" gap="xs">
+      <Row gap={0} align="flex-end">
+        <Mascot size={116} mood={mood} />
+        <MovingDrawing
+          drawing={flame}
+          motion={burning}
+          take={picture}
+          box={FLAME_BOX}
+          size={170}
+          label={picture}
+        />
+      </Row>
+      <Text variant="heading" level={2} align="center">
+        <Text style={styles.count}>{streak}</Text>
+        {'\nday streak'}
+      </Text>
+      {albanian && (
+        <Text variant="strong">
+          <Text lang="sq">{albanian}</Text> · {english}
+        </Text>
+      )}
+      <Text align="center">{outlook(streak)}</Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ count: { fontSize: 64, lineHeight: 70 } });

@@ -1,0 +1,1 @@
+export { reminders as localReminders } from '@fole/app/device/reminders';
