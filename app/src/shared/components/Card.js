@@ -1,22 +1,14 @@
 import { View } from 'react-native';
-import { makeStyles, radius, toPoints } from '../theme';
+import { makeStyles, radius, space, toPoints } from '../theme';
 import { Tappable } from './Tappable';
 
 /** A surface with a hairline. With `onPress` it is a control; `selected` rings it in its tone. */
-export function Card({
-  onPress,
-  selected,
-  tone,
-  padding = 'md',
-  gap = 'sm',
-  grow,
-  style,
-  ...props
-}) {
+export function Card({ onPress, selected, tone, padding, gap = 'sm', grow, style, ...props }) {
   const styles = useStyles();
   const look = [
     styles.card,
-    { padding: toPoints(padding), gap: toPoints(gap) },
+    { gap: toPoints(gap) },
+    padding !== undefined && { padding: toPoints(padding) },
     styles[tone ?? (selected && 'tint')],
     selected && styles[`${tone ?? 'tint'}Ring`],
     grow && styles.grow,
@@ -40,6 +32,7 @@ const ring = (color) => ({ borderColor: color, boxShadow: `0 0 0 1px ${color}` }
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
+    padding: space.md,
     backgroundColor: colors.card,
     borderColor: colors.line,
     borderRadius: radius.lg,

@@ -8,5 +8,11 @@ export const TabBarCoverContext = createContext(0);
 /** The style of scrolling content: a centred column that ends clear of the tab and home bars. */
 export function useContentStyle() {
   const covered = Math.max(useContext(TabBarCoverContext), useSafeAreaInsets().bottom);
-  return { ...column, flexGrow: 1, padding: space.md, paddingBottom: covered + space.md };
+  return {
+    ...column,
+    flexGrow: 1,
+    paddingTop: space.md,
+    paddingHorizontal: space.md,
+    paddingBottom: covered + space.md,
+  };
 }

@@ -1,0 +1,18 @@
+import { AppIconKeeper } from '../features/settings/components/AppIconKeeper';
+import { AppFrame } from '../features/shell/components/AppFrame';
+import { RootStack } from '../features/shell/components/RootStack';
+import { AppCrashScreen, CrashScreen } from '../features/shell/screens/CrashScreen';
+import { ReminderKeeper } from '../shared/reminders/ReminderKeeper';
+
+export const ErrorBoundary = AppCrashScreen;
+export const unstable_settings = { screenErrorBoundary: CrashScreen };
+
+export default function RootLayout() {
+  return (
+    <AppFrame>
+      <RootStack />
+      <ReminderKeeper />
+      <AppIconKeeper />
+    </AppFrame>
+  );
+}

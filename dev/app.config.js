@@ -1,0 +1,3 @@
+import { describeApp } from '@fole/app/app.config.js';
+
+export default () => describeApp('../app');

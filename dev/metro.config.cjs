@@ -1,0 +1,1 @@
+module.exports = require('@fole/app/describeBundler.cjs')(__dirname);

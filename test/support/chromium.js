@@ -1,0 +1,15 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+
+if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+
+/** The system's Chromium, with a microphone that is always allowed and hears a test tone. */
+export const launchOptions = {
+  executablePath,
+  args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+};

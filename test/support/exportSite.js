@@ -1,0 +1,12 @@
+import path from 'node:path';
+import { runExpo } from '@fole/app/scripts/runExpo.js';
+
+const dev = path.resolve(import.meta.dirname, '../../dev');
+
+/** Where the web export of the dev entry lies. Runs that use different folders can go side by side. */
+export const siteFolder = path.resolve(process.env.JOURNEY_SITE ?? path.join(dev, 'dist'));
+
+export default async function exportSite() {
+  if (process.env.JOURNEY_SKIP_EXPORT) return;
+  await runExpo(dev, ['export', '--platform', 'web', '--output-dir', siteFolder]);
+}
