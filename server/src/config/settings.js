@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+const wholeNumber = (min, max) =>
+  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+
+const environment = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgresql://user:password@host/database'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' }),
+  MAIL_FROM: z.string().includes('@', 'must look like Fole <hello@example.com>'),
+  PORT: wholeNumber(0, 65535).default(3000),
+  HOST: z.string().optional(),
+  PROXY_HOPS: wholeNumber(0, 10).default(0),
+  CODES_PER_CALLER: wholeNumber(1, 1_000_000).default(100),
+  ALLOWED_ORIGINS: z.string().optional(),
+});
+
+export class SettingsError extends Error {}
+
+/**
+ * Reads the server's settings. The error names every one that is missing or wrong.
+ * @param {Record<string, string|undefined>} env
+ */
+export function readSettings(env) {
+  const given = Object.fromEntries(
+    Object.keys(environment.shape).map((name) => [name, env[name]?.trim() || undefined]),
+  );
+  const { data, error } = environment.safeParse(given);
+  if (error) {
+    const faults = error.issues.map(
+      ({ path: [name], message }) => `${name} ${given[name] ? message : 'is not set'}.`,
+    );
+    throw new SettingsError(faults.join('\n'));
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    port: data.PORT,
+    host: data.HOST,
+    proxyHops: data.PROXY_HOPS,
+    codesPerCaller: data.CODES_PER_CALLER,
+    allowedOrigins: data.ALLOWED_ORIGINS?.split(/[\s,]+/) ?? [],
+  };
+}
