@@ -4,6 +4,7 @@ import { build } from './commands/build.js';
 import { check } from './commands/check.js';
 import { exportJson } from './commands/export.js';
 import { ids } from './commands/ids.js';
+import { roster } from './commands/roster.js';
 import { show } from './commands/show.js';
 
 const program = new Command('editor')
@@ -19,5 +20,6 @@ check(program);
 exportJson(program);
 ids(program);
 show(program);
+roster(program);
 
 await program.parseAsync().catch((error) => program.error(error.message));
