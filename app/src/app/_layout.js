@@ -3,6 +3,7 @@ import { AppFrame } from '../features/shell/components/AppFrame';
 import { RootStack } from '../features/shell/components/RootStack';
 import { AppCrashScreen, CrashScreen } from '../features/shell/screens/CrashScreen';
 import { ReminderKeeper } from '../shared/reminders/ReminderKeeper';
+import { WordSheetProvider } from '../shared/words/WordSheetProvider';
 
 export const ErrorBoundary = AppCrashScreen;
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
@@ -10,7 +11,9 @@ export const unstable_settings = { screenErrorBoundary: CrashScreen };
 export default function RootLayout() {
   return (
     <AppFrame>
-      <RootStack />
+      <WordSheetProvider>
+        <RootStack />
+      </WordSheetProvider>
       <ReminderKeeper />
       <AppIconKeeper />
     </AppFrame>

@@ -8,6 +8,7 @@ export const startRound = (items) => ({
   queue: items.map((_, index) => index),
   misses: items.map(() => 0),
   combo: 0,
+  bestCombo: 0,
 });
 
 export const isRoundOver = (round) => round.queue.length === 0;
@@ -26,7 +27,8 @@ export function currentItem({ items, queue, misses }) {
 /** Moves on from the current item. A miss returns three items later, unless the round is a test. */
 export function answerItem(round, right, { requeue = true } = {}) {
   const [asked, ...queue] = round.queue;
-  if (right) return { ...round, queue, combo: round.combo + 1 };
+  const combo = round.combo + 1;
+  if (right) return { ...round, queue, combo, bestCombo: Math.max(combo, round.bestCombo) };
   if (requeue) queue.splice(REQUEUE_DISTANCE, 0, asked);
   const misses = round.misses.map((count, index) => (index === asked ? count + 1 : count));
   return { ...round, queue, misses, combo: 0 };

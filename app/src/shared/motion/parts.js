@@ -2,3 +2,4 @@
 // web, a library that two lazy chunks import is moved into the first load.
 export { SheetPanel } from '../components/SheetPanel';
 export { LightningStrike } from '../mascot/LightningStrike';
+export { DragArea, DraggableTile } from '../exercise/tiles/Draggable';

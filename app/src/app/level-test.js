@@ -1,0 +1,1 @@
+export { LevelTestScreen as default } from '../features/onboarding/screens/LevelTestScreen';

@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset';
+
+/** A file that ships with the website, as a Blob. */
+export async function openAsset(assetModule) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  if (!response.ok) throw new Error(`A course file answered ${response.status}.`);
+  return response.blob();
+}

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { peekCourse, readCourse } from './reader';
+
+/** Reads a file of the course: `{data, error, retry}`. */
+export function useCourse(path) {
+  const [attempt, setAttempt] = useState(0);
+  const [loaded, setLoaded] = useState(() => ({ path, data: peekCourse(path) }));
+
+  useEffect(() => {
+    let wanted = true;
+    readCourse(path).then(
+      (data) => wanted && setLoaded((last) => (last.data === data ? last : { path, data })),
+      (error) => wanted && setLoaded({ path, error }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [path, attempt]);
+
+  function retry() {
+    setLoaded({ path });
+    setAttempt(attempt + 1);
+  }
+
+  const { data, error } = loaded.path === path ? loaded : { data: peekCourse(path) };
+  return { data, error, retry };
+}

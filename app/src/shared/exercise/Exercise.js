@@ -1,0 +1,92 @@
+import { gradeAnswer } from '@fole/core';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+import { Stack } from '../components/Stack';
+import { haptics } from '../haptics';
+import { useKeys } from '../hooks/useKeys';
+import { selectSettings } from '../store';
+import { AlbanianButton } from './AlbanianButton';
+import { Feedback } from './Feedback';
+import { QUESTIONS } from './questions';
+import { useKnownForms } from './useKnownForms';
+
+const isBlank = (response) => response === null || response.trim?.() === '';
+
+/**
+ * One item, from question to feedback; give it a new `key` for each.
+ * In a test (`hints` false) words cannot be looked up before the answer. `questions` adds types.
+ */
+export function Exercise({
+  item,
+  caption,
+  header,
+  overlay,
+  celebrating,
+  hints = true,
+  questions,
+  onAnswer,
+  onContinue,
+  onGiveUp,
+}) {
+  const { voiceOn } = useSelector(selectSettings);
+  const knownForms = useKnownForms();
+  const [response, setResponse] = useState(null);
+  const [verdict, setVerdict] = useState(null);
+  const { Question, title, grade = gradeAnswer } = questions?.[item.type] ?? QUESTIONS[item.type];
+
+  function check(given = response) {
+    if (verdict || isBlank(given)) return;
+    const graded = grade(item, given, knownForms);
+    Keyboard.dismiss();
+    haptics[graded.right ? 'right' : 'wrong']();
+    setVerdict(graded);
+    const wordIds = item.type === 'pairs' && !graded.right ? given : item.wordIds;
+    onAnswer({ correct: graded.right, wordIds });
+  }
+
+  const advance = () => (verdict ? onContinue() : check());
+  useKeys({ Enter: advance });
+
+  const praise = celebrating ? 'lightning' : 'right';
+  const mood = verdict ? (verdict.right ? praise : 'wrong') : 'rest';
+  const footer = (
+    <>
+      {verdict && <Feedback item={item} verdict={verdict} />}
+      {!verdict && onGiveUp && (
+        <AlbanianButton says="I don't know" variant="quiet" compact onPress={onGiveUp} />
+      )}
+      <AlbanianButton
+        says={verdict ? 'Continue' : 'Check'}
+        variant={mood === 'wrong' ? 'danger' : 'main'}
+        disabled={!verdict && isBlank(response)}
+        onPress={advance}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={footer}
+      footerTone={verdict && (verdict.right ? 'tint' : 'dangerTint')}
+      overlay={overlay}
+    >
+      <Header caption={caption} title={title(item, voiceOn)} />
+      <Stack gap="md" testID={`exercise ${item.id}`}>
+        <Question
+          item={item}
+          response={response}
+          verdict={verdict}
+          mood={mood}
+          voiceOn={voiceOn}
+          hints={hints || Boolean(verdict)}
+          onChange={setResponse}
+          onSubmit={check}
+        />
+      </Stack>
+    </Screen>
+  );
+}

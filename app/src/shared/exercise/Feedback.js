@@ -1,0 +1,50 @@
+import { foldText } from '@fole/core';
+import { useSaidOnArrival } from '../audio/useVoice';
+import { Icon } from '../components/Icon';
+import { Row } from '../components/Row';
+import { Stack } from '../components/Stack';
+import { Text } from '../components/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { MarkedText } from '../words/MarkedText';
+import { SpokenLine } from '../words/SpokenLine';
+
+const RIGHT = { word: 'Saktë!', english: 'Right', icon: 'checkmark-circle', color: 'action' };
+const WRONG = { word: 'Jo tamam', english: 'Not quite', icon: 'close-circle', color: 'danger' };
+const REMARKS = { spelling: 'Mind the ë and ç:', slip: 'One small slip:' };
+const ASKED_IN_ALBANIAN = ['picture', 'listen'];
+const WRITTEN = ['type', 'build'];
+
+/** The verdict on an answer, with the right Albanian to read, tap and hear. */
+export function Feedback({ item: { type, phrase }, verdict: { right, remark, expected, marks } }) {
+  const look = right ? RIGHT : WRONG;
+  const isVariant = WRITTEN.includes(type) && foldText(expected) !== foldText(phrase.albanian);
+  const lead = right
+    ? REMARKS[remark]
+    : phrase
+      ? 'The right answer:'
+      : 'Some pairs took a second try.';
+  useSaidOnArrival(right && ASKED_IN_ALBANIAN.includes(type) ? null : phrase?.audioFile);
+  useAnnouncement(right || !phrase ? look.english : `${look.english}. ${lead} ${expected}`);
+
+  return (
+    <Stack role="alert" gap="xs">
+      <Row wrap>
+        <Icon name={look.icon} color={look.color} size={28} />
+        <Text variant="heading" color={look.color} lang="sq">
+          {look.word}
+        </Text>
+        <Text variant="label" color={look.color}>
+          {look.english}
+        </Text>
+      </Row>
+      {lead && <Text variant="label">{lead}</Text>}
+      {isVariant && remark && (
+        <Text variant="subheading" lang="sq">
+          <MarkedText text={expected} marks={marks} />
+        </Text>
+      )}
+      {isVariant && <Text variant="label">Another way to say it:</Text>}
+      {phrase && <SpokenLine phrase={phrase} marks={isVariant ? [] : marks} />}
+    </Stack>
+  );
+}

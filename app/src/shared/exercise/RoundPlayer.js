@@ -1,0 +1,81 @@
+import {
+  answerItem,
+  currentItem,
+  earnsLightning,
+  isRetry,
+  isRoundOver,
+  roundProgress,
+} from '@fole/core';
+import { useEffect, useState } from 'react';
+import { preloadClips } from '../audio/clips';
+import { Lightning } from '../mascot/Lightning';
+import { Exercise } from './Exercise';
+import { NewWords } from './NewWords';
+import { RoundBar } from './RoundBar';
+
+const COMBO_WORTH_SAYING = 2;
+
+/** A turn lasts from an item's appearing until the learner goes on from its feedback. */
+const turnOf = (round, number) => ({
+  number,
+  item: currentItem(round),
+  retry: isRetry(round),
+  newWords: isRetry(round) ? null : currentItem(round)?.introduces,
+  lightning: false,
+});
+
+/**
+ * Plays a round of items, for lessons, quizzes and practice alike.
+ * `onAnswer({correct, wordIds}, round, item)` follows every answer. `onFinish(round)` follows the last
+ * one at once, so that closing the app on its feedback loses nothing; what it returns is handed to
+ * `renderResult(result, round)`. Other props go to each `Exercise`.
+ */
+export function RoundPlayer({
+  initialRound,
+  title,
+  requeue = true,
+  counter,
+  onAnswer,
+  onFinish,
+  onClose,
+  renderResult,
+  ...exerciseProps
+}) {
+  const [round, setRound] = useState(initialRound);
+  const [turn, setTurn] = useState(() => turnOf(initialRound, 0));
+  const [result, setResult] = useState(null);
+  const { items } = round;
+  useEffect(() => preloadClips(items.flatMap((item) => item.audioFile)), [items]);
+
+  function answer(outcome) {
+    const next = answerItem(round, outcome.correct, { requeue });
+    setRound(next);
+    setTurn({ ...turn, lightning: earnsLightning(next) });
+    onAnswer?.(outcome, next, turn.item);
+    if (isRoundOver(next)) setResult(onFinish(next));
+  }
+
+  if (!turn.item) return renderResult(result, round);
+
+  const header = <RoundBar progress={roundProgress(round)} right={counter} onClose={onClose} />;
+  if (turn.newWords) {
+    const ask = () => setTurn({ ...turn, newWords: null });
+    return <NewWords words={turn.newWords} header={header} onContinue={ask} />;
+  }
+
+  const streak = round.combo >= COMBO_WORTH_SAYING && `${round.combo} in a row`;
+  const endLightning = () => setTurn((last) => ({ ...last, lightning: false }));
+  return (
+    <Exercise
+      key={turn.number}
+      item={turn.item}
+      caption={turn.retry ? 'Once more' : streak || title}
+      header={header}
+      celebrating={turn.lightning}
+      overlay={turn.lightning && <Lightning combo={round.combo} onDone={endLightning} />}
+      onAnswer={answer}
+      onContinue={() => setTurn(turnOf(round, turn.number + 1))}
+      {...exerciseProps}
+    />
+  );
+}
