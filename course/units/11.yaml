@@ -1,47 +1,302 @@
+id: ufovs6sw
 title: At the restaurant
 titleSq: Në restorant
 pic: fork-and-knife-with-plate
-reasons: [travel]
+reasons: [ travel ]
 lessons:
-  - title: A table for two
+  - id: ln1nhcnl
+    title: A table for two
     words:
-      - { sq: restoránt, en: restaurant, pos: noun, gender: m, def: restoránti, pl: restoránte }
-      - { sq: kameriér, en: waiter, pos: noun, gender: m, def: kameriéri, pl: kameriérë }
-      - { sq: mený, en: menu, pos: noun, gender: f, def: menýja, pl: mený, also: [menu] }
-      - { sq: marr, en: I take; I get, pos: verb, past: móra, part: márrë, note: 'For ordering, like "I''ll have". Also "I phone".' }
-      - { sq: më fálni, en: excuse me; sorry (polite), pos: phrase, pic: person-raising-hand }
-      - { sq: dëshirój, en: I would like; I wish, pos: verb, past: dëshiróva, part: dëshirúar }
-  - title: "This one or that one?"
+      - { id: wyyeizg4, sq: restoránt, en: restaurant, pos: noun, gender: m, def: restoránti, pl: restoránte }
+      - { id: wnbnpxfk, sq: kameriér, en: waiter, pos: noun, gender: m, def: kameriéri, pl: kameriérë }
+      - { id: wwny47zl, sq: mený, en: menu, pos: noun, gender: f, def: menýja, pl: mený, also: [ menu ] }
+      - { id: wllhlgnz, sq: marr, en: I take; I get, pos: verb, past: móra, part: márrë, note: 'For ordering, like "I''ll have". Also "I phone".' }
+      - { id: wazso3vq, sq: më fálni, en: excuse me; sorry (polite), pos: phrase, pic: person-raising-hand }
+      - { id: wcuxjcck, sq: dëshirój, en: I would like; I wish, pos: verb, past: dëshiróva, part: dëshirúar }
+    sentences:
+      - id: sgk1vh6h
+        sq: Më falni, keni një tavolinë për dy?
+        en: Excuse me, do you have a table for two? (polite)
+        also:
+          - Më falni, (a) keni (një|ndonjë) tavolinë për dy (veta|persona)?
+          - Më falni, (a) keni (një) tavolinë për dy?
+      - id: sy2xwz2h
+        sq: Çfarë dëshironi, zonjë?
+        en: What would you like, madam?
+        also:
+          - Çfarë (dëshironi|doni) (ju), zonjë?
+          - Zonjë, çfarë (dëshironi|doni)?
+          - Ju çfarë dëshironi, zonjë?
+      - id: sddd7lru
+        sq: Duam menynë, ju lutem.
+        en: We'd like the menu, please.
+        also:
+          - (Ne) (duam|dëshirojmë) (menynë|menunë), (ju|të) lutem.
+          - (Ju|Të) lutem, duam (menynë|menunë).
+        gap: menynë / menyja / meny
+      - id: ssjanqtd
+        sq: Unë marr një birrë, po{but} ti?
+        en: I'll have a beer, and you? (informal)
+        also:
+          - (Unë) (do të) marr një birrë, (po|dhe) ti?
+          - (Unë) (po marr|dua) një birrë, po ti?
+        gap: marr / merr / marrin
+      - id: ss3g6wjf
+        sq: Pse nuk pyet kamerierin?
+        en: Why don't you ask the waiter? (informal)
+        also:
+          - (Ti) (pse|përse) nuk (e) pyet kamerierin?
+        gap: kamerierin / kamerieri / kamerierë
+      - id: sjrm6s1z
+        sq: Ky restorant nuk ka meny.
+        en: This restaurant has no menu.
+        also:
+          - Ky restorant nuk ka menu.
+  - id: lns02dde
+    title: "This one or that one?"
     words:
-      - { sq: súpë, en: soup, pos: noun, gender: f, def: súpa, pl: súpa, pic: steaming-bowl }
-      - { sq: sallátë, en: salad, pos: noun, gender: f, def: salláta, pl: salláta, pic: green-salad }
-      - { sq: mish, en: meat, pos: noun, gender: m, def: míshi, pic: cut-of-meat }
-      - { sq: peshk, en: fish, pos: noun, gender: m, def: péshku, pl: peshq, pic: fish }
-      - { sq: këtë́, en: this; this one (object), pos: pronoun }
-      - { sq: atë́, en: that; him; her (object), pos: pronoun }
-  - title: I'm starving
+      - { id: wmifvlua, sq: súpë, en: soup, pos: noun, gender: f, def: súpa, pl: súpa, pic: steaming-bowl }
+      - { id: wnvhvrrl, sq: sallátë, en: salad, pos: noun, gender: f, def: salláta, pl: salláta, pic: green-salad }
+      - { id: wh7mjr42, sq: mish, en: meat, pos: noun, gender: m, def: míshi, pic: cut-of-meat }
+      - { id: wbdq7s25, sq: peshk, en: fish, pos: noun, gender: m, def: péshku, pl: peshq, pic: fish }
+      - { id: w6wfsnyp, sq: këtë́, en: this; this one (object), pos: pronoun }
+      - { id: wuka3teo, sq: atë́, en: that; him; her (object), pos: pronoun }
+    sentences:
+      - id: sf4pf5vw
+        sq: Dua këtë, ju lutem.
+        en: I want this one, please.
+        also:
+          - (Unë) (e) dua këtë, (ju|të) lutem.
+          - Këtë dua, (ju|të) lutem.
+          - (Ju|Të) lutem, dua këtë.
+        gap: këtë / ky / kjo
+      - id: sswahj8s
+        sq: Unë marr peshkun, ai merr mishin.
+        en: I'll have the fish, he'll have the meat.
+        also:
+          - Marr peshkun, ai merr mishin.
+          - (Unë) do të marr peshkun, ai do të marrë mishin.
+        gap: peshkun / peshku / peshq
+      - id: swwbvcoz
+        sq: A ka mish kjo supë?
+        en: Does this soup have meat in it?
+        also:
+          - Ka mish kjo supë?
+          - Kjo supë (a) ka mish (brenda)?
+          - (A) ka mish në këtë supë?
+      - id: sjdwtnf6
+        sq: Marrim edhe atë sallatë me ullinj.
+        en: We'll also have that salad with olives.
+        also:
+          - (Ne) (do të) marrim (edhe|dhe) atë (sallatë|sallatën) me ullinj.
+        gap: atë / ajo / ai
+      - id: s9xntv8x
+        sq: Nuk ha mish, por ha peshk.
+        en: I don't eat meat, but I eat fish.
+        also:
+          - (Unë) nuk ha mish, (por|po) (ha peshk|peshk ha).
+      - id: stjnxzg4
+        sq: Kush do{dua} supën?
+        en: Who wants the soup?
+        also:
+          - Kush e do supën?
+          - Supën kush e do?
+  - id: lse63vxv
+    title: I'm starving
     words:
-      - { sq: púlë, en: chicken; hen, pos: noun, gender: f, def: púla, pl: púla, pic: poultry-leg }
-      - { sq: períme, en: vegetables, pos: noun, gender: f, def: perímet, pic: broccoli }
-      - { sq: oríz, en: rice, pos: noun, gender: m, def: orízi, pic: cooked-rice }
-      - { sq: porosít, en: I order, pos: verb, past: porosíta, part: porosítur, also: [porosis] }
-      - { sq: kam urí, en: I am hungry, pos: phrase, note: 'Literally "I have hunger".' }
-      - { sq: kam étje, en: I am thirsty, pos: phrase }
-      - { sq: as, en: neither; nor; not even, pos: conjunction }
-  - title: Laying the table
+      - { id: wmjuv0mn, sq: púlë, en: chicken; hen, pos: noun, gender: f, def: púla, pl: púla, pic: poultry-leg }
+      - { id: whku5mzz, sq: períme, en: vegetables, pos: noun, gender: f, def: perímet, pic: broccoli }
+      - { id: wt8p1bsz, sq: oríz, en: rice, pos: noun, gender: m, def: orízi, pic: cooked-rice }
+      - { id: wp5ryfye, sq: porosít, en: I order, pos: verb, past: porosíta, part: porosítur, note: Many people say "porosis"., also: [ porosis ] }
+      - { id: wgnyi5sw, sq: kam urí, en: I am hungry, pos: phrase, note: 'Literally "I have hunger".' }
+      - { id: w1b01pb2, sq: kam étje, en: I am thirsty, pos: phrase }
+      - { id: wai7dh4f, sq: as, en: neither; nor; not even, pos: conjunction }
+    sentences:
+      - id: sul943qj
+        sq: Kam uri, porosisim tani?
+        en: I'm hungry, shall we order now?
+        also:
+          - (Unë) kam uri, (të) (porosisim|porositim) tani?
+          - Jam (i|e) uritur, (të) porosisim tani?
+      - id: sn7ot6hv
+        sq: Ema porosit pulë me oriz.
+        en: Ema orders chicken with rice.
+        also:
+          - Ema (po) porosit (pulë|mish pule) me (oriz|pilaf).
+      - id: spbqq1l6
+        sq: Ujë, të lutem, kam etje!
+        en: Water, please, I'm thirsty!
+        also:
+          - Ujë, (të|ju) lutem, (unë) kam etje!
+        gap: kam / jam / ka
+      - id: sukr0nza
+        sq: Keni diçka vetëm me perime?
+        en: Do you have something with just vegetables? (polite)
+        also:
+          - (A) keni (diçka|ndonjë gjë) vetëm me perime?
+          - Ju keni diçka vetëm me perime?
+      - id: svkfesut
+        sq: Era{name} nuk do{dua} as supë, as sallatë.
+        en: Era wants neither soup nor salad.
+        also:
+          - Era nuk do (as) supë (dhe) as sallatë.
+        gap: as / ose / edhe
+      - id: siivpjq0
+        sq: Macja shikon pulën, unë shikoj macen.
+        en: The cat watches the chicken, I watch the cat.
+        also:
+          - Macja (shikon|sheh) pulën, (unë) (shikoj|shoh) macen.
+        gap: macen / macja / mace
+  - id: le9tq76y
+    title: Laying the table
     words:
-      - { sq: pjátë, en: plate; dish, pos: noun, gender: f, def: pjáta, pl: pjáta, pic: fork-and-knife-with-plate }
-      - { sq: gótë, en: glass, pos: noun, gender: f, def: góta, pl: góta, pic: tumbler-glass }
-      - { sq: pirún, en: fork, pos: noun, gender: m, def: pirúni, pl: pirúnë }
-      - { sq: thíkë, en: knife, pos: noun, gender: f, def: thíka, pl: thíka, pic: kitchen-knife }
-      - { sq: lúgë, en: spoon, pos: noun, gender: f, def: lúga, pl: lúgë, pic: spoon }
-      - { sq: krípë, en: salt, pos: noun, gender: f, def: krípa, pic: salt }
-      - { sq: sjell, en: I bring, pos: verb, past: sólla, part: sjéllë }
-  - title: The fight for the bill
+      - { id: wzqva8d2, sq: pjátë, en: plate; dish, pos: noun, gender: f, def: pjáta, pl: pjáta, pic: fork-and-knife-with-plate }
+      - { id: w286f1sa, sq: gótë, en: glass, pos: noun, gender: f, def: góta, pl: góta, pic: tumbler-glass }
+      - { id: wvrc9icx, sq: pirún, en: fork, pos: noun, gender: m, def: pirúni, pl: pirúnë }
+      - { id: w5f5jghf, sq: thíkë, en: knife, pos: noun, gender: f, def: thíka, pl: thíka, pic: kitchen-knife }
+      - { id: w8tl85l8, sq: lúgë, en: spoon, pos: noun, gender: f, def: lúga, pl: lúgë, pic: spoon }
+      - { id: wdphi9e2, sq: krípë, en: salt, pos: noun, gender: f, def: krípa, pic: salt }
+      - { id: w5fekz50, sq: sjell, en: I bring, pos: verb, past: sólla, part: sjéllë }
+    sentences:
+      - id: sqejwd5c
+        sq: Edhe një gotë verë{wine}, ju lutem.
+        en: One more glass of wine, please.
+        also:
+          - Edhe një gotë (me) verë, (ju|të) lutem.
+          - (Ju|Të) lutem, edhe një gotë verë.
+          - Një gotë verë tjetër, (ju|të) lutem.
+      - id: siocd2fd
+        sq: Kamerieri sjell bukën dhe kripën.
+        en: The waiter brings the bread and the salt.
+        also:
+          - Kamerieri (po) sjell bukën (dhe|e) kripën.
+        gap: bukën / buka / bukës
+      - id: stv9gwnc
+        sq: Nuk kam as pirun, as thikë.
+        en: I have neither a fork nor a knife.
+        also:
+          - (Unë) nuk kam (as) pirun (dhe) as thikë.
+      - id: s2n6y38r
+        sq: Një akullore me dy lugë.
+        en: One ice cream with two spoons.
+      - id: sj64rlr2
+        sq: Kjo pjatë është për gjyshin.
+        en: This plate is for Grandpa.
+        also:
+          - Për gjyshin është kjo pjatë.
+        gap: gjyshin / gjyshi / gjyshja
+      - id: s7gupsq6
+        sq: Supa ka shumë kripë.
+        en: The soup has a lot of salt.
+        also:
+          - Ka shumë kripë supa.
+        gap: Supa / Supën / Supë
+  - id: ltuyrplo
+    title: The fight for the bill
     words:
-      - { sq: fatúrë, en: bill; receipt, pos: noun, gender: f, def: fatúra, pl: fatúra, pic: receipt }
-      - { sq: pagúaj, en: I pay, pos: verb, past: pagóva, part: pagúar, pic: money-with-wings }
-      - { sq: kártë, en: card, pos: noun, gender: f, def: kárta, pl: kárta, pic: credit-card }
-      - { sq: ushqím, en: food, pos: noun, gender: m, def: ushqími, pl: ushqíme, pic: shallow-pan-of-food }
-      - { sq: menjëhérë, en: straight away, pos: adverb }
-      - { sq: ju bë́ftë mírë, en: enjoy your meal, pos: phrase, pic: face-savoring-food, note: 'Literally "may it do you good". Said before and after eating.' }
+      - { id: wy1uasq2, sq: fatúrë, en: bill; receipt, pos: noun, gender: f, def: fatúra, pl: fatúra, pic: receipt }
+      - { id: wc2zztsb, sq: pagúaj, en: I pay, pos: verb, past: pagóva, part: pagúar, pic: money-with-wings }
+      - { id: wavj4c38, sq: kártë, en: card, pos: noun, gender: f, def: kárta, pl: kárta, pic: credit-card }
+      - { id: wgltkxrn, sq: ushqím, en: food, pos: noun, gender: m, def: ushqími, pl: ushqíme, pic: shallow-pan-of-food }
+      - { id: wi2f4kc4, sq: menjëhérë, en: straight away, pos: adverb }
+      - { id: wbmrhtos, sq: ju bë́ftë mírë, en: enjoy your meal, pos: phrase, pic: face-savoring-food, note: 'Literally "may it do you good". Said before and after eating.' }
+    sentences:
+      - id: sukev7bz
+        sq: Ja peshku, ju bëftë mirë!
+        en: Here's the fish, enjoy your meal!
+        also:
+          - (Ja peshku|Urdhëroni peshkun), (ju|të) bëftë mirë!
+      - id: shswe7hv
+        sq: Faturën, ju lutem!
+        en: The bill, please!
+        also:
+          - (Faturën|Llogarinë), (ju|të) lutem!
+          - (Ju|Të) lutem, (faturën|llogarinë)!
+      - id: s6lugx1t
+        sq: Paguani me kartë?
+        en: Are you paying by card? (polite)
+        also:
+          - (A|Ju) (do të) paguani me kartë?
+          - (Do të|Po|Do) paguani me kartë?
+      - id: sqs0zcl8
+        sq: Jo, jo, sot paguaj unë!
+        en: No, no, I'm paying today!
+        also:
+          - Jo, jo, (unë) (do të) paguaj sot!
+          - Jo, jo, (do të) paguaj unë sot!
+          - Jo, jo, sot (unë paguaj|do të paguaj unë)!
+        gap: paguaj / paguan / paguajnë
+      - id: sljweugm
+        sq: Porosisim ushqimin dhe paguajmë menjëherë.
+        en: We order the food and pay straight away.
+        also:
+          - (Ne) (e) (porosisim|porositim) ushqimin (dhe|e) paguajmë menjëherë.
+        gap: ushqimin / ushqimi / ushqimit
+      - id: sv0ep07s
+        sq: Kush paguan faturën, ti apo unë?
+        en: Who's paying the bill, you or me? (informal)
+        also:
+          - Kush (e) paguan (faturën|llogarinë), (ti apo unë|unë apo ti)?
+        gap: faturën / fatura / faturës
+story:
+  title: The bill
+  scene: Leo has his first wages and is determined to pay for dinner. So is Arben. The teacher plays the waitress.
+  lines:
+    - who: teacher
+      sq: Dëshironi diçka tjetër?
+      en: Would you like anything else?
+    - who: leo
+      sq: Jo, faleminderit. Vetëm faturën. Sonte paguaj unë.
+      en: No, thank you. Just the bill. I'm paying tonight.
+    - who: arben
+      sq: Kurrë! Ti je mik. Miku nuk paguan.
+      en: Never! You're a guest. The guest doesn't pay.
+    - who: leo
+      sq: Atëherë unë paguaj peshkun, ti paguan sallatën.
+      en: Then I'll pay for the fish and you pay for the salad.
+    - who: arben
+      sq: As peshkun, as sallatën, as ujin! Zonjë, urdhëroni kartën.
+      en: Not the fish, not the salad, not even the water! Madam, here's my card.
+    - who: leo
+      sq: Jo atë kartë! Këtë, ju lutem!
+      en: Not that card! This one, please!
+    - who: teacher
+      sq: Më falni, zotërinj, nuk marr as këtë, as atë. Paguan zonja atje.
+      en: I'm sorry, gentlemen, I'm taking neither this one nor that one. The lady over there is paying.
+    - who: arben
+      sq: Ajo që lexon menynë? Mami! Çfarë bën këtu?
+      en: The one reading the menu? Mum! What are you doing here?
+    - who: drita
+      sq: Shikoj çfarë hani. Një peshk për dy burra? Ky është ushqim?
+      en: I'm seeing what you eat. One fish for two men? Is that food?
+    - who: leo
+      sq: Por unë nuk kam uri fare, zonja Drita.
+      en: But I'm not at all hungry, Mrs Drita.
+    - who: drita
+      sq: Në shtëpi kam pulë me oriz. Ikim menjëherë, se fillon darka!
+      en: I have chicken and rice at home. We're leaving at once, dinner is about to start!
+    - who: teacher
+      sq: Ju bëftë mirë. Përsëri.
+      en: Enjoy your meal. Again.
+forms:
+  dëshiroj: { dëshiróni: you would like (polite or plural) }
+  meny: { menýnë: the menu (object) }
+  kamerier: { kameriérin: the waiter (object) }
+  marr: { merr: you take; he/she takes; take!, márrim: we take, mérrni: you take; take! (polite or plural), márrin: they take }
+  peshk: { péshkun: the fish (object) }
+  mish: { míshin: the meat (object) }
+  supë: { súpën: the soup (object) }
+  sallatë: { sallátën: the salad (object) }
+  porosit: { porosísim: we order }
+  pulë: { púlën: the chicken (object) }
+  mace: { mácen: the cat (object) }
+  bukë: { búkën: the bread (object) }
+  kripë: { krípën: the salt (object) }
+  gjysh: { gjýshin: the grandfather (object) }
+  faturë: { fatúrën: the bill (object) }
+  llogari: { llogarínë: the account; the bill (object) }
+  kartë: { kártën: the card (object) }
+  ujë: { újin: the water (object) }
+  paguaj: { pagúan: you pay; he/she pays, pagúajmë: we pay, pagúani: you pay (polite or plural) }
+  ushqim: { ushqímin: the food (object) }
+names: [ Émën, Arbénin ]
