@@ -48,9 +48,14 @@ async function readProgress(allKeys, folder, salvage) {
   return progress;
 }
 
-/** What an account left on this device. Damage does not bar signing in, as the server can mend it. */
-export const readWaitingProgress = async (folder) =>
-  readProgress(await AsyncStorage.getAllKeys(), folder, true);
+/**
+ * What an account left on this device. Signing in fetches everything again, which mends whatever
+ * was damaged or lost meanwhile.
+ */
+export const readWaitingProgress = async (folder) => ({
+  ...(await readProgress(await AsyncStorage.getAllKeys(), folder, true)),
+  cursor: null,
+});
 
 export const sliceState = (slice, fields) => ({ ...slice.getInitialState(), ...fields });
 

@@ -1,7 +1,7 @@
 import { slicesLoaded } from '../actions';
 import { DEVICE_SLICES } from '../deviceSlices';
 import { recordsMerged } from '../slices/progress';
-import { saveEnded, selectSaveFailed } from '../slices/runtime';
+import { runtimeSlice, saveEnded, selectSaveFailed } from '../slices/runtime';
 import { tick } from '../thunks/clock';
 import { changesBetween } from './changes';
 import { bucketOf, parseBucketKey, sliceKey } from './layout';
@@ -52,7 +52,10 @@ export function startSaving(store) {
   }
 
   async function takeIn(key) {
-    if (key === sliceKey('owner')) return adopt(await readState());
+    if (key === sliceKey('owner')) {
+      // As in the tab that made the change, another owner's XP is counted under a new device id.
+      return adopt({ ...(await readState()), runtime: runtimeSlice.getInitialState() });
+    }
 
     const slice = DEVICE_SLICES.find(({ name }) => sliceKey(name) === key);
     const address = parseBucketKey(key);

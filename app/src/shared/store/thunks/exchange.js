@@ -29,7 +29,7 @@ export const takeSyncBatch =
 
 /** Acknowledges a batch and merges the server's reply, unless the owner has changed meanwhile. */
 export const applySync =
-  (batch, { records, cursor }) =>
+  (batch, { records = {}, cursor }) =>
   (dispatch, getState) => {
     if (batch.ownerId === null || batch.ownerId !== getState().owner.userId) return;
     dispatch(recordsMerged({ records: batch.records }));
