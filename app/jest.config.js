@@ -9,6 +9,7 @@ const UNTRANSPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'quick-lru',
 ];
 
 const phone = (platform) => ({

@@ -18,9 +18,9 @@ test('a double tap presses once, and a later tap presses again', () => {
 
 test('a double tap does not reach the button that takes the place of the first', () => {
   const onContinue = jest.fn();
-  render(<Button key="check" title="Kontrollo" subtitle="Check" onPress={() => {}} />);
+  render(<Button title="Kontrollo" subtitle="Check" onPress={() => {}} />);
   tap('Kontrollo, Check', 10_000);
-  screen.rerender(<Button key="continue" title="Vazhdo" onPress={onContinue} />);
+  render(<Button title="Vazhdo" onPress={onContinue} />);
   tap('Vazhdo', 10_150);
   expect(onContinue).not.toHaveBeenCalled();
 });

@@ -30,6 +30,8 @@ export function SheetPanel({ open, dismissible, duration, onDismiss, children })
 
   return (
     <GestureHandlerRootView
+      // Takes the first focus: a browser would scroll to a control that is still sliding in.
+      tabIndex={-1}
       style={[styles.root, !open && styles.closing]}
       onAccessibilityEscape={onDismiss}
     >
@@ -68,7 +70,7 @@ export function SheetPanel({ open, dismissible, duration, onDismiss, children })
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  root: { flex: 1 },
+  root: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
   background: {
     borderTopLeftRadius: radius.lg,
