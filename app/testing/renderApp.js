@@ -6,6 +6,7 @@ import { ToastProvider } from '../src/shared/components/Toast';
 import { ServicesContext } from '../src/shared/services';
 import { createStore } from '../src/shared/store';
 import { ThemeProvider } from '../src/shared/theme/ThemeProvider';
+import { WordSheetProvider } from '../src/shared/words/WordSheetProvider';
 
 /**
  * Renders `ui` as a screen within the real router, store, theme, toasts and dialogs. Any other
@@ -28,7 +29,9 @@ export function renderApp(
           <ThemeProvider>
             <ToastProvider>
               <ConfirmProvider>
-                <Stack screenOptions={{ headerShown: false }} />
+                <WordSheetProvider>
+                  <Stack screenOptions={{ headerShown: false }} />
+                </WordSheetProvider>
               </ConfirmProvider>
             </ToastProvider>
           </ThemeProvider>

@@ -27,3 +27,9 @@ export const foldLetters = (text) => text.normalize('NFD').replace(/[\u0300-\u03
 
 /** Everything that typing and searching overlook: case, punctuation, ë and ç. */
 export const foldTyped = (text) => foldLetters(foldText(text));
+
+export const hasCapital = (text) => text[0] !== text[0].toLowerCase();
+
+/** `text`, opening with a capital if `model` does. */
+export const capitalisedLike = (model, text) =>
+  hasCapital(model) ? text[0].toUpperCase() + text.slice(1) : text;

@@ -1,5 +1,5 @@
 import { locateWords } from '../answers/difference.js';
-import { foldText } from '../answers/spelling.js';
+import { capitalisedLike, foldText, hasCapital, withoutStress } from '../answers/spelling.js';
 import { shuffle } from '../random.js';
 import { makeItem } from './item.js';
 import { meaningsOf, sentencesClash, takeDistinct } from './meanings.js';
@@ -14,8 +14,7 @@ const wordsIn = (text) => foldText(text).split(' ');
 function tilesOf({ albanian, spans }) {
   return locateWords(albanian).map(({ word, from }) => {
     const span = spans.find((candidate) => candidate.from === from);
-    const isCommon = span && span.stressed[0] === span.stressed[0].toLowerCase();
-    return isCommon ? word.toLowerCase() : word;
+    return span && !hasCapital(span.stressed) ? word.toLowerCase() : word;
   });
 }
 
@@ -28,17 +27,17 @@ function spareTiles(sentence, pool, random) {
     [sentence.english, ...sentence.spans.map((s) => s.meaning)].flatMap(stemsOf),
   );
   const used = new Set(sentence.spans.map((span) => span.wordId));
-  const strangers = shuffle(pool, random).flatMap(({ albanian, spans }) =>
-    spans
-      .filter(({ isNoun, wordId }) => isNoun && !used.has(wordId))
-      .filter(({ meaning }) => !stemsOf(meaning).some((word) => meant.has(word)))
-      .map(({ from, to, stressed }) =>
-        tilesOf({ albanian: albanian.slice(from, to), spans: [{ from: 0, stressed }] }),
-      )
-      .filter((tiles) => tiles.length === 1)
-      .flat(),
-  );
-  const spare = [...(sentence.gap?.wrong ?? []).map((word) => word.toLowerCase()), ...strangers];
+  const strangers = shuffle(pool, random)
+    .flatMap((other) => other.spans)
+    .filter(
+      ({ isNoun, wordId, stressed }) => isNoun && !used.has(wordId) && !stressed.includes(' '),
+    )
+    .filter(({ meaning }) => !stemsOf(meaning).some((word) => meant.has(word)))
+    .map((span) => withoutStress(span.stressed));
+  const spare = [
+    ...(sentence.gap?.wrong ?? []).flatMap((option) => option.split(' ')),
+    ...strangers,
+  ];
   return [...new Set(spare)].filter((tile) => !accepted.has(foldText(tile))).slice(0, SPARE_TILES);
 }
 
@@ -59,7 +58,7 @@ export function completeItem(sentence, random) {
   const { from, to, wrong } = sentence.gap;
   const missing = sentence.albanian.slice(from, to);
   return makeItem('complete', sentence, {
-    options: shuffle([missing, ...wrong], random),
+    options: shuffle([missing, ...wrong.map((word) => capitalisedLike(missing, word))], random),
     answer: [missing],
     gap: { from, to },
   });

@@ -13,6 +13,7 @@ import {
 const MOST_ITEMS = 16;
 const FEWEST_RIVALS = 12;
 const NEW_WORDS_IN_PAIRS = 3;
+const NEW_FORM_EFFORT = 2;
 const TYPED_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number', 'adverb'];
 
 const overlap = (one, other) => one.wordIds.some((id) => other.wordIds.includes(id));
@@ -49,11 +50,13 @@ function meetWords({ words, earlierWords, laterWords }, asked, random) {
   });
 }
 
-/** Gives each sentence one job: the shortest late one is typed, and the rest are shared out. */
-function castSentences(sentences) {
+/** Gives each sentence one job: the easiest to write is typed, and the rest are shared out. */
+function castSentences(sentences, newFormsIn) {
   const completed = sentences.filter((sentence) => sentence.gap).slice(-2);
   const [first, ...rest] = sentences.filter((sentence) => !completed.includes(sentence));
-  const [typed] = rest.toSorted((one, other) => one.albanian.length - other.albanian.length);
+  const effort = (sentence) =>
+    sentence.spans.length + NEW_FORM_EFFORT * newFormsIn([sentence]).length;
+  const [typed] = rest.toSorted((one, other) => effort(one) - effort(other));
   const left = rest.filter((sentence) => sentence !== typed);
   return { completed, typed, built: left.slice(0, 2), heard: [first, ...left.slice(2)] };
 }
@@ -61,13 +64,13 @@ function castSentences(sentences) {
 /**
  * A lesson's exercises, climbing from recognising its words, through understanding and arranging
  * its sentences, to writing them. The pairs and one sentence come from earlier lessons.
- * @param {{words, sentences, earlierWords, laterWords, earlierSentences}} material
+ * @param {{words, sentences, earlierWords, laterWords, earlierSentences, newFormsIn}} material
  */
 export function lessonItems(material, random) {
-  const { words, sentences, earlierWords, earlierSentences } = material;
+  const { words, sentences, earlierWords, earlierSentences, newFormsIn } = material;
   const recycled = shuffle(earlierSentences, random).slice(0, 1);
   const pool = [...sentences, ...earlierSentences];
-  const { completed, typed, built, heard } = castSentences(sentences);
+  const { completed, typed, built, heard } = castSentences(sentences, newFormsIn);
 
   // A word that finds no room for a question of its own is asked in the pairs.
   const room = MOST_ITEMS - sentences.length - recycled.length - ['pairs', 'typed word'].length;
@@ -81,6 +84,7 @@ export function lessonItems(material, random) {
   );
 
   items.push(pairsItem([...paired, ...shuffle(earlierWords, random), ...words], random));
+  const firstOnSentences = items.length;
   appendVaried(items, [
     ...heard.map((sentence) => listenSentenceItem(sentence, pool, random)),
     ...completed.map((sentence) => completeItem(sentence, random)),
@@ -89,5 +93,7 @@ export function lessonItems(material, random) {
     ...[...built, ...recycled].map((sentence) => buildItem(sentence, pool, random)),
     typeWordItem(typedWord, [...words, ...earlierWords], random),
   ]);
+  const newForms = newFormsIn(sentences);
+  if (newForms.length) items[firstOnSentences].introducesForms = newForms;
   return [...items, typeSentenceItem(typed, pool, random)];
 }

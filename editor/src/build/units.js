@@ -1,4 +1,4 @@
-import { seededRandom } from '@fole/core';
+import { foldText, seededRandom } from '@fole/core';
 import { lessonItems } from './lessonItems.js';
 import { shardOf } from './media.js';
 import { createPhraseBuilder } from './phrases.js';
@@ -19,23 +19,38 @@ function addExamples(words, sentences) {
 
 /** Every unit with its exercises, story and guidebook. A lesson's id seeds its exercises. */
 export function buildUnits(course, lexicon, media) {
+  const headwords = new Map([...lexicon.values()].map((word) => [word.id, word.albanian]));
   const taughtWords = [...lexicon.values()].filter((word) => word.lessonId);
   const history = [];
+  const formsMet = new Set();
+  const formKey = ({ wordId, stressed }) => `${wordId} ${foldText(stressed)}`;
+
+  /** The forms in these sentences that no lesson has shown yet, each with its dictionary form. */
+  function newFormsIn(sentences) {
+    const spans = sentences.flatMap((sentence) => sentence.spans);
+    return [...new Map(spans.map((span) => [formKey(span), span])).values()]
+      .filter((span) => !formsMet.has(formKey(span)))
+      .map((span) => ({ ...span, headword: headwords.get(span.wordId) }));
+  }
 
   function buildLesson({ id, title, ...lesson }, build) {
     const words = lesson.words.map((word) => lexicon.get(word));
     const sentences = lesson.sentences.map((line) => build.sentence(line, lesson.words));
     addExamples(words, sentences);
+    for (const { id: wordId, stressed } of words) formsMet.add(formKey({ wordId, stressed }));
     const recent = history.slice(-LESSONS_RECYCLED);
     const material = {
       words,
       sentences,
+      newFormsIn,
       earlierWords: recent.flatMap((earlier) => earlier.words),
       earlierSentences: recent.flatMap((earlier) => earlier.sentences),
       laterWords: taughtWords.slice(taughtWords.indexOf(words.at(-1)) + 1),
     };
+    const items = lessonItems(material, seededRandom(id));
     history.push(material);
-    return { id, title, sentences, items: lessonItems(material, seededRandom(id)) };
+    for (const span of newFormsIn(sentences)) formsMet.add(formKey(span));
+    return { id, title, sentences, items };
   }
 
   return course.units.map((unit) => {

@@ -1,4 +1,4 @@
-import { foldText } from '@fole/core';
+import { capitalisedLike, foldText } from '@fole/core';
 import { tokenise } from './tokens.js';
 
 export const MOST_ANSWERS = 600;
@@ -33,11 +33,9 @@ const tidy = (sentence) =>
 /** `albanian` first, then every other right answer, without repeats. */
 export function acceptedAnswers(albanian, patterns) {
   const written = [albanian, ...patterns.flatMap((pattern) => expand(tokenise(pattern).text))];
-  const opensWithCapital = /^\p{Lu}/u.test(albanian);
   const byFolded = new Map();
   for (const answer of written.map(tidy).flatMap(withEitherNegation).filter(Boolean)) {
-    const shown = opensWithCapital ? answer[0].toUpperCase() + answer.slice(1) : answer;
-    if (!byFolded.has(foldText(answer))) byFolded.set(foldText(answer), shown);
+    if (!byFolded.has(foldText(answer))) byFolded.set(foldText(answer), capitalisedLike(albanian, answer));
   }
   return [...byFolded.values()];
 }

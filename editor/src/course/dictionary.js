@@ -1,4 +1,4 @@
-import { withoutStress } from '@fole/core';
+import { hasCapital, withoutStress } from '@fole/core';
 import { straightenApostrophes } from './sourceFile.js';
 import { bare, spellingOf, stressFault } from './tokens.js';
 
@@ -52,6 +52,12 @@ export class Dictionary {
     return this.#names.get(text)?.stressed;
   }
 
+  /** Whether `text` is only ever written with a capital. */
+  isProper(text) {
+    const readings = this.readingsOf(text);
+    return readings.length ? readings.every(({ stressed }) => hasCapital(stressed)) : this.#names.has(text);
+  }
+
   /** @param {{unit: object, lesson: object, order: number}} [taught] absent for a gloss */
   addWord(entry, taught) {
     const key = keyOf(entry.sq, entry.sense);
@@ -68,8 +74,10 @@ export class Dictionary {
     const headword = this.#addForm(word, entry.sq, entry.at, entry.en);
     for (const reading of headword) reading.isHeadword = true;
     if (earlier) for (const reading of headword) reading.written.set(entry.at.file, entry.en);
-    for (const [field, name] of Object.entries(PRINCIPAL_FORMS)) {
-      if (entry[field]) this.#addForm(word, entry[field], entry.at, `${entry.en} (${name})`);
+    const fields = Object.keys(PRINCIPAL_FORMS).filter((field) => entry[field]);
+    for (const form of new Set(fields.map((field) => entry[field]))) {
+      const names = fields.filter((field) => entry[field] === form).map((field) => PRINCIPAL_FORMS[field]);
+      this.#addForm(word, form, entry.at, `${entry.en} (${names.join(' or ')})`);
     }
     return word;
   }

@@ -1,7 +1,7 @@
 import { tokenise } from './tokens.js';
 
 /** Reads `Dua / Do / Duan`: where the first stands in the sentence, and the wrong ones. */
-export function parseGap(source, albanian, at, faults) {
+export function parseGap(source, albanian, at, dictionary, faults) {
   const [missing, ...wrong] = source.split('/').map((option) => tokenise(option).text.trim());
   const { tokens } = tokenise(albanian);
   const fits = (compared) =>
@@ -18,8 +18,6 @@ export function parseGap(source, albanian, at, faults) {
     faults.push({ ...at, cause });
     return undefined;
   }
-  // A capital on only one option would give the answer away.
-  const capital = /^\p{Lu}/u.test(albanian.slice(range.from));
-  const cased = (word) => word[0][capital ? 'toUpperCase' : 'toLowerCase']() + word.slice(1);
+  const cased = (word) => (dictionary.isProper(word) ? word : word.toLowerCase());
   return { ...range, wrong: wrong.map(cased) };
 }

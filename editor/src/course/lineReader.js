@@ -14,7 +14,7 @@ export function createLineReader(dictionary, faults) {
       ask: entry.ask,
       wrong: entry.wrong,
       answers: acceptedAnswers(resolved.albanian, entry.also),
-      gap: entry.gap && parseGap(entry.gap, resolved.albanian, entry.atKey('gap'), faults),
+      gap: entry.gap && parseGap(entry.gap, resolved.albanian, entry.atKey('gap'), dictionary, faults),
     };
   };
   return { text, line, sentence };

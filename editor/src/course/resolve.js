@@ -1,3 +1,4 @@
+import { hasCapital } from '@fole/core';
 import { spellingOf, tokenise } from './tokens.js';
 
 const LONGEST_ENTRY = 9;
@@ -16,7 +17,7 @@ function chooseByLabel(readings, label) {
 }
 
 const startsSentence = (text, from) => /(^|[.!?:…"“«–—])\s*$/.test(text.slice(0, from));
-const isProperNoun = ({ stressed }) => stressed[0] !== stressed[0].toLowerCase();
+const isProperNoun = ({ stressed }) => hasCapital(stressed);
 
 /** What a run of words can be: `{name}`, `{readings}`, or null. */
 function match(run, text, dictionary) {

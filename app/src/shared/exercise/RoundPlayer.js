@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { preloadClips } from '../audio/clips';
 import { Lightning } from '../mascot/Lightning';
 import { Exercise } from './Exercise';
+import { NewForms } from './NewForms';
 import { NewWords } from './NewWords';
 import { RoundBar } from './RoundBar';
 
@@ -20,7 +21,7 @@ const turnOf = (round, number) => ({
   number,
   item: currentItem(round),
   retry: isRetry(round),
-  newWords: isRetry(round) ? null : currentItem(round)?.introduces,
+  introduced: isRetry(round),
   lightning: false,
 });
 
@@ -58,10 +59,10 @@ export function RoundPlayer({
   if (!turn.item) return renderResult(result, round);
 
   const header = <RoundBar progress={roundProgress(round)} right={counter} onClose={onClose} />;
-  if (turn.newWords) {
-    const ask = () => setTurn({ ...turn, newWords: null });
-    return <NewWords words={turn.newWords} header={header} onContinue={ask} />;
-  }
+  const { introduces, introducesForms } = turn.introduced ? {} : turn.item;
+  const ask = () => setTurn({ ...turn, introduced: true });
+  if (introduces) return <NewWords words={introduces} header={header} onContinue={ask} />;
+  if (introducesForms) return <NewForms forms={introducesForms} header={header} onContinue={ask} />;
 
   const streak = round.combo >= COMBO_WORTH_SAYING && `${round.combo} in a row`;
   const endLightning = () => setTurn((last) => ({ ...last, lightning: false }));
