@@ -1,60 +1,431 @@
-id: u48x2dql
+id: ujcm33zp
 title: Gifts and birthdays
 titleSq: Dhurata dhe ditëlindje
 pic: wrapped-gift
-reasons: [partner, family]
+reasons: [ partner, family ]
 lessons:
-  - id: lspsy4pb
+  - id: lfk3ca3z
     title: "What shall we give her?"
     words:
-      - { id: wvvzancr, sq: dhurój, en: I give (as a gift), pos: verb, past: dhuróva, part: dhurúar, pic: wrapped-gift }
-      - { id: w3bvcscz, sq: u, sense: them, en: to them, pos: pronoun }
-      - { id: wivgq59n, sq: lódër, en: toy, pos: noun, gender: f, def: lódra, pl: lódra, pic: teddy-bear }
-      - { id: wp07weih, sq: parfúm, en: perfume, pos: noun, gender: m, def: parfúmi, pl: parfúme }
-      - { id: wqspdi8n, sq: çokollátë, en: chocolate, pos: noun, gender: f, def: çokolláta, pl: çokolláta, pic: chocolate-bar }
-      - { id: weez0ptn, sq: i veçántë, en: special, pos: adjective, fem: e veçántë }
-  - id: l5u2d15q
+      - { id: wflm07l4, sq: dhurój, en: I give (as a gift), pos: verb, past: dhuróva, part: dhurúar, pic: wrapped-gift }
+      - { id: wcu26re3, sq: u, sense: them, en: to them, pos: pronoun }
+      - { id: won15ulc, sq: lódër, en: toy, pos: noun, gender: f, def: lódra, pl: lódra, pic: teddy-bear }
+      - { id: wtlpgja8, sq: parfúm, en: perfume, pos: noun, gender: m, def: parfúmi, pl: parfúme }
+      - { id: wd3u532y, sq: çokollátë, en: chocolate, pos: noun, gender: f, def: çokolláta, pl: çokolláta, pic: chocolate-bar }
+      - { id: w8ett3ur, sq: i veçántë, en: special, pos: adjective, fem: e veçántë }
+    sentences:
+      - id: sswz4sw8
+        sq: I{him} dhurova Erës një lodër.
+        en: I gave Era a toy as a present.
+        also:
+          - (Unë) i (dhurova|bëra dhuratë) (Erës një lodër|një lodër Erës).
+          - Erës i (dhurova|bëra dhuratë) një lodër.
+          - (Unë) i dhashë Erës një lodër (si) dhuratë.
+        gap: Erës / Era / Erën
+      - id: s13pbkxl
+        sq: Çfarë t'i blejmë mamasë për ditëlindje?
+        en: What shall we buy Mum for her birthday?
+        also:
+          - Çfarë (do) t'i blejmë (mamasë|mamit|nënës) për ditëlindje?
+          - (Mamasë|Mamit|Nënës) çfarë (do) t'i blejmë për ditëlindje?
+      - id: s19ht970
+        sq: Arbeni i{him} bleu Emës një parfum.
+        en: Arben bought Ema a perfume.
+        also:
+          - Arbeni i bleu një parfum Emës.
+          - Arbeni bleu një parfum për Emën.
+        gap: i / e / u
+      - id: sn6bngox
+        sq: U{them} solla fëmijëve ca çokollata.
+        en: I brought the children some chocolates.
+        also:
+          - (Unë) u (solla|prura) fëmijëve (ca|disa) çokollata.
+          - (Unë) u (solla|prura) (ca|disa) çokollata fëmijëve.
+          - Fëmijëve u solla (ca|disa) çokollata.
+        gap: U / E / Na
+      - id: spt7a7fr
+        sq: Dua t'i dhuroj gjyshit diçka të veçantë.
+        en: I want to give Grandad something special.
+        also:
+          - (Unë) dua t'i (dhuroj|jap) (gjyshit diçka të veçantë|diçka të veçantë gjyshit).
+          - Gjyshit dua t'i (dhuroj|jap) diçka të veçantë.
+      - id: shjpgbug
+        sq: Asaj nuk i{him} pëlqen ky parfum.
+        en: She doesn't like this perfume.
+        also:
+          - Nuk i pëlqen ky parfum.
+          - Ky parfum nuk i pëlqen (asaj).
+          - (Ajo) nuk e pëlqen këtë parfum.
+      - id: s5v6xhq6
+        sq: Atyre u{them} pëlqejnë lodrat e reja.
+        en: They like the new toys.
+        also:
+          - U pëlqejnë lodrat e reja.
+          - Lodrat e reja u pëlqejnë (atyre).
+          - (Ata|Ato) i pëlqejnë lodrat e reja.
+  - id: ltdjbo6a
     title: Invitations
     words:
-      - { id: wplrdb6t, sq: kartolínë, en: greetings card; postcard, pos: noun, gender: f, def: kartolína, pl: kartolína }
-      - { id: w2dolrwf, sq: zarf, en: envelope, pos: noun, gender: m, def: zárfi, pl: zárfe, pic: envelope }
-      - { id: w4v7vyvp, sq: ftésë, en: invitation, pos: noun, gender: f, def: ftésa, pl: ftésa }
-      - { id: w5j5o918, sq: falënderój, en: I thank, pos: verb, past: falënderóva, part: falënderúar }
-      - { id: w2wdnk7k, sq: i ftúar, en: invited, pos: adjective, fem: e ftúar, note: 'Also a noun: "të ftuarit" are the guests.' }
-      - { id: wcm46qsr, sq: përkét, en: it belongs, pos: verb, past: përkíti, part: përkítur }
-  - id: l4x89rs0
+      - { id: wkg6fko1, sq: kartolínë, en: greetings card; postcard, pos: noun, gender: f, def: kartolína, pl: kartolína }
+      - { id: wyy0gdsf, sq: zarf, en: envelope, pos: noun, gender: m, def: zárfi, pl: zárfe, pic: envelope }
+      - { id: wv7r4md2, sq: ftésë, en: invitation, pos: noun, gender: f, def: ftésa, pl: ftésa }
+      - { id: w2w3msjn, sq: falënderój, en: I thank, pos: verb, past: falënderóva, part: falënderúar }
+      - { id: w5hqjn2y, sq: i ftúar, en: invited, pos: adjective, fem: e ftúar, note: 'Also a noun: "të ftuarit" are the guests.' }
+      - { id: w7yirafa, sq: përkét, en: it belongs, pos: verb, past: përkíti, part: përkítur }
+    sentences:
+      - id: s1fwagwn
+        sq: I{him} shkrova gjyshes një kartolinë.
+        en: I wrote Grandma a card.
+        also:
+          - (Unë) i shkrova (gjyshes një kartolinë|një kartolinë gjyshes).
+          - Gjyshes i shkrova një kartolinë.
+        gap: gjyshes / gjyshja / gjyshen
+      - id: sf4kyo7i
+        sq: Ju falënderoj për ftesën.
+        en: I thank you (polite) for the invitation.
+        also:
+          - Unë ju falënderoj për ftesën.
+          - (Ju) faleminderit për ftesën.
+      - id: sv11mfbi
+        sq: U{them} dërguam ftesa edhe fqinjëve.
+        en: We sent invitations to the neighbours too.
+        also:
+          - (Ne) u (dërguam|çuam) ftesa edhe (fqinjëve|komshinjve).
+          - Edhe (fqinjëve|komshinjve) u (dërguam|çuam) ftesa.
+        gap: fqinjëve / fqinjët / fqinjit
+      - id: sbavxokt
+        sq: Kujt i{him} përket ky zarf?
+        en: Who does this envelope belong to?
+        also:
+          - Ky zarf kujt i përket?
+          - I kujt është ky zarf?
+        gap: Kujt / Kush / Kë
+      - id: sj3pivct
+        sq: Edhe ti je e ftuar në festë.
+        en: You're invited to the party too.
+        also:
+          - (Edhe ti je (i|e) ftuar|Je (i|e) ftuar edhe ti) në festë.
+          - Edhe ju jeni (i|e|të) ftuar në festë.
+      - id: sae8w5gd
+        sq: E{it} futa kartolinën në zarf.
+        en: I put the card in the envelope.
+        also:
+          - (Unë) (e) (futa|vura|vendosa) kartolinën në zarf.
+          - Kartolinën e (futa|vura) në zarf.
+      - id: s5b0qwhm
+        sq: Kjo shtëpi i{him} përket familjes së Arbenit.
+        en: This house belongs to Arben's family.
+        also:
+          - Kjo shtëpi është e familjes së Arbenit.
+  - id: lvw3hmad
     title: Don't tell her!
     words:
-      - { id: wfzt0n1p, sq: surprízë, en: surprise, pos: noun, gender: f, def: surpríza, pl: surpríza, pic: astonished-face }
-      - { id: wxim1eg5, sq: sekrét, en: secret, pos: noun, gender: m, def: sekréti, pl: sekréte, pic: shushing-face }
-      - { id: wqs6jjyh, sq: fsheh, en: I hide (something), pos: verb, past: fshéha, part: fshéhur }
-      - { id: wf9qfuhg, sq: zbulój, en: I discover; I find out, pos: verb, past: zbulóva, part: zbulúar }
-      - { id: w2siep7m, sq: gënjéj, en: I tell a lie, pos: verb, past: gënjéva, part: gënjýer, pic: lying-face }
-      - { id: wmubuxge, sq: hë, en: "well?; go on", pos: interjection }
-  - id: l85t0f4c
+      - { id: wxqkt6sr, sq: surprízë, en: surprise, pos: noun, gender: f, def: surpríza, pl: surpríza, pic: astonished-face }
+      - { id: wwyxgdm3, sq: sekrét, en: secret, pos: noun, gender: m, def: sekréti, pl: sekréte, pic: shushing-face }
+      - { id: w2wioyp7, sq: fsheh, en: I hide (something), pos: verb, past: fshéha, part: fshéhur }
+      - { id: wvnqsab2, sq: zbulój, en: I discover; I find out, pos: verb, past: zbulóva, part: zbulúar }
+      - { id: wx7bxn7t, sq: gënjéj, en: I tell a lie, pos: verb, past: gënjéva, part: gënjýer, pic: lying-face }
+      - { id: wy270atr, sq: hë, en: "well?; go on", pos: interjection }
+    sentences:
+      - id: slkbc1nc
+        sq: Mos i{him} thuaj Dritës, është sekret!
+        en: Don't tell Drita, it's a secret!
+        also:
+          - Mos (i|ia) (thuaj|thoni|trego|tregoni) Dritës, është (një) sekret!
+        gap: Dritës / Drita / Dritën
+      - id: sjev9gzz
+        sq: Po{ing} u{them} bëjmë prindërve një surprizë.
+        en: We're giving our parents a surprise.
+        also:
+          - (Ne) po u bëjmë (prindërve (tanë) një surprizë|një surprizë prindërve (tanë)).
+          - Prindërve po u bëjmë një surprizë.
+        gap: u / e / na
+      - id: sjvx8war
+        sq: Ku e{it} fshehe dhuratën?
+        en: Where did you hide the present?
+        also:
+          - (Ti) ku e fshehe dhuratën?
+          - (Ju) ku e fshehët dhuratën?
+          - Dhuratën ku e (fshehe|fshehët)?
+      - id: sejeigys
+        sq: Hë, çfarë i{him} the atij?
+        en: Well, what did you tell him?
+        also:
+          - (Hë|Epo), (çfarë i|ç'i) (the|thatë) (atij)?
+        gap: atij / ai / atë
+      - id: shn6d82o
+        sq: Era{name} e{it} zbuloi menjëherë sekretin tonë.
+        en: Era discovered our secret straight away.
+        also:
+          - Era (e) zbuloi (menjëherë sekretin tonë|sekretin tonë menjëherë).
+      - id: s6qf81mu
+        sq: Nuk e{it} gënjej dot mamanë.
+        en: I can't lie to Mum.
+        also:
+          - (Unë) nuk (e gënjej dot|mund ta gënjej) (mamanë|mamin|nënën).
+          - (Mamanë|Mamin|Nënën) nuk (e gënjej dot|mund ta gënjej).
+      - id: soqm2c3h
+        sq: Nuk i{him} tregova askujt për surprizën.
+        en: I didn't tell anyone about the surprise.
+        also:
+          - (Unë) nuk i (tregova|thashë) (askujt|njeriu|asnjeriu) për surprizën.
+          - Askujt nuk i (tregova|thashë) për surprizën.
+  - id: lumfcth6
     title: Make a wish
     words:
-      - { id: wvk4dpzt, sq: qirí, en: candle, pos: noun, gender: m, def: qiríri, pl: qirínj, pic: candle }
-      - { id: w2biul25, sq: fryj, en: I blow, pos: verb, past: frýva, part: frýrë, pic: wind-face }
-      - { id: wv4frxng, sq: tullumbáce, en: balloon, pos: noun, gender: f, def: tullumbácja, pl: tullumbáce, pic: balloon }
-      - { id: w8kylg2l, sq: dëshírë, en: wish, pos: noun, gender: f, def: dëshíra, pl: dëshíra }
-      - { id: wqlzt3pp, sq: festój, en: I celebrate, pos: verb, past: festóva, part: festúar, pic: partying-face }
-      - { id: wggzf26s, sq: edhé njëqínd, en: many happy returns, pos: phrase, note: 'Literally "another hundred".' }
-  - id: llboybsy
+      - { id: wrae0xbv, sq: qirí, en: candle, pos: noun, gender: m, def: qiríri, pl: qirínj, pic: candle }
+      - { id: wjyc3n84, sq: fryj, en: I blow, pos: verb, past: frýva, part: frýrë, pic: wind-face }
+      - { id: wb7p46x2, sq: tullumbáce, en: balloon, pos: noun, gender: f, def: tullumbácja, pl: tullumbáce, pic: balloon }
+      - { id: wptygus7, sq: dëshírë, en: wish, pos: noun, gender: f, def: dëshíra, pl: dëshíra }
+      - { id: wx58kpwm, sq: festój, en: I celebrate, pos: verb, past: festóva, part: festúar, pic: partying-face }
+      - { id: wo54g0p0, sq: edhé njëqínd, en: many happy returns, pos: phrase, note: 'Literally "another hundred".' }
+    sentences:
+      - id: sn6l7wcn
+        sq: Gëzuar ditëlindjen, edhe njëqind!
+        en: Happy birthday, many happy returns!
+        also:
+          - (Gëzuar ditëlindjen|Urime ditëlindjen|Urime për ditëlindjen), (edhe njëqind|u bëfsh njëqind)!
+      - id: stcnrepp
+        sq: Sot festojmë ditëlindjen e{of} gjyshit.
+        en: Today we're celebrating Grandad's birthday.
+        also:
+          - Sot (ne) (po) festojmë ditëlindjen e gjyshit.
+          - (Ne) (po) festojmë ditëlindjen e gjyshit sot.
+      - id: skciqmc6
+        sq: Leo fryu pesëdhjetë tullumbace.
+        en: Leo blew up fifty balloons.
+      - id: s55cy9mx
+        sq: Era{name} mendoi një dëshirë dhe u{them} fryu qirinjve.
+        en: Era thought of a wish and blew on the candles.
+        also:
+          - Era mendoi një dëshirë (dhe|e) (u fryu qirinjve|i fryu qirinjtë|fryu qirinjtë).
+        gap: qirinjve / qiriri / qiririn
+      - id: sl2lhkli
+        sq: I{him} dhashë djalit një tullumbace të kuqe.
+        en: I gave the boy a red balloon.
+        also:
+          - (Unë) i dhashë djalit një tullumbace të kuqe.
+          - (Unë) i dhashë një tullumbace të kuqe djalit.
+          - Djalit i dhashë një tullumbace të kuqe.
+        gap: djalit / djali / djalin
+      - id: s8kzky5m
+        sq: Tortës i{him} mungon një qiri.
+        en: The cake is missing one candle.
+        also:
+          - I mungon një qiri tortës.
+          - Në tortë mungon një qiri.
+        gap: Tortës / Torta / Tortën
+      - id: sdg1chdm
+        sq: Ku ke dëshirë ta festosh?
+        en: Where would you like to celebrate it?
+        also:
+          - Ku (ke dëshirë|dëshiron|do|ke qejf) ta festosh?
+          - Ku (keni dëshirë|dëshironi|doni|keni qejf) ta festoni?
+  - id: lrtl8mzv
     title: It's my treat
     words:
-      - { id: wdym05i0, sq: qerás, en: I treat (to a drink or a sweet), pos: verb, past: qerása, part: qerásur }
-      - { id: wdum22fv, sq: ofrój, en: I offer, pos: verb, past: ofróva, part: ofrúar }
-      - { id: wfe9vie5, sq: cópë, en: piece, pos: noun, gender: f, def: cópa, pl: cópa, pic: shortcake }
-      - { id: wa70c1iq, sq: ndaj, en: I share; I divide, pos: verb, past: ndáva, part: ndárë }
-      - { id: wq836apy, sq: karaméle, en: sweet (in a wrapper), pos: noun, gender: f, def: karamélja, pl: karaméle, pic: candy }
-      - { id: wew1ctd5, sq: secíli, en: each one, pos: pronoun, note: 'The feminine is "secila".' }
-  - id: lz1hqw15
+      - { id: wy7estn0, sq: qerás, en: I treat (to a drink or a sweet), pos: verb, past: qerása, part: qerásur }
+      - { id: wa6iaxg8, sq: ofrój, en: I offer, pos: verb, past: ofróva, part: ofrúar }
+      - { id: wxflnsxu, sq: cópë, en: piece, pos: noun, gender: f, def: cópa, pl: cópa, pic: shortcake }
+      - { id: w7z1ivhl, sq: ndaj, en: I share; I divide, pos: verb, past: ndáva, part: ndárë }
+      - { id: w9atj54g, sq: karaméle, en: sweet (in a wrapper), pos: noun, gender: f, def: karamélja, pl: karaméle, pic: candy }
+      - { id: wt3xcd5t, sq: secíli, en: each one, pos: pronoun, note: 'The feminine is "secila".' }
+    sentences:
+      - id: sxn6bxkt
+        sq: Sot ju qeras unë!
+        en: Today I'm treating you (plural)!
+        also:
+          - Sot (unë) (po) ju qeras!
+          - Sot po ju qeras unë!
+          - (Po) ju qeras unë sot!
+          - (Unë) (po) ju qeras sot!
+      - id: sjg1lu05
+        sq: Drita{name} u{them} ofroi mysafirëve karamele.
+        en: Drita offered the guests sweets.
+        also:
+          - Drita u ofroi karamele (mysafirëve|miqve|të ftuarve).
+          - Drita u ofroi (miqve|të ftuarve) karamele.
+        gap: mysafirëve / mysafirët / mysafirit
+      - id: s3hv3glt
+        sq: I{him} lamë{lë} Arbenit një copë tortë.
+        en: We left Arben a piece of cake.
+        also:
+          - (Ne) i lamë (Arbenit një copë (tortë|torte)|një copë (tortë|torte) Arbenit).
+          - Arbenit i lamë një copë (tortë|torte).
+          - (Ne) lamë një copë tortë për Arbenin.
+        gap: Arbenit / Arbeni / Arbenin
+      - id: s65pjgun
+        sq: Era{name} u{them} ndau karamele shoqeve.
+        en: Era shared out sweets to her friends.
+        also:
+          - Era u ndau karamele (shokëve|miqve|shoqeve të saj).
+          - Era u ndau (shoqeve|shokëve|miqve) karamele.
+      - id: skvp7kqa
+        sq: Secili mori nga një copë.
+        en: Each one took a piece.
+        also:
+          - (Secili|Secila) mori (nga) një copë.
+      - id: sph29v5i
+        sq: Çfarë mund t'ju ofroj?
+        en: What can I offer you (polite)?
+        also:
+          - Ç'mund t'ju ofroj?
+          - Çfarë t'ju ofroj?
+          - Me çfarë (mund) t'ju qeras?
+      - id: s52va5cx
+        sq: Goni i{him} solli secilit nga një kafe{coffee}.
+        en: Goni brought each one a coffee.
+        also:
+          - Goni i solli (secilit|secilës) (nga) një kafe.
+          - Goni i solli (nga) një kafe (secilit|secilës).
+        gap: secilit / secili / secilin
+  - id: lly6uz3y
     title: Just what I wanted
     words:
-      - { id: wlxjeird, sq: përqafój, en: I hug, pos: verb, past: përqafóva, part: përqafúar, pic: people-hugging }
-      - { id: w1d2hsoa, sq: puth, en: I kiss, pos: verb, past: pútha, part: púthur, pic: face-blowing-a-kiss }
-      - { id: w50p3d13, sq: meritój, en: I deserve, pos: verb, past: meritóva, part: meritúar }
-      - { id: wodep3vd, sq: i përsósur, en: perfect, pos: adjective, fem: e përsósur }
-      - { id: w5meelw2, sq: i kënáqur, en: pleased; satisfied, pos: adjective, fem: e kënáqur, pic: smiling-face-with-smiling-eyes }
-      - { id: w5uf8weg, sq: natyrísht, en: naturally; of course, pos: adverb, also: [sigurisht] }
+      - { id: wkmc3dxk, sq: përqafój, en: I hug, pos: verb, past: përqafóva, part: përqafúar, pic: people-hugging }
+      - { id: wl2il272, sq: puth, en: I kiss, pos: verb, past: pútha, part: púthur, pic: face-blowing-a-kiss }
+      - { id: wnj4kkox, sq: meritój, en: I deserve, pos: verb, past: meritóva, part: meritúar }
+      - { id: wi8p6sh6, sq: i përsósur, en: perfect, pos: adjective, fem: e përsósur }
+      - { id: wvxukc94, sq: i kënáqur, en: pleased; satisfied, pos: adjective, fem: e kënáqur, pic: smiling-face-with-smiling-eyes }
+      - { id: wro97rzg, sq: natyrísht, en: naturally; of course, pos: adverb, also: [ sigurisht ] }
+    sentences:
+      - id: sknkct8r
+        sq: Kjo dhuratë është e përsosur!
+        en: This present is perfect!
+        also:
+          - Kjo dhuratë është perfekte!
+      - id: sbmio27u
+        sq: Ema e{it} përqafoi Dritën dhe i{him} dha lulet.
+        en: Ema hugged Drita and gave her the flowers.
+        also:
+          - Ema (e) përqafoi Dritën (dhe|e) (i|ia) dha lulet.
+        gap: i / u / na
+      - id: suaq4loa
+        sq: Gjyshja më{me} puthi në faqe.
+        en: Grandma kissed me on the cheek.
+        also:
+          - Gjyshja më puthi mua në faqe.
+      - id: s4knxh1p
+        sq: Natyrisht që e{it} meriton!
+        en: Of course you deserve it!
+        also:
+          - (Natyrisht|Sigurisht) (që) ((ti) e meriton|(ju) e meritoni)!
+      - id: s8hqw9zr
+        sq: A je e kënaqur me dhuratën?
+        en: Are you pleased with the present?
+        also:
+          - (A) (je|jeni) (i|e) kënaqur (me dhuratën|nga dhurata)?
+          - (A) jeni të kënaqur (me dhuratën|nga dhurata)?
+      - id: sj9qlbxf
+        sq: Festa u{them} pëlqeu të gjithëve.
+        en: Everyone liked the party.
+        also:
+          - Të gjithëve u pëlqeu festa.
+          - Të gjithë e pëlqyen festën.
+        gap: u / e / më
+      - id: sk447zv5
+        sq: Natyrisht, babait i{him} dhuruam sërish çorape.
+        en: Naturally, we gave Dad socks again.
+        also:
+          - (Natyrisht|Sigurisht), (babait|babit) i (dhuruam|dhamë) (sërish|përsëri|prapë) çorape.
+          - (Natyrisht|Sigurisht), (ne) i (dhuruam|dhamë) (babait|babit) ((sërish|përsëri|prapë) çorape|çorape (sërish|përsëri|prapë)).
+        gap: babait / babai / babanë
+story:
+  title: The surprise
+  scene: It is Drita's birthday. The family is whispering outside her kitchen.
+  lines:
+    - who: ema
+      sq: Festa është sonte. Dritës nuk i{him} thatë gjë, apo jo?
+      en: The party is tonight. You didn't tell Drita anything, did you?
+    - who: arben
+      sq: Natyrisht që jo! I{him} thashë vetëm Gonit.
+      en: Of course not! I only told Goni.
+    - who: era
+      sq: Dhe Goni u{them} tha vetëm kushërinjve.
+      en: And Goni only told his cousins.
+    - who: ema
+      sq: Ai ka dyzet kushërinj! Po{but} ti, Era, kujt i{him} the?
+      en: He has forty cousins! And you, Era, who did you tell?
+    - who: era
+      sq: Askujt. Vetëm mësueses dhe shoqeve.
+      en: Nobody. Only my teacher and my friends.
+    - who: arben
+      sq: Po{ing} vjen mami! Ku t'i fsheh tullumbacet?
+      en: Mum's coming! Where shall I hide the balloons?
+    - who: drita
+      sq: Hë, çfarë po{ing} bëni këtu?
+      en: Well, what are you doing here?
+    - who: ema
+      sq: Asgjë! Nuk po{ing} të{you} bëjmë asnjë surprizë.
+      en: Nothing! We're not giving you any surprise.
+    - who: drita
+      sq: Ema, zemër, ti nuk di të{to} gënjesh. Sa njerëz ftuat?
+      en: Ema, dear, you don't know how to lie. How many people did you invite?
+    - who: ema
+      sq: Dhjetë. U{them} porosita pica.
+      en: Ten. I ordered them pizzas.
+    - who: drita
+      sq: Do të vijnë gjashtëdhjetë. Bëra pesë byrekë, dy pula dhe tortën.
+      en: Sixty are coming. I've made five byreks, two chickens and the cake.
+    - who: arben
+      sq: Mami, gatove vetë për surprizën tënde?
+      en: Mum, you cooked for your own surprise?
+    - who: drita
+      sq: Mysafirëve nuk u{them} jap pica unë. Tani, në çfarë ore{orë} duhet të{to} qaj?
+      en: I don't give guests pizzas. Now, what time do I have to cry?
+glosses:
+  - { id: wz7j9jow, sq: balónë, en: kite; balloon (Kosovo), pos: noun, gender: f, def: balóna }
+  - { id: w9onws3b, sq: pícë, en: pizza, pos: noun, gender: f, def: píca, pl: píca }
+forms:
+  pëlqej: { pëlqéjnë: they please (someone likes them) }
+  dërgoj: { dërgúam: we sent }
+  vij: { víjnë: they come }
+  them: { thúaj: say; tell (command) }
+  jap: { dha: he/she gave }
+  telefonoj: { telefonóve: you phoned }
+  fsheh: { fshéhe: you hid }
+  zbuloj: { zbulói: he/she discovered }
+  festoj: { festójmë: we celebrate, festósh: (that) you celebrate }
+  fryj: { frýu: he/she blew }
+  mendoj: { mendói: he/she thought }
+  ofroj: { ofrói: he/she offered }
+  ndaj: { ndáu: he/she shared out }
+  sjell: { sólli: he/she brought }
+  përqafoj: { përqafói: he/she hugged }
+  puth: { púthi: he/she kissed }
+  meritoj: { meritón: you deserve; he/she deserves }
+  gënjej: { gënjésh: (that) you tell a lie }
+  gatuaj: { gatóve: you cooked }
+  mama: { mamánë: Mum (object) }
+  fqinj: { fqínjëve: "(of, to) the neighbours" }
+  yt: { të́nde: your (feminine object) }
+  ynë: { tónë: "our (object; of, to)" }
+  ai: { atíj: to him; of that }
+  ajo: { asáj: to her; of that }
+  ata: { atýre: to them; of those }
+  ne: { néve: to us }
+  ju: { júve: to you (polite or plural) }
+  askush: { askújt: to nobody; (not) to anyone }
+  secili: { secílit: "(of, to) each one" }
+  të gjithë: { të gjíthëve: "(of, to) everyone" }
+  prind: { príndërve: "(of, to) the parents" }
+  karamele: { karamélet: the sweets }
+  ditëlindje: { ditëlíndjen: the birthday (object) }
+  lodër: { lódrat: the toys }
+  ftesë: { ftésën: the invitation (object) }
+  kartolinë: { kartolínën: the card (object) }
+  familje: { famíljes: "(of, to) the family" }
+  dhuratë: { dhurátën: the present (object) }
+  sekret: { sekrétin: the secret (object) }
+  surprizë: { surprízën: the surprise (object) }
+  qiri: { qirínjve: "(of, to) the candles" }
+  djalë: { djálit: "(of, to) the boy" }
+  tortë: { tórtës: "(of, to) the cake", tórtën: the cake (object) }
+  mysafir: { mysafírëve: "(of, to) the guests" }
+  shoqe: { shóqeve: "(of, to) the friends (girls or women)" }
+  baba: { babáit: "(of, to) Dad" }
+  kushëri: { kushërínjve: "(of, to) the cousins" }
+  tullumbace: { tullumbácet: the balloons }
+  dhuroj: { dhurúam: we gave (as a gift) }
+  dritë: { drítën: the light (object) }
+names: [ Drítën ]
