@@ -1,4 +1,4 @@
-// The libraries' own stand-ins for their native halves.
+// Stand-ins for the libraries' native halves.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -17,3 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-audio', () => require('./silentAudio'));
+// An icon would otherwise load its font, and draw again after its test has ended.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
