@@ -50,7 +50,13 @@ export function buildUnits(course, lexicon, media) {
     const items = lessonItems(material, seededRandom(id));
     history.push(material);
     for (const span of newFormsIn(sentences)) formsMet.add(formKey(span));
-    return { id, title, sentences, items };
+    // A recycled sentence makes the same item in two lessons.
+    return {
+      id,
+      title,
+      sentences,
+      items: items.map((item) => ({ ...item, id: `${id}-${item.id}` })),
+    };
   }
 
   return course.units.map((unit) => {
