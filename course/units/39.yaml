@@ -2,17 +2,61 @@ id: uqp4tpfa
 title: By the sea
 titleSq: Pranë detit
 pic: beach-with-umbrella
-reasons: [travel]
+reasons: [ travel ]
 lessons:
   - id: lsmkjrfl
     title: On the beach
     words:
       - { id: wnujm6yl, sq: plazh, en: beach, pos: noun, gender: m, def: plázhi, pl: plázhe, pic: beach-with-umbrella }
       - { id: w3pe94e7, sq: rë́rë, en: sand, pos: noun, gender: f, def: rë́ra }
-      - { id: wfhjl6qq, sq: válë, en: wave, pos: noun, gender: f, def: vála, pl: válë, pic: water-wave, also: [dallgë] }
+      - { id: wfhjl6qq, sq: válë, en: wave, pos: noun, gender: f, def: vála, pl: válë, pic: water-wave, also: [ dallgë ] }
       - { id: w3774eqc, sq: breg, en: shore; bank (of a river), pos: noun, gender: m, def: brégu, pl: brígje }
       - { id: w9250n7x, sq: dúke, en: while (doing); by (doing), pos: particle }
       - { id: webxfjhi, sq: guáskë, en: shell, pos: noun, gender: f, def: guáska, pl: guáska, pic: spiral-shell }
+    sentences:
+      - id: ser6fy1c
+        sq: Jemi duke shkuar në plazh.
+        en: We are going to the beach.
+        also:
+          - (Ne) (jemi duke shkuar|po shkojmë|po ikim) në plazh.
+        gap: shkuar / shkojmë / shkuam
+      - id: sy5pm4cq
+        sq: Fëmijët janë duke luajtur me rërë.
+        en: The children are playing with sand.
+        also:
+          - Fëmijët po luajnë me rërë.
+        gap: luajtur / luajnë / luan
+      - id: snl53wd3
+        sq: Sot deti ka valë të mëdha.
+        en: The sea has big waves today.
+        also:
+          - Sot deti ka dallgë të mëdha.
+          - Deti (sot ka|ka sot) (valë|dallgë) të mëdha.
+          - Deti ka (valë|dallgë) të mëdha sot.
+      - id: s655tovq
+        sq: Duke ecur në breg, gjeta një guaskë.
+        en: While walking on the shore, I found a shell.
+        also:
+          - (Unë) gjeta një guaskë duke (ecur|shëtitur) në breg.
+          - (Ndërsa|Kur|Teksa) (po) ecja në breg, gjeta një guaskë.
+        gap: Duke / Pa / Nga
+      - id: sjubo7vy
+        sq: Era{name} erdhi duke vrapuar nga plazhi.
+        en: Era came running from the beach.
+        also:
+          - Era erdhi nga plazhi (duke vrapuar|me vrap).
+          - Era erdhi me vrap nga plazhi.
+      - id: s7u6o56p
+        sq: Rëra është shumë e nxehtë në drekë.
+        en: The sand is very hot at lunchtime.
+        also:
+          - Në drekë rëra është shumë e nxehtë.
+      - id: ssilugm3
+        sq: E{it} kaluam mëngjesin duke mbledhur{mbledh} guaska.
+        en: We spent the morning collecting shells.
+        also:
+          - (Ne) (e) kaluam (mëngjesin|paraditen) duke mbledhur guaska.
+          - Mëngjesin e kaluam duke mbledhur guaska.
   - id: lboh410d
     title: Sun and shade
     words:
@@ -22,6 +66,48 @@ lessons:
       - { id: wwlz6dtq, sq: krem, en: cream; lotion, pos: noun, gender: m, def: krémi, pl: krémra, pic: lotion-bottle }
       - { id: wm22xgra, sq: dígjem, en: I get burnt, pos: verb, past: u dógja, part: djégur, pic: hot-face }
       - { id: wh2ycand, sq: nxíhem, en: I get a tan, pos: verb, past: u nxíva, part: nxírë }
+    sentences:
+      - id: sq6q8dto
+        sq: Sa kushtojnë dy shezlongë dhe një çadër?
+        en: How much are two sunloungers and an umbrella?
+        also:
+          - Sa (kushtojnë|bëjnë|janë) dy shezlongë (dhe|e|me) një çadër?
+      - id: s5mtbn0e
+        sq: Mos dil në diell pa{pa} vënë krem.
+        en: Don't go out in the sun without putting on cream.
+        also:
+          - Mos (dil|dilni) në diell pa (vënë|vendosur|u lyer me) krem.
+        gap: pa / duke / me
+      - id: skemddnt
+        sq: Unë nuk nxihem, vetëm digjem.
+        en: I don't tan, I only burn.
+        also:
+          - (Unë) nuk nxihem, (unë) (vetëm|veç|thjesht) digjem.
+      - id: sg227bhi
+        sq: Më{me} duhen rroba banje të reja.
+        en: I need a new swimming costume.
+        also:
+          - (Mua) më duhen (një palë) rroba (banje|banjoje) të reja.
+          - (Unë) kam nevojë për (një palë) rroba banje të reja.
+      - id: sauqzdcg
+        sq: Gjyshi rri në hije duke lexuar gazetën.
+        en: Grandad sits in the shade reading the newspaper.
+        also:
+          - Gjyshi (rri|rri ulur|ulet) në hije (duke lexuar|dhe lexon|e lexon) gazetën.
+        gap: lexuar / lexon / lexoi
+      - id: so0eaxe5
+        sq: U dogja duke fjetur në shezlong.
+        en: I got burnt while sleeping on the sunlounger.
+        also:
+          - (Unë) u dogja (duke fjetur|kur po flija|ndërsa flija|ndërsa po flija) (në|mbi) shezlong.
+          - Duke fjetur në shezlong, u dogja.
+        gap: fjetur / fle / flinte
+      - id: spt4g4ma
+        sq: Arbeni nxihet edhe në hije.
+        en: Arben gets a tan even in the shade.
+        also:
+          - Arbeni nxihet (dhe|madje edhe) në hije.
+          - Edhe në hije Arbeni nxihet.
   - id: l735ttwz
     title: In the water
     words:
@@ -31,6 +117,49 @@ lessons:
       - { id: wzezcotf, sq: mbýtem, en: I drown; I choke, pos: verb, past: u mbýta, part: mbýtur }
       - { id: wnllqt62, sq: i krípur, en: salty, pos: adjective, fem: e krípur, pic: salt }
       - { id: wriu4kkt, sq: lágem, en: I get wet, pos: verb, past: u lága, part: lágur, pic: sweat-droplets }
+    sentences:
+      - id: so2esy1h
+        sq: A është i thellë uji këtu?
+        en: Is the water deep here?
+        also:
+          - (A) është (i thellë uji|uji i thellë) këtu?
+          - (Uji këtu|Këtu uji) (a) është i thellë?
+          - Uji është i thellë këtu?
+      - id: sy4wg631
+        sq: Në Durrës deti është i cekët.
+        en: In Durrës the sea is shallow.
+        also:
+          - Deti (në Durrës është i cekët|është i cekët në Durrës).
+      - id: sn7dt2qa
+        sq: Mos u zhyt pa{pa} parë ku janë gurët.
+        en: Don't dive without seeing where the stones are.
+        also:
+          - Mos u (zhyt|zhytni) pa (parë|shikuar) (se) ku janë gurët.
+        gap: parë / sheh / pashë
+      - id: srfkwbtb
+        sq: Drita{name} noton pa{pa} i{them} lagur flokët.
+        en: Drita swims without getting her hair wet.
+        also:
+          - Drita (noton|bën not) pa (i) lagur flokët.
+        gap: pa / duke / për
+      - id: sjmjntjx
+        sq: Ndihmë, dikush po{ing} mbytet!
+        en: Help, someone is drowning!
+        also:
+          - Ndihmë, (po mbytet dikush|dikush është duke u mbytur|po mbytet një njeri)!
+      - id: s9zm3vju
+        sq: Duke notuar, piva shumë ujë të kripur.
+        en: While swimming, I drank a lot of salty water.
+        also:
+          - (Unë) piva shumë ujë të kripur (duke notuar|kur po notoja|ndërsa notoja).
+          - (Kur|Ndërsa) (po) notoja, piva shumë ujë të kripur.
+        gap: notuar / notoj / notova
+      - id: sq4a7gey
+        sq: U lagëm duke pritur autobusin.
+        en: We got wet waiting for the bus.
+        also:
+          - (Ne) u lagëm (duke pritur|kur po prisnim|ndërsa prisnim) autobusin.
+          - Duke pritur autobusin, u lagëm.
   - id: l4h4o6u9
     title: A boat trip
     words:
@@ -40,15 +169,99 @@ lessons:
       - { id: w45cm23d, sq: port, en: port; harbour, pos: noun, gender: m, def: pórti, pl: pórte, pic: anchor }
       - { id: wosj13sh, sq: peshkatár, en: fisherman, pos: noun, gender: m, def: peshkatári, pl: peshkatárë, pic: fishing-pole }
       - { id: wz6zh9bi, sq: i káltër, en: sky blue, pos: adjective, fem: e káltër }
+    sentences:
+      - id: sr5tr5wi
+        sq: Kemi ardhur këtu për të pushuar.
+        en: We have come here to rest.
+        also:
+          - (Ne) (kemi ardhur|erdhëm) këtu (për të pushuar|të pushojmë|që të pushojmë|për t'u çlodhur).
+        gap: pushuar / pushojmë / pushuam
+      - id: s60k9j8z
+        sq: Anija është duke hyrë në port.
+        en: The ship is entering the port.
+        also:
+          - Anija po (hyn|futet) në port.
+          - Anija është duke u futur në port.
+        gap: duke / pa / për
+      - id: sb5cgm49
+        sq: Morëm një varkë për të shkuar në ishull.
+        en: We took a boat to go to the island.
+        also:
+          - (Ne) morëm një varkë (për të shkuar|që të shkonim|që të shkojmë) (në ishull|tek ishulli).
+          - Për të shkuar në ishull, morëm një varkë.
+        gap: shkuar / shkojmë / shkuam
+      - id: shxj9cbz
+        sq: Uji rreth ishullit është i kaltër.
+        en: The water around the island is sky blue.
+        also:
+          - Uji (rreth|përreth|rrotull) ishullit është (i kaltër|bojëqielli).
+          - (Rreth|Përreth) ishullit uji është i kaltër.
+      - id: saff1iiu
+        sq: Peshkatarët zgjohen herët për të dalë në det.
+        en: The fishermen wake early to go out to sea.
+        also:
+          - Peshkatarët (zgjohen|ngrihen|çohen) herët (për të dalë|që të dalin) në det.
+      - id: sihju2qx
+        sq: A keni diçka për të pirë?
+        en: Have you got something to drink?
+        also:
+          - (A) (ke|keni) (diçka|ndonjë gjë|gjë) për të pirë?
+      - id: sgjz6u1h
+        sq: Zbritëm në port për të parë anijet.
+        en: We went down to the port to see the ships.
+        also:
+          - (Ne) zbritëm (në port|te porti) (për të parë|për të shikuar|që të shihnim|të shihnim) anijet.
   - id: lhd0xq4l
     title: Fresh from the grill
     words:
       - { id: wli5my92, sq: mídhje, en: mussel, pos: noun, gender: f, def: mídhja, pl: mídhje, pic: oyster }
       - { id: wwvgjj9v, sq: karkaléc, en: prawn, pos: noun, gender: m, def: karkaléci, pl: karkaléca, pic: shrimp, note: 'In full "karkalec deti". On land it is a grasshopper.' }
       - { id: wh099gt3, sq: oktapód, en: octopus, pos: noun, gender: m, def: oktapódi, pl: oktapódë, pic: octopus }
-      - { id: wq1hg2nx, sq: zgárë, en: grill, pos: noun, gender: f, def: zgára, pl: zgára, also: [skarë] }
+      - { id: wq1hg2nx, sq: zgárë, en: grill, pos: noun, gender: f, def: zgára, pl: zgára, also: [ skarë ] }
       - { id: wisvyds1, sq: shijój, en: I enjoy; I savour, pos: verb, past: shijóva, part: shijúar, pic: face-savoring-food }
       - { id: wgo4ekn8, sq: shalqí, en: watermelon, pos: noun, gender: m, def: shalqíri, pl: shalqínj, pic: watermelon }
+    sentences:
+      - id: shpsppxm
+        sq: Një oktapod në zgarë, ju lutem.
+        en: One grilled octopus, please.
+        also:
+          - Një oktapod (në zgarë|zgare|në skarë), (ju|të) lutem.
+          - (Ju|Të) lutem, një oktapod (në zgarë|zgare).
+      - id: s6sikqo2
+        sq: Mos ik nga Saranda pa{pa} provuar midhjet.
+        en: Don't leave Saranda without trying the mussels.
+        also:
+          - Mos (ik|ikni|u largo|u largoni) nga Saranda pa (i) provuar midhjet.
+        gap: provuar / provon / provo
+      - id: snzqzn1i
+        sq: Jam duke qëruar karkalecat.
+        en: I am peeling the prawns.
+        also:
+          - (Unë) (jam duke qëruar|po qëroj|po i qëroj) karkalecat.
+        gap: qëruar / qëroj / qërova
+      - id: s7emxpfp
+        sq: Më{me} duhet një thikë për të prerë shalqirin.
+        en: I need a knife to cut the watermelon.
+        also:
+          - (Më duhet|Kam nevojë për|Dua) një thikë (për të prerë|që të pres|të pres) (shalqirin|shalqinin).
+      - id: syudncu5
+        sq: Ha ngadalë për ta shijuar.
+        en: Eat slowly to enjoy it.
+        also:
+          - Ha ngadalë që ta shijosh.
+          - Hani ngadalë (për ta shijuar|që ta shijoni).
+        gap: shijuar / shijoj / shijova
+      - id: swaqy3wd
+        sq: Në verë{summer} hamë shalqi me djathë.
+        en: In summer we eat watermelon with cheese.
+        also:
+          - (Ne) hamë shalqi me djathë në verë.
+          - (Në verë|Verës|Gjatë verës) (ne) hamë shalqi me djathë.
+      - id: sjw2511p
+        sq: Leo porositi karkaleca pa{pa} pyetur për çmimin.
+        en: Leo ordered prawns without asking about the price.
+        also:
+          - Leo porositi karkaleca (deti) pa pyetur (për çmimin|sa kushtojnë|sa kushtonin).
   - id: l95gfuc5
     title: After sunset
     words:
@@ -58,3 +271,115 @@ lessons:
       - { id: wvkhqt8g, sq: qíell, en: sky, pos: noun, gender: m, def: qíelli, pl: qíej }
       - { id: wy9embzb, sq: i mahnítshëm, en: stunning, pos: adjective, fem: e mahnítshme, pic: star-struck }
       - { id: wt4aduaw, sq: mushkónjë, en: mosquito, pos: noun, gender: f, def: mushkónja, pl: mushkónja, pic: mosquito }
+    sentences:
+      - id: si4o670q
+        sq: Sonte qielli është plot me yje.
+        en: Tonight the sky is full of stars.
+        also:
+          - Sonte qielli është (plot|i mbushur me) yje.
+          - Qielli (sonte) është plot (me) yje.
+          - Qielli është plot (me) yje sonte.
+      - id: so3pkf25
+        sq: Dolëm në ballkon për të parë perëndimin.
+        en: We went out on the balcony to see the sunset.
+        also:
+          - (Ne) dolëm në ballkon (për të parë|për të shikuar|që të shihnim|të shihnim) perëndimin (e diellit).
+        gap: parë / pamë / pashë
+      - id: sdgg0y6h
+        sq: Hëna është duke dalë mbi det.
+        en: The moon is coming out over the sea.
+        also:
+          - Hëna po del mbi det.
+          - Mbi det (po del|është duke dalë) hëna.
+        gap: dalë / del / doli
+      - id: sqymuz0q
+        sq: Pamja nga këtu është e mahnitshme.
+        en: The view from here is stunning.
+        also:
+          - Pamja (nga këtu|prej këtu|që këtej|prej këtej) është (e mahnitshme|mahnitëse).
+          - (Nga këtu|Që këtej) pamja është (e mahnitshme|mahnitëse).
+      - id: s21usdbf
+        sq: Mushkonjat më{me} kanë lënë pa{pa} gjumë.
+        en: The mosquitoes have left me without sleep.
+        also:
+          - Mushkonjat më (lanë|kanë lënë) pa (gjumë|fjetur).
+          - Më lanë pa gjumë mushkonjat.
+      - id: syzw812z
+        sq: Na zuri gjumi duke parë yjet.
+        en: We fell asleep looking at the stars.
+        also:
+          - Na zuri gjumi duke (parë|shikuar) yjet.
+          - Duke (parë|shikuar) yjet, na zuri gjumi.
+        gap: duke / pa / për
+      - id: s4a71sqq
+        sq: Ishte një perëndim i mahnitshëm.
+        en: It was a stunning sunset.
+        also:
+          - (Ishte|Qe) (një) perëndim (dielli) (i mahnitshëm|mahnitës).
+story:
+  title: Two sunloungers
+  scene: August on the coast. Ema and Arben can't find a patch of sand, but they do find Goni.
+  lines:
+    - who: ema
+      sq: Kemi një orë duke kërkuar dy shezlongë. Nuk e{it} shoh as rërën!
+      en: We've been looking for two sunloungers for an hour. I can't even see the sand!
+    - who: goni
+      sq: Doni një plazh bosh? Kam një kushëri peshkatar. Ai di një ishull sekret.
+      en: Do you want an empty beach? I have a cousin who's a fisherman. He knows a secret island.
+    - who: arben
+      sq: Sa kohë duhet për të shkuar atje?
+      en: How long does it take to get there?
+    - who: goni
+      sq: Njëzet minuta me varkë. Por ikni pa{pa} bërë{bëj} zhurmë!
+      en: Twenty minutes by boat. But leave without making a noise!
+    - who: ema
+      sq: Sa ujë i kaltër! Arben, pse janë duke ardhur gjithë këto varka pas nesh?
+      en: What blue water! Arben, why are all these boats coming after us?
+    - who: arben
+      sq: Kanë dalë për të zënë{catch} peshk.
+      en: They've come out to catch fish.
+    - who: ema
+      sq: Me rroba banje dhe me shalqi?
+      en: In swimming costumes, and with watermelon?
+    - who: arben
+      sq: Ja ishulli! Oh, jo. Këtu ka më{more} shumë njerëz se në Tiranë.
+      en: Here's the island! Oh, no. There are more people here than in Tirana.
+    - who: ema
+      sq: Goni, ti the se ishte sekret.
+      en: Goni, you said it was a secret.
+    - who: goni
+      sq: Sekret është! Kushëriri ua thotë të gjithëve, por një nga një.
+      en: It is a secret! My cousin tells everyone, but one at a time.
+    - who: ema
+      sq: Shikoni atë breg përballë. Rërë, hije dhe asnjë njeri. Është i mahnitshëm!
+      en: Look at that shore opposite. Sand, shade and not one person. It's stunning!
+    - who: arben
+      sq: Ema, ai është plazhi ynë. Nga atje erdhëm.
+      en: Ema, that's our beach. That's where we came from.
+    - who: goni
+      sq: Doni të{to} shkoni? Kam një kushëri tjetër. Por është sekret!
+      en: Do you want to go? I have another cousin. But it's a secret!
+forms:
+  nxihem: { nxíhet: he/she gets a tan }
+  zhytem: { u zhyt: dive (after mos); he/she dived }
+  gur: { gúrët: the stones }
+  mbytem: { mbýtet: he/she drowns }
+  lagem: { u lágëm: we got wet }
+  ishull: { íshullit: "the island (of, to, around)" }
+  peshkatar: { peshkatárët: the fishermen }
+  zbres: { zbrítëm: we went down }
+  anije: { aníjet: the ships }
+  midhje: { mídhjet: the mussels }
+  karkalec: { karkalécat: the prawns }
+  pres: { prérë: cut (participle) }
+  shalqi: { shalqírin: the watermelon (object) }
+  çmim: { çmímin: the price (object) }
+  perëndim: { perëndímin: the sunset (object) }
+  mushkonjë: { mushkónjat: the mosquitoes }
+  yll: { ýjet: the stars }
+  rërë: { rë́rën: the sand (object) }
+  iki: { íkni: leave! (polite or plural); you leave }
+  shikoj: { shikóni: look! (polite or plural); you look }
+glosses:
+  - { id: wxt991yy, sq: túe, en: while doing (Kosovo), pos: particle }
+names: [ Saránda ]
