@@ -2,7 +2,7 @@ id: uoap8of5
 title: In the mountains
 titleSq: Në male
 pic: snow-capped-mountain
-reasons: [travel, roots]
+reasons: [ travel, roots ]
 lessons:
   - id: ls3a5ys3
     title: To the top
@@ -11,8 +11,54 @@ lessons:
       - { id: wjqgtqk5, sq: májë, en: peak; tip, pos: noun, gender: f, def: mája, pl: mája, pic: snow-capped-mountain }
       - { id: w1b0zwmd, sq: shteg, en: path; trail, pos: noun, gender: m, def: shtégu, pl: shtígje }
       - { id: whd4y9nr, sq: lugínë, en: valley, pos: noun, gender: f, def: lugína, pl: lugína }
-      - { id: wh97e7xm, sq: udhërrëfýes, en: guide, pos: noun, gender: m, def: udhërrëfýesi, pl: udhërrëfýes, also: [guidë] }
+      - { id: wh97e7xm, sq: udhërrëfýes, en: guide, pos: noun, gender: m, def: udhërrëfýesi, pl: udhërrëfýes, also: [ guidë ] }
       - { id: wg9c7dhc, sq: i lártë, en: high, pos: adjective, fem: e lártë }
+    sentences:
+      - id: s6v6tzop
+        sq: Nëse je i lodhur, pushojmë pak.
+        en: If you are tired, we'll rest a bit.
+        also:
+          - (Nëse|Në qoftë se) (je|jeni) (i|e) lodhur, (do të) (pushojmë|çlodhemi) pak.
+          - Po të jesh (i|e) lodhur, (do të) pushojmë pak.
+          - (Do të) pushojmë pak nëse (je|jeni) (i|e) lodhur.
+        gap: Nëse / Sepse / Kurse
+      - id: scvjvdhr
+        sq: Korabi është mali më{more} i lartë i{of} Shqipërisë.
+        en: Korab is Albania's highest mountain.
+        also:
+          - Mali më i lartë (i Shqipërisë|në Shqipëri) është Korabi.
+          - Korabi është mali më i lartë në Shqipëri.
+      - id: sdw58gdk
+        sq: Ky shteg zbret në luginë.
+        en: This path goes down into the valley.
+        also:
+          - Ky shteg (zbret|të çon|shkon) poshtë në luginë.
+      - id: snbx9vq8
+        sq: Nëse nisemi tani, arrijmë në majë në drekë.
+        en: If we set off now, we'll reach the peak at lunchtime.
+        also:
+          - (Nëse|Po të|Në qoftë se) nisemi tani, (do të) (arrijmë|mbërrijmë|dalim) në majë në drekë.
+          - (Do të) (arrijmë|mbërrijmë) në majë në drekë (nëse|po të) nisemi tani.
+        gap: nisemi / nisem / nisen
+      - id: scu4ebp7
+        sq: Nëse nuk e{it} njihni shtegun, merrni një udhërrëfyes.
+        en: If you don't know the trail, take a guide. (plural)
+        also:
+          - (Nëse|Në qoftë se) nuk e (njihni|dini) shtegun, merrni një (udhërrëfyes|guidë).
+          - Po të mos e (njihni|dini) shtegun, merrni një (udhërrëfyes|guidë).
+          - Merrni një (udhërrëfyes|guidë) nëse nuk e (njihni|dini) shtegun.
+      - id: snyesgk8
+        sq: Nga maja duket e gjithë lugina.
+        en: From the peak the whole valley is visible.
+        also:
+          - (Nga maja|Prej majës) (duket|shihet) (e) (gjithë|tërë) lugina.
+          - (E) (gjithë|tërë) lugina (duket|shihet) nga maja.
+      - id: swv601x3
+        sq: Pyete udhërrëfyesin nëse jemi afër.
+        en: Ask the guide whether we are close.
+        also:
+          - (Pyet|Pyete|Pyesni|Pyeteni) (udhërrëfyesin|guidën) (nëse|a) jemi afër.
+        gap: nëse / sepse / ose
   - id: lp66imxy
     title: If the weather turns
     words:
@@ -22,6 +68,53 @@ lessons:
       - { id: w7i1cznm, sq: ngrij, en: I freeze, pos: verb, past: ngríva, part: ngrírë, pic: cold-face }
       - { id: whntx1p1, sq: përndrýshe, en: otherwise, pos: adverb }
       - { id: wnwcmkre, sq: mbétem, en: I remain; I am left, pos: verb, past: mbéta, part: mbétur }
+    sentences:
+      - id: sr1sgd8y
+        sq: Po të bjerë shi, rrimë brenda.
+        en: If it rains, we'll stay inside.
+        also:
+          - (Po të bjerë|Nëse bie|Po ra|Në qoftë se bie) shi, (do të) (rrimë|qëndrojmë) brenda.
+          - (Do të) (rrimë|qëndrojmë) brenda (po të bjerë|nëse bie|po ra) shi.
+        gap: bjerë / bie / ra
+      - id: scvlu5sk
+        sq: Po të ketë mjegull, mos u nisni.
+        en: If there is fog, don't set off. (plural)
+        also:
+          - (Nëse ka|Në qoftë se ka|Po pati) mjegull, mos u nisni.
+          - Mos u nisni (po të ketë|nëse ka) mjegull.
+        gap: ketë / ka / kanë
+      - id: sarntbdt
+        sq: Vish pallton, përndryshe do të ngrish.
+        en: Put on your coat, otherwise you will freeze.
+        also:
+          - (Vish|Vishe) pallton, (përndryshe|ndryshe|se) do (të) ngrish.
+          - (Vishni|Visheni) pallton, (përndryshe|ndryshe|se) do (të) ngrini.
+      - id: s5dzdnhc
+        sq: Pas stuhisë mbetëm pa{pa} drita.
+        en: After the storm we were left without electricity.
+        also:
+          - (Pas|Mbas) stuhisë (ne) (mbetëm|ngelëm) pa (drita|energji|korrent|rrymë).
+          - (Ne) mbetëm pa (drita|energji|korrent|rrymë) pas stuhisë.
+      - id: shsh6c0z
+        sq: Po të duash, të{you} jap xhaketën time.
+        en: If you want, I'll give you my jacket.
+        also:
+          - (Po të duash|Nëse do|Po deshe), (do të) të jap xhaketën time.
+          - (Po të doni|Nëse doni), (ju|do t'ju) jap xhaketën time.
+          - (Të|Ta) jap xhaketën time, (po të duash|nëse do|po deshe).
+        gap: duash / do / dua
+      - id: sso0nrsf
+        sq: Po të vijë stuhia, do të mbetemi në mal.
+        en: If the storm comes, we will be left on the mountain.
+        also:
+          - (Po të vijë|Nëse vjen|Po erdhi) stuhia, (ne) do (të) (mbetemi|ngelemi) në mal.
+          - Do të mbetemi në mal (po të vijë|nëse vjen) stuhia.
+      - id: swyi2xzh
+        sq: Më{me} kanë ngrirë duart dhe këmbët.
+        en: My hands and feet have frozen.
+        also:
+          - Më (kanë ngrirë|ngrinë) duart (dhe|e) këmbët.
+          - Duart (dhe|e) këmbët më kanë ngrirë.
   - id: l1vlpm49
     title: Through the forest
     words:
@@ -31,6 +124,50 @@ lessons:
       - { id: wpvb9aud, sq: shkëmb, en: rock; cliff, pos: noun, gender: m, def: shkë́mbi, pl: shkëmbínj, pic: rock }
       - { id: w3mc2gy9, sq: përmés, en: through, pos: preposition }
       - { id: wwo87zcm, sq: në́për, en: through; all around (a place), pos: preposition }
+    sentences:
+      - id: sr35uu41
+        sq: Shtegu kalon përmes pyllit.
+        en: The path goes through the forest.
+        also:
+          - Shtegu (kalon|shkon) (përmes pyllit|nëpër pyll|mes pyllit).
+        gap: pyllit / pylli / pyllin
+      - id: sq27r0y9
+        sq: A mund të{to} pi ujë nga ky burim?
+        en: Can I drink water from this spring?
+        also:
+          - (A) mund të pi ujë (nga ky burim|te ky burim|në këtë burim|prej këtij burimi)?
+      - id: s26phat6
+        sq: Ecëm tri orë nëpër pyll.
+        en: We walked through the forest for three hours.
+        also:
+          - (Ne) ecëm (për) (tri|tre) orë (nëpër pyll|përmes pyllit).
+          - (Ne) ecëm (nëpër pyll|përmes pyllit) (për) (tri|tre) orë.
+      - id: szyecfqc
+        sq: Po të vazhdosh drejt, do të shohësh ujëvarën.
+        en: If you carry straight on, you will see the waterfall.
+        also:
+          - (Po të vazhdosh|Nëse vazhdon) drejt, do (të|ta) (shohësh|shikosh) ujëvarën.
+          - (Po të|Nëse) vazhdoni drejt, do (të|ta) (shihni|shikoni) ujëvarën.
+        gap: vazhdosh / vazhdon / vazhdo
+      - id: sv7gfvzn
+        sq: Mos hip mbi shkëmb nëse ke frikë.
+        en: Don't climb on the rock if you are afraid.
+        also:
+          - Mos (hip|u ngjit) (mbi|në) shkëmb (nëse ke|po të kesh) frikë.
+          - (Nëse ke|Po të kesh) frikë, mos (hip|u ngjit) (mbi|në) shkëmb.
+          - Mos (hipni|u ngjitni) (mbi|në) shkëmb (nëse|po të) keni frikë.
+      - id: svqr6f29
+        sq: Nëse gjejmë një burim, mbushim shishet.
+        en: If we find a spring, we'll fill the bottles.
+        also:
+          - (Nëse|Po të) gjejmë (një|ndonjë) burim, (i|do të|do t'i) mbushim shishet.
+          - Po të gjejmë (një|ndonjë) burim, mbushim shishet.
+        gap: gjejmë / gjej / gjejnë
+      - id: sewvpxyo
+        sq: Ujëvara bie nga një shkëmb i lartë.
+        en: The waterfall drops from a high cliff.
+        also:
+          - Ujëvara (bie|zbret) (nga një shkëmb i lartë|prej një shkëmbi të lartë).
   - id: lgl7wyz5
     title: Bears and wolves
     words:
@@ -40,6 +177,51 @@ lessons:
       - { id: woc1t1bw, sq: i rrezíkshëm, en: dangerous, pos: adjective, fem: e rrezíkshme, pic: warning }
       - { id: w480vi1v, sq: afróhem, en: I come closer, pos: verb, past: u afróva, part: afrúar }
       - { id: wq4qfimi, sq: barí, en: shepherd, pos: noun, gender: m, def: baríu, pl: barínj }
+    sentences:
+      - id: sabfilxf
+        sq: Po të shohësh një ari{ari}, mos vrapo.
+        en: If you see a bear, don't run.
+        also:
+          - (Nëse sheh|Nëse shikon|Po të shikosh|Po pe) (një|ndonjë) ari, mos vrapo.
+          - (Po të|Nëse) (shihni|shikoni) (një|ndonjë) ari, mos vraponi.
+          - Mos vrapo (po të shohësh|nëse sheh) një ari.
+        gap: shohësh / sheh / shoh
+      - id: scs40c6y
+        sq: A ka kafshë të egra këtu?
+        en: Are there wild animals here?
+        also:
+          - Ka kafshë të egra këtu?
+          - Këtu (a) ka kafshë të egra?
+      - id: swfoex64
+        sq: Bariu i{them} mbron delet nga ujku.
+        en: The shepherd protects the sheep from the wolf.
+        also:
+          - Bariu (i) (mbron|ruan) delet (nga ujku|prej ujkut).
+      - id: s7igkggq
+        sq: Po të afrohesh, qeni do të të{you} kafshojë.
+        en: If you come closer, the dog will bite you.
+        also:
+          - (Po të|Nëse) afrohesh, (qeni do të të kafshojë|qeni të kafshon|të kafshon qeni|do të të kafshojë qeni).
+          - (Po të|Nëse) afroheni, qeni (do t'ju kafshojë|ju kafshon).
+        gap: afrohesh / afrohem / afrohet
+      - id: sras5849
+        sq: Rruga është e rrezikshme nëse bie borë.
+        en: The road is dangerous if it snows.
+        also:
+          - Rruga është e rrezikshme (po të bjerë|në qoftë se bie|po ra) borë.
+          - (Nëse bie|Po të bjerë) borë, rruga është e rrezikshme.
+        gap: rrezikshme / rrezikshëm / rrezik
+      - id: sipshyhe
+        sq: Ujqit nuk afrohen nëse ndezim zjarr.
+        en: The wolves won't come close if we light a fire.
+        also:
+          - Ujqit nuk (do të) afrohen (nëse|po të) ndezim (një) zjarr.
+          - (Nëse|Po të) ndezim (një) zjarr, ujqit nuk (do të) afrohen.
+      - id: snrid533
+        sq: Sipas bariut, ariu nuk është i rrezikshëm.
+        en: According to the shepherd, the bear isn't dangerous.
+        also:
+          - Ariu nuk është i rrezikshëm, sipas bariut.
   - id: l359gzle
     title: "North or south?"
     words:
@@ -49,6 +231,48 @@ lessons:
       - { id: w3wj2pt5, sq: tútje, en: further on; away, pos: adverb }
       - { id: wo5fg951, sq: métër, en: metre, pos: noun, gender: m, def: métri, pl: métra }
       - { id: wxcj1vhp, sq: ndjek, en: I follow, pos: verb, past: ndóqa, part: ndjékur }
+    sentences:
+      - id: sne8jan5
+        sq: Je nga veriu apo nga jugu?
+        en: Are you from the north or from the south?
+        also:
+          - (A) (je|jeni) nga veriu apo (nga) jugu?
+          - (Ti je|Ju jeni) nga veriu apo (nga) jugu?
+      - id: s6kygeyh
+        sq: Burimi është njëqind metra më{more} tutje.
+        en: The spring is a hundred metres further on.
+        also:
+          - Burimi (është|ndodhet) njëqind metra më (tutje|tej|përpara).
+      - id: ssrcna0h
+        sq: Po të ndjekësh shenjat, nuk humbet.
+        en: If you follow the signs, you won't get lost.
+        also:
+          - (Po të ndjekësh|Po t'i ndjekësh|Nëse ndjek|Nëse i ndjek) shenjat, nuk (humbet|humb|do të humbësh|do të humbasësh).
+          - (Po të|Nëse) ndiqni shenjat, nuk (do të) (humbni|humbisni).
+        gap: ndjekësh / ndjek / ndiq
+      - id: s5u4r0t4
+        sq: Nëse zgjohemi herët, shohim lindjen e{of} diellit.
+        en: If we wake up early, we'll see the sunrise.
+        also:
+          - (Nëse|Po të) (zgjohemi|ngrihemi|çohemi) herët, (do të) (shohim|shikojmë) lindjen e diellit.
+        gap: zgjohemi / zgjohem / zgjohen
+      - id: sl5m2xr4
+        sq: Fshati ynë është në lindje të{of} liqenit.
+        en: Our village is to the east of the lake.
+        also:
+          - Fshati ynë (ndodhet|bie) në lindje të liqenit.
+      - id: seg8pm3d
+        sq: Një dhi na ndoqi deri në majë.
+        en: A goat followed us as far as the peak.
+        also:
+          - Një dhi na (ndoqi|erdhi) (pas|nga pas) deri në majë.
+          - Na ndoqi një dhi deri në majë.
+      - id: smmj3nkx
+        sq: Po të kemi kohë, shkojmë edhe në jug.
+        en: If we have time, we'll go to the south too.
+        also:
+          - (Po të|Nëse) kemi kohë, (do të) shkojmë edhe në jug.
+          - (Do të) shkojmë edhe në jug (po të|nëse) kemi kohë.
   - id: ljmzhkpl
     title: The guesthouse
     words:
@@ -58,3 +282,136 @@ lessons:
       - { id: wpewndwb, sq: litár, en: rope, pos: noun, gender: m, def: litári, pl: litárë, pic: knot }
       - { id: whrqc0x6, sq: lidh, en: I tie, pos: verb, past: lídha, part: lídhur }
       - { id: wgit7cj9, sq: çízme, en: boot, pos: noun, gender: f, def: çízmja, pl: çízme, pic: hiking-boot }
+    sentences:
+      - id: su1d8pp4
+        sq: Bujtina jonë është një kullë e vjetër.
+        en: Our guesthouse is an old tower house.
+        also:
+          - Bujtina jonë është kullë e vjetër.
+      - id: s5ehhfby
+        sq: Nëse do{dua} ajër të pastër, eja në Theth.
+        en: If you want clean air, come to Theth.
+        also:
+          - (Po të duash|Nëse dëshiron|Nëse do) ajër të pastër, (eja|hajde) në Theth.
+          - (Nëse|Po të) doni ajër të pastër, (ejani|hajdeni) në Theth.
+      - id: s4kkyjg0
+        sq: Lidhi mirë çizmet, përndryshe do të rrëzohesh.
+        en: Tie your boots well, otherwise you will fall.
+        also:
+          - (Lidh|Lidhi) (mirë çizmet|çizmet mirë), (përndryshe|ndryshe|se) do (të) (rrëzohesh|biesh).
+          - (Lidhni|Lidhini) (mirë çizmet|çizmet mirë), (përndryshe|ndryshe|se) do (të) (rrëzoheni|bini).
+      - id: szcozipw
+        sq: E{it} lidhëm kalin me një litar.
+        en: We tied the horse with a rope.
+        also:
+          - (Ne) (e) lidhëm kalin me (një) litar.
+          - Kalin e lidhëm me (një) litar.
+      - id: sfx5acub
+        sq: Po të jetë{jam} plot bujtina, flemë në çadër.
+        en: If the guesthouse is full, we'll sleep in a tent.
+        also:
+          - (Po të jetë|Nëse është) (plot bujtina|bujtina plot), (do të) flemë në (një) çadër.
+          - Nëse bujtina është plot, (do të) flemë në (një) çadër.
+        gap: jetë / është / jenë
+      - id: sm3zx31k
+        sq: Nëse nuk keni çizme, ju japim ne.
+        en: If you haven't got boots, we'll give you some. (plural)
+        also:
+          - (Nëse nuk keni|Po të mos keni) çizme, (ju japim|ne ju japim|do t'ju japim|ju japim ne) (një palë).
+        gap: Nëse / Përndryshe / Kurse
+      - id: s565o0so
+        sq: Po të mos kesh litar, mos u ngjit.
+        en: If you haven't got a rope, don't climb.
+        also:
+          - Nëse nuk ke (një) litar, mos u ngjit.
+          - (Po të mos keni|Nëse nuk keni) (një) litar, mos u ngjitni.
+          - Mos u ngjit (po të mos kesh|nëse nuk ke) litar.
+        gap: mos / nuk / jo
+story:
+  title: The bear
+  scene: Leo, Ema and Arben are lost in thick fog near Theth. The teacher plays the owner of their guesthouse.
+  lines:
+    - who: ema
+      sq: Arben, ku është bujtina? Po të rrimë këtu, do të ngrijmë.
+      en: Arben, where is the guesthouse? If we stay here, we'll freeze.
+    - who: arben
+      sq: Pesë minuta më{more} tutje. Nëse ky është veriu.
+      en: Five minutes further on. If this is north.
+    - who: ema
+      sq: Këtë e{it} the para{before} një ore{orë}, te ky shkëmb.
+      en: You said that an hour ago, at this rock.
+    - who: leo
+      sq: Mos lëvizni! Ka diçka të madhe në mjegull. Është ari{ari}!
+      en: Don't move! There's something big in the fog. It's a bear!
+    - who: ema
+      sq: "Libri thotë: nëse ariu afrohet, flisni me zë{voice} të qetë."
+      en: "The book says: if the bear comes closer, speak in a calm voice."
+    - who: leo
+      sq: Shqip apo anglisht?
+      en: In Albanian or English?
+    - who: arben
+      sq: Po të ketë uri, i{him} japim byrekun e{of} mamit.
+      en: If it's hungry, we'll give it Mum's byrek.
+    - who: leo
+      sq: Jo! Nëse e{it} provon, do të na ndjekë deri në Tiranë.
+      en: No! If it tries that, it'll follow us all the way to Tirana.
+    - who: ema
+      sq: Po{ing} afrohet! Mirëmbrëma, zotëri. Ne jemi vetëm turistë.
+      en: It's coming closer! Good evening, sir. We are only tourists.
+    - who: leo
+      sq: Prisni pak. Pse ka zile në qafë?
+      en: Wait a moment. Why has it got a bell round its neck?
+    - who: teacher
+      sq: Sepse është lopa ime. Mirë se vini në bujtinë!
+      en: Because she's my cow. Welcome to the guesthouse!
+    - who: arben
+      sq: Në bujtinë? Sa larg është dera?
+      en: To the guesthouse? How far is the door?
+    - who: teacher
+      sq: Dhjetë metra. Kam një orë që ju dëgjoj. Hyni, përndryshe ftohet supa!
+      en: Ten metres. I've been listening to you for an hour. Come in, or the soup will get cold!
+    - who: arben
+      sq: E{it} shihni? Më{more} pak se pesë minuta.
+      en: You see? Less than five minutes.
+forms:
+  dua: { dúash: you want (after të) }
+  ndez: { ndézim: we light; we switch on }
+  mbetem: { mbétemi: we remain; we are left, mbétëm: we were left }
+  zbres: { zbret: you go down; he/she/it goes down }
+  shteg: { shtégun: the trail (object) }
+  pyes: { pýete: ask him/her!; you asked }
+  udhërrëfyes: { udhërrëfýesin: the guide (object) }
+  nisem: { u nísni: set off (after mos; polite or plural) }
+  ngrij: { ngrish: you freeze (after të), ngríjmë: we freeze }
+  stuhi: { stuhísë: "the storm (of, to, after)" }
+  kaloj: { kalón: you pass; he/she/it passes }
+  pyll: { pýllit: "the forest (of, to, through)" }
+  eci: { écëm: we walked }
+  vazhdoj: { vazhdósh: you carry on (after të) }
+  ujëvarë: { ujëvárën: the waterfall (object) }
+  gjej: { gjéjmë: we find }
+  mbush: { mbúshim: we fill }
+  shishe: { shíshet: the bottles }
+  vrapoj: { vrapó: run! }
+  i egër: { të égra: wild (feminine plural) }
+  mbroj: { mbron: you protect; he/she protects }
+  afrohem: { afróhesh: you come closer, afróhet: he/she/it comes closer, afróhen: they come closer }
+  kafshoj: { kafshójë: it bites (after të) }
+  ujk: { újqit: the wolves }
+  bari: { baríut: "the shepherd (of, to, according to)" }
+  ndjek: { ndjékësh: you follow (after të), ndjékë: he/she/it follows (after të), ndóqi: he/she/it followed }
+  shenjë: { shénjat: the signs }
+  humb: { humbét: "you get lost, lose; he/she gets lost, loses" }
+  lindje: { líndjen: the rising; the birth (object) }
+  diell: { díellit: of the sun }
+  lidh: { lídhi: tie them!; he/she tied, lídhëm: we tied }
+  çizme: { çízmet: the boots }
+  rrëzohem: { rrëzóhesh: you fall }
+  kalë: { kálin: the horse (object) }
+  jap: { jápim: we give }
+  ngjitem: { u ngjit: climb (after mos); he/she climbed }
+  lëviz: { lëvízni: move! (polite or plural); you move }
+  kam uri: { kétë urí: he/she/it is hungry (after të) }
+glosses:
+  - { id: wvadcpy1, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
+names: [ Korábi, Theth ]
