@@ -2,26 +2,113 @@ id: u8m7rm6o
 title: Feelings and friends
 titleSq: Ndjenja dhe miq
 pic: people-hugging
-reasons: [partner]
+reasons: [ partner ]
 lessons:
   - id: l21urgwr
     title: "What do you feel?"
     words:
       - { id: wtc7xhjh, sq: ndjénjë, en: feeling, pos: noun, gender: f, def: ndjénja, pl: ndjénja }
-      - { id: wv8f14k8, sq: ndíej, en: I feel (something), pos: verb, past: ndjéva, part: ndíer, also: [ndjej], note: 'You will often see it spelt "ndjej".' }
+      - { id: wv8f14k8, sq: ndíej, en: I feel (something), pos: verb, past: ndjéva, part: ndíer, also: [ ndjej ], note: 'You will often see it spelt "ndjej".' }
       - { id: wvim7avp, sq: buzëqésh, en: I smile, pos: verb, past: buzëqésha, part: buzëqéshur, pic: slightly-smiling-face }
       - { id: wdllx9r2, sq: lot, en: tear (from crying), pos: noun, gender: m, def: lóti, pl: lot, pic: crying-face }
       - { id: w3hmr6au, sq: disí, en: somehow; somewhat, pos: adverb }
       - { id: wd1fstoj, sq: aspák, en: not at all, pos: adverb }
+    sentences:
+      - id: s4c17du8
+        sq: Nuk ndiej asgjë për atë djalë.
+        en: I don't feel anything for that boy.
+        also:
+          - (Unë) nuk (ndiej|ndjej) (asgjë|gjë) për atë djalë.
+          - Për atë djalë nuk (ndiej|ndjej) asgjë.
+        gap: asgjë / askush / askund
+      - id: sn1yihzi
+        sq: Dikush po{ing} të{you} buzëqesh.
+        en: Someone is smiling at you.
+        also:
+          - Dikush po ju buzëqesh.
+          - Po (të|ju) buzëqesh dikush.
+        gap: Dikush / Dikë / Dikujt
+      - id: sd5mizcz
+        sq: Është një ndjenjë disi e çuditshme.
+        en: It's a somewhat strange feeling.
+        also:
+          - (Kjo) është (një) ndjenjë (disi|pak|paksa) e çuditshme.
+      - id: sjej1zx3
+        sq: Nuk jam aspak i mërzitur me ty.
+        en: I'm not at all upset with you.
+        also:
+          - (Unë) nuk jam (aspak|fare) (i|e) mërzitur me (ty|ju).
+          - (Unë) nuk jam (i|e) mërzitur (aspak|fare) me (ty|ju).
+      - id: su04b7l5
+        sq: Askush nuk i{them} pa{shoh} lotët e mi.
+        en: Nobody saw my tears.
+        also:
+          - (Askush|Asnjeri) nuk (m'i pa lotët|i pa lotët e mi).
+          - Lotët e mi nuk i pa (askush|njeri|asnjeri).
+      - id: sscxltan
+        sq: Leo nuk i{him} flet askujt për ndjenjat e tij.
+        en: Leo doesn't talk to anyone about his feelings.
+        also:
+          - Leo nuk (i flet askujt|i flet njeriu|flet me askënd|flet me njeri|flet me asnjeri) për ndjenjat e (tij|veta).
+        gap: askujt / askush / askënd
+      - id: s7cl99ti
+        sq: Gjyshja buzëqeshi me lot në sy.
+        en: Grandma smiled with tears in her eyes.
+        also:
+          - Me lot në sy, gjyshja buzëqeshi.
+          - Gjyshja buzëqeshi me lot ndër sy.
   - id: lvklmfmd
     title: A true friend
     words:
       - { id: wmrfywho, sq: miqësí, en: friendship, pos: noun, gender: f, def: miqësía, pl: miqësí, pic: people-hugging }
       - { id: wm2r8fot, sq: besím, en: trust; faith, pos: noun, gender: m, def: besími, pl: besíme }
       - { id: wnm2vboj, sq: i sinqértë, en: honest; sincere, pos: adjective, fem: e sinqértë }
-      - { id: w1rs82wp, sq: mbështés, en: I support, pos: verb, past: mbështéta, part: mbështétur, also: [mbështet] }
+      - { id: w1rs82wp, sq: mbështés, en: I support, pos: verb, past: mbështéta, part: mbështétur, also: [ mbështet ] }
       - { id: wog1nvfr, sq: kushdó, en: anyone; whoever, pos: pronoun }
       - { id: wld9q4in, sq: çdokúsh, en: everyone; each person, pos: pronoun }
+    sentences:
+      - id: sshiyygs
+        sq: Çdokush ka nevojë për një mik.
+        en: Everyone needs a friend.
+        also:
+          - (Kushdo|Secili|Çdo njeri|Gjithkush|Çdokush) ka nevojë për një (mik|shok).
+          - Të gjithë kanë nevojë për një (mik|shok).
+      - id: sp7pn235
+        sq: Ai nuk ka besim tek askush.
+        en: He has no trust in anyone.
+        also:
+          - (Ai) nuk ka besim (tek askush|te askush|te njeri|tek asnjeri).
+          - (Ai) nuk i (beson|zë besë) askujt.
+        gap: askush / askënd / askujt
+      - id: scyadw3u
+        sq: Dua dikë që më{me} mbështet.
+        en: I want someone who supports me.
+        also:
+          - (Unë) dua (dikë|një njeri) që (më mbështet|të më mbështesë).
+        gap: dikë / dikush / dikujt
+      - id: ssnq1mfn
+        sq: Asgjë nuk e{it} prish miqësinë tonë.
+        en: Nothing ruins our friendship.
+        also:
+          - Miqësinë tonë nuk e (prish|shkatërron) asgjë.
+          - Asgjë nuk (e) (prish|shkatërron) miqësinë tonë.
+        gap: Asgjë / Askush / Diçka
+      - id: ses2al16
+        sq: Kushdo mund të{to} bëjë një gabim.
+        en: Anyone can make a mistake.
+        also:
+          - (Kushdo|Çdokush|Çdo njeri|Secili) mund të (bëjë një gabim|bëjë gabim|gabojë).
+      - id: sktkhtd8
+        sq: Dua të{to} jesh i sinqertë me mua.
+        en: I want you to be honest with me.
+        also:
+          - (Unë) dua (që) (ti) të jesh (i|e) sinqertë me mua.
+          - (Unë) dua (që) (ju) të jeni (i|e|të) sinqertë me mua.
+      - id: sqo562e3
+        sq: Miqtë e mi më{me} kanë mbështetur në çdo gjë.
+        en: My friends have supported me in everything.
+        also:
+          - (Miqtë|Shokët) (e mi) më (kanë mbështetur|mbështetën) (në|për) (çdo gjë|gjithçka).
   - id: l30b7sot
     title: Far from home
     words:
@@ -31,6 +118,51 @@ lessons:
       - { id: wytev2yu, sq: merák, en: worry, pos: noun, gender: m, def: meráku, pl: meráke, pic: worried-face, note: '"Mos u bëj merak" is "don''t worry".' }
       - { id: wmklacct, sq: kudó, en: everywhere; wherever, pos: adverb }
       - { id: wi5ql4dg, sq: i trishtúar, en: sad, pos: adjective, fem: e trishtúar, pic: pensive-face }
+    sentences:
+      - id: sa08slx0
+        sq: Pse dukesh kaq e trishtuar?
+        en: Why do you look so sad? (to a woman)
+        also:
+          - (Pse|Përse) (më) (dukesh|dukeni) (kaq|aq) e (trishtuar|mërzitur)?
+      - id: s8ai3r3z
+        sq: Më{me} ka marrë{marr} malli për ty.
+        en: I miss you.
+        also:
+          - Më (ka marrë|merr|mori) malli për (ty|ju).
+          - (Ti) më mungon.
+          - (Ju) më mungoni.
+          - Kam mall për (ty|ju).
+      - id: s8t6jcf0
+        sq: Ndihem i vetmuar, nuk njoh askënd këtu.
+        en: I feel lonely, I don't know anyone here.
+        also:
+          - (Unë) ndihem (i vetmuar|e vetmuar|vetëm), nuk njoh (askënd|njeri|asnjeri) këtu.
+          - Ndihem (i vetmuar|e vetmuar|vetëm), këtu nuk njoh (askënd|njeri|asnjeri).
+        gap: askënd / askush / askujt
+      - id: sjjwnfhx
+        sq: Mos u bëj merak, nuk ka ndodhur{ndodh} asgjë.
+        en: Don't worry, nothing has happened.
+        also:
+          - Mos (u bëj merak|u bëni merak|ki merak|u shqetëso|u shqetësoni), nuk (ka ndodhur|ndodhi) (asgjë|gjë).
+          - Mos (u bëj merak|u shqetëso), asgjë nuk ka ndodhur.
+        gap: asgjë / diçka / gjithçka
+      - id: sf7nih8v
+        sq: Ti je njeriu i vetëm që më{me} kupton.
+        en: You are the only person who understands me.
+        also:
+          - (Ti) je (njeriu i vetëm|i vetmi njeri|personi i vetëm|i vetmi person|i vetmi|e vetmja) që më kupton.
+      - id: s2t4z4ww
+        sq: Kudo që shkoj, takoj shqiptarë.
+        en: Wherever I go, I meet Albanians.
+        also:
+          - (Kudo|Ngado) që (të) shkoj, (unë) takoj shqiptarë.
+        gap: Kudo / Kushdo / Askund
+      - id: sfpc1qzk
+        sq: Nëna ka gjithmonë merak për ne.
+        en: Mother always worries about us.
+        also:
+          - (Nëna|Mami|Mamaja) (ka|bëhet) (gjithmonë|gjithnjë) merak për ne.
+          - (Nëna|Mami|Mamaja) (shqetësohet gjithmonë|gjithmonë shqetësohet|gjithmonë ka merak|gjithmonë bëhet merak) për ne.
   - id: lp3fsht6
     title: Falling out
     words:
@@ -40,6 +172,50 @@ lessons:
       - { id: wlfb8bok, sq: tállem, en: I tease; I make fun, pos: verb, past: u tálla, part: tállur, pic: winking-face-with-tongue }
       - { id: wpkj72jj, sq: budallá, en: fool, pos: noun, gender: m, def: budallái, pl: budallénj, pic: clown-face }
       - { id: w9gc6147, sq: lëndój, en: I hurt (someone), pos: verb, past: lëndóva, part: lëndúar, pic: broken-heart }
+    sentences:
+      - id: sv9suwlp
+        sq: Po{ing} tallesh me mua?
+        en: Are you making fun of me?
+        also:
+          - (A|Ti|Mos) po tallesh me mua?
+          - (A) po talleni me mua?
+          - (A) po më (tall|tallni)?
+      - id: s6jhsnkx
+        sq: Gjyshi nuk zemërohet kurrë me askënd.
+        en: Grandad never gets angry with anyone.
+        also:
+          - Gjyshi nuk (zemërohet|nxehet|inatoset) (kurrë|asnjëherë) me (askënd|njeri|asnjeri).
+          - Gjyshi kurrë nuk zemërohet me (askënd|njeri).
+        gap: askënd / askush / askujt
+      - id: s2jkotof
+        sq: Nuk jam aspak xheloze, vetëm po{ing} pyes.
+        en: I'm not at all jealous, I'm only asking.
+        also:
+          - (Unë) nuk jam (aspak|fare) (xheloz|xheloze), (vetëm|thjesht|veç) po pyes.
+          - (Unë) nuk jam (xheloz|xheloze) (aspak|fare), (vetëm|thjesht) po pyes.
+      - id: supzk4ph
+        sq: Nuk dua të{to} lëndoj askënd.
+        en: I don't want to hurt anyone.
+        also:
+          - (Unë) nuk dua të lëndoj (askënd|njeri|asnjeri).
+        gap: Nuk / Mos / Jo
+      - id: sqpcptnz
+        sq: Pa{pa} kafe{coffee}, Goni bëhet nervoz për çdo gjë.
+        en: Without coffee, Goni gets irritable about everything.
+        also:
+          - Pa kafe, Goni (bëhet nervoz|nervozohet) për (çdo gjë|gjithçka).
+          - Goni bëhet nervoz për (çdo gjë|gjithçka) pa kafe.
+        gap: çdo / asnjë / ndonjë
+      - id: skhyeikt
+        sq: Askush nuk mendon se je budalla.
+        en: Nobody thinks that you are a fool.
+        also:
+          - (Askush|Asnjeri) nuk mendon (se|që) (ti) je (budalla|budallaqe).
+      - id: s6sw12sd
+        sq: U zemërua dhe nuk tha asnjë fjalë.
+        en: She got angry and didn't say a single word.
+        also:
+          - (Ajo) u (zemërua|inatos|nxeh) (dhe|e) nuk tha (asnjë|as edhe një) fjalë.
   - id: lnlrrwws
     title: Making up
     words:
@@ -49,12 +225,170 @@ lessons:
       - { id: wfmar525, sq: gënjéshtër, en: lie, pos: noun, gender: f, def: gënjéshtra, pl: gënjéshtra, pic: lying-face }
       - { id: wdgyctxz, sq: fajtór, en: guilty; to blame, pos: adjective, fem: fajtóre }
       - { id: wci0lcnx, sq: çfarëdó, en: whatever; any, pos: pronoun }
+    sentences:
+      - id: suejomgl
+        sq: Të{you} kërkoj falje për gjithçka.
+        en: I apologise to you for everything.
+        also:
+          - (Unë) (të|ju) kërkoj (falje|ndjesë) për (gjithçka|çdo gjë).
+      - id: sgthmfn7
+        sq: Askush nuk është fajtor për këtë.
+        en: Nobody is to blame for this.
+        also:
+          - (Askush|Asnjeri) nuk (është fajtor|ka faj|e ka fajin) për këtë.
+          - Për këtë nuk (është fajtor|ka faj) (askush|njeri).
+        gap: Askush / Askënd / Askujt
+      - id: saq6nhu5
+        sq: Nuk të{you} kam thënë asnjë gënjeshtër.
+        en: I haven't told you a single lie.
+        also:
+          - (Unë) nuk (të|ju) kam thënë (asnjë|as edhe një) gënjeshtër.
+        gap: asnjë / asgjë / askush
+      - id: s605vsss
+        sq: Çfarëdo që të bësh, nëna të{you} fal.
+        en: Whatever you do, your mother forgives you.
+        also:
+          - Çfarëdo (që) të bësh, (nëna|mamaja) (jote) të fal.
+          - Çfarëdo (që) të bëni, (nëna|mamaja) (juaj) ju fal.
+        gap: Çfarëdo / Kushdo / Kudo
+      - id: sxrpl6b1
+        sq: Zihemi çdo mëngjes dhe pajtohemi çdo mbrëmje.
+        en: We quarrel every morning and make up every evening.
+        also:
+          - (Ne) (zihemi|grindemi) çdo mëngjes (dhe|e) pajtohemi çdo mbrëmje.
+      - id: ssfq014k
+        sq: Ndihem fajtor, a do të më{me} falësh?
+        en: I feel guilty, will you forgive me?
+        also:
+          - (Unë) ndihem (fajtor|fajtore|në faj), (a) do (të) më (falësh|falni)?
+          - Ndihem (fajtor|fajtore), (a) më (fal|falni)?
+      - id: slqd1vaa
+        sq: U pajtuan pa{pa} i{him} thënë asgjë askujt.
+        en: They made up without saying anything to anyone.
+        also:
+          - (Ata|Ato) u pajtuan pa i thënë (asgjë|gjë) askujt.
+          - U pajtuan pa i thënë (askujt asgjë|askujt gjë|gjë askujt|gjë njeriu).
   - id: l454ewzo
     title: Whenever you need me
     words:
-      - { id: w1gplkvx, sq: míke, en: friend (woman), pos: noun, gender: f, def: míkja, pl: míke, also: [shoqe, mikeshë] }
+      - { id: w1gplkvx, sq: míke, en: friend (woman), pos: noun, gender: f, def: míkja, pl: míke, also: [ shoqe, mikeshë ] }
       - { id: wmm4w3te, sq: dashurí, en: love, pos: noun, gender: f, def: dashuría, pl: dashurí, pic: red-heart }
       - { id: w6rxk9y0, sq: kurdó, en: whenever; at any time, pos: adverb }
       - { id: wf279q53, sq: ndokúsh, en: anybody (in questions), pos: pronoun }
       - { id: w5meql75, sq: i ménçur, en: wise, pos: adjective, fem: e ménçur, pic: owl }
       - { id: wsxxvicb, sq: amá, en: but; mind you, pos: conjunction }
+    sentences:
+      - id: srh4ubxp
+        sq: Vlora është mikja ime më{more} e mirë.
+        en: Vlora is my best friend.
+        also:
+          - Vlora është (shoqja|mikesha) ime më e (mirë|ngushtë).
+          - (Mikja|Shoqja) ime më e mirë është Vlora.
+      - id: s4uo703w
+        sq: Më{me} telefono kurdo që të duash.
+        en: Phone me whenever you want.
+        also:
+          - (Më telefono|Më merr|Më merr në telefon|Telefonomë) (kurdo që|kurdo|kur|sa herë) të duash.
+          - Më (telefononi|merrni në telefon) (kurdo që|kurdo|kur) të doni.
+        gap: kurdo / kushdo / kudo
+      - id: sr5r827y
+        sq: A ka pyetur ndokush për mua?
+        en: Has anybody asked about me?
+        also:
+          - (A) (ka pyetur|pyeti) (ndokush|njeri|dikush|kush|ndonjë njeri) për mua?
+        gap: ndokush / çdokush / kushdo
+      - id: sz6dqtwr
+        sq: Në dashuri askush nuk është i mençur.
+        en: In love, nobody is wise.
+        also:
+          - (Askush|Asnjeri) nuk është i mençur në dashuri.
+          - Në dashuri (asnjeri nuk është|nuk është askush) i mençur.
+      - id: s5cwmi7f
+        sq: Ta them, ama mos ia thuaj askujt.
+        en: I'll tell you, but don't tell anyone.
+        also:
+          - (Do|Po) ta (them|tregoj), (ama|por|po) mos (ia|i) (thuaj|trego) (askujt|njeriu).
+          - Jua them, (ama|por) mos (ia|i) thoni askujt.
+        gap: askujt / askush / askënd
+      - id: s6etnndp
+        sq: Drita{name} gatuan çdo gjë me dashuri.
+        en: Drita cooks everything with love.
+        also:
+          - Drita (e) gatuan (çdo gjë|gjithçka) me dashuri.
+      - id: sqmdkoxc
+        sq: Kam një mike të mençur që më{me} jep këshilla.
+        en: I have a wise friend who gives me advice. (a woman)
+        also:
+          - (Unë) kam një (mike|shoqe|mikeshë) të (mençur|zgjuar) (që|e cila) më (jep këshilla|këshillon).
+story:
+  title: Nobody remembered
+  scene: Leo is homesick. At the café, his friends are behaving oddly.
+  lines:
+    - who: leo
+      sq: Goni, ke pak kohë? Dua të{to} flas me dikë.
+      en: Goni, have you got a moment? I want to talk to someone.
+    - who: goni
+      sq: Tani jo. Dhe mos hyr në kuzhinë! Aty nuk ka asgjë.
+      en: Not now. And don't go into the kitchen! There's nothing there.
+    - who: leo
+      sq: Ema, po{but} ti? Pse ke miell kudo?
+      en: Ema, what about you? Why have you got flour everywhere?
+    - who: ema
+      sq: Nuk mund t'i them asgjë askujt. Sidomos ty.
+      en: I can't say anything to anyone. Especially you.
+    - who: leo
+      sq: Ka një javë që askush nuk ka kohë për mua. A kam lënduar ndokënd?
+      en: For a week nobody has had time for me. Have I hurt anybody?
+    - who: ema
+      sq: Aspak! Pse je kaq i trishtuar?
+      en: Not at all! Why are you so sad?
+    - who: leo
+      sq: Më{me} ka marrë{marr} malli për shtëpinë. Për zhurmën, për picën, për çdo gjë.
+      en: I'm homesick. For the noise, for the pizza, for everything.
+    - who: goni
+      sq: Mjaft, nuk duroj më{more}. Ema, sille!
+      en: Enough, I can't bear it any more. Ema, bring it in!
+    - who: ema
+      sq: Picë si në Nju Jork. Kemi provuar çdo natë. Kjo është e vetmja që nuk u dogj.
+      en: Pizza like in New York. We've tried every night. This is the only one that didn't burn.
+    - who: leo
+      sq: Pse ka brumë edhe sipër?
+      en: Why has it got pastry on top as well?
+    - who: goni
+      sq: Na ndihmoi pak Drita{name}. Hoqi edhe domatet.
+      en: Drita helped us a little. She took the tomatoes off, too.
+    - who: leo
+      sq: Pra, është byrek.
+      en: So it's a byrek.
+    - who: ema
+      sq: Ke lot në sy. Të{you} kërkojmë falje! Kaq e keqe është?
+      en: You've got tears in your eyes. We're sorry! Is it that bad?
+    - who: leo
+      sq: Jo. Askush nuk më{me} ka bërë{bëj} kurrë një picë më{more} të mirë.
+      en: No. Nobody has ever made me a better pizza.
+forms:
+  dikush: { dikë́: someone (object), dikújt: to someone; someone's }
+  askush: { askë́nd: nobody; anyone (object) }
+  ndokush: { ndokë́nd: anybody (object) }
+  lot: { lótët: the tears }
+  ndjenjë: { ndjénjat: the feelings }
+  buzëqesh: { buzëqéshi: he/she smiled }
+  mbështes: { mbështét: you support; he/she supports }
+  miqësi: { miqësínë: the friendship (object) }
+  tallem: { tállesh: you tease; you make fun }
+  zemërohem: { zemëróhet: he/she gets angry, u zemërúa: he/she got angry }
+  zihem: { zíhemi: we quarrel }
+  pajtohem: { pajtóhemi: we make up, u pajtúan: they made up }
+  fal: { fálësh: you forgive (after të) }
+  telefonoj: { telefonó: phone! }
+  zhurmë: { zhúrmën: the noise (object) }
+  picë: { pícën: the pizza (object) }
+  sjell: { sílle: bring it! }
+  i vetëm: { e vétmja: the only one (feminine) }
+  digjem: { u dogj: he/she/it got burnt }
+  heq: { hóqi: he/she took off }
+  bëhem: { u bëj: become; get (after mos) }
+glosses:
+  - { id: wrj2bclr, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
+  - { id: w78jas5l, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }
+names: [ Nju, Jork ]
