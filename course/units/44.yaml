@@ -8,11 +8,58 @@ lessons:
     title: At the stadium
     words:
       - { id: wt26re80, sq: ndéshje, en: match (in sport), pos: noun, gender: f, def: ndéshja, pl: ndéshje }
-      - { id: wpd3i3x3, sq: skuádër, en: team; squad, pos: noun, gender: f, def: skuádra, pl: skuádra, also: [ekip] }
+      - { id: wpd3i3x3, sq: skuádër, en: team; squad, pos: noun, gender: f, def: skuádra, pl: skuádra, also: [ ekip ] }
       - { id: whcmurzv, sq: lojtár, en: player, pos: noun, gender: m, def: lojtári, pl: lojtárë, pic: person-bouncing-ball }
       - { id: w974iumd, sq: tifóz, en: fan; supporter, pos: noun, gender: m, def: tifózi, pl: tifózë }
       - { id: wgr98xm1, sq: stadiúm, en: stadium, pos: noun, gender: m, def: stadiúmi, pl: stadiúme, pic: stadium }
       - { id: w3vn6da8, sq: tashmë́, en: already; by now, pos: adverb }
+    sentences:
+      - id: sgkb3zch
+        sq: Ndeshja sapo ka filluar.
+        en: The match has just started.
+        also:
+          - Ndeshja sapo (filloi|nisi|ka nisur).
+          - Sapo (filloi|ka filluar|nisi) ndeshja.
+        gap: sapo / ende / kurrë
+      - id: swab6rp6
+        sq: Stadiumi është tashmë plot.
+        en: The stadium is already full.
+        also:
+          - (Tashmë stadiumi është|Stadiumi tashmë është) plot.
+          - Stadiumi (është plot|është mbushur|u mbush) tashmë.
+        gap: tashmë / ende / rrallë
+      - id: sqkleczh
+        sq: Lojtarët nuk kanë dalë ende.
+        en: The players haven't come out yet.
+        also:
+          - Lojtarët (ende|akoma) nuk kanë dalë.
+          - Lojtarët nuk kanë dalë akoma.
+          - (Ende|Akoma) nuk kanë dalë lojtarët.
+        gap: ende / sapo / shpesh
+      - id: sft1rc5a
+        sq: Me cilën skuadër je?
+        en: Which team do you support?
+        also:
+          - (Ti) me (cilën skuadër|cilin ekip) je (tifoz|tifoze)?
+          - Me (cilën skuadër|cilin ekip) jeni?
+          - (Cilën skuadër|Cilin ekip) (mbështet|mbështetni)?
+      - id: svpiwm1k
+        sq: Jam tifoz i{of} kësaj skuadre prej dhjetë vjetësh.
+        en: I have been a fan of this team for ten years.
+        also:
+          - (Unë) jam (tifoz i|tifoze e) (kësaj skuadre|këtij ekipi) prej dhjetë (vjetësh|vitesh).
+          - (Kam|Ka) dhjetë (vjet|vite) që jam (tifoz i|tifoze e) (kësaj skuadre|këtij ekipi).
+      - id: s3l1kfpb
+        sq: Tifozët kënduan gjatë gjithë ndeshjes.
+        en: The fans sang throughout the match.
+        also:
+          - Tifozët (kënduan|kanë kënduar|këndonin) (gjatë gjithë ndeshjes|gjithë ndeshjen|tërë ndeshjen).
+          - Gjatë gjithë ndeshjes tifozët kënduan.
+      - id: srmorxho
+        sq: Sapo pashë një lojtar të famshëm te stadiumi.
+        en: I've just seen a famous player at the stadium.
+        also:
+          - (Unë) sapo (pashë|kam parë) një (lojtar|futbollist) të (famshëm|njohur) (te stadiumi|në stadium).
   - id: l71dju5h
     title: Goal!
     words:
@@ -21,7 +68,49 @@ lessons:
       - { id: w37hqbrr, sq: gjúaj, en: I shoot; I kick; I hunt, pos: verb, past: gjúajta, part: gjúajtur }
       - { id: wotesj42, sq: portiér, en: goalkeeper, pos: noun, gender: m, def: portiéri, pl: portiérë }
       - { id: wc2py619, sq: fort, en: hard; loudly, pos: adverb }
-      - { id: wy18oxso, sq: saktësísht, en: exactly, pos: adverb, pic: bullseye, also: [pikërisht, tamam] }
+      - { id: wy18oxso, sq: saktësísht, en: exactly, pos: adverb, pic: bullseye, also: [ pikërisht, tamam ] }
+    sentences:
+      - id: sl07d6y6
+        sq: Kush e{it} shënoi golin e parë?
+        en: Who scored the first goal?
+        also:
+          - Kush (e) (shënoi|bëri) golin e parë?
+          - Golin e parë kush e (shënoi|bëri)?
+      - id: sewgy5tw
+        sq: Gjuaj më{more} fort!
+        en: Shoot harder!
+        also:
+          - (Gjuaje|Gjuani|Godit|Godite) më fort!
+        gap: fort / forcë / forta
+      - id: sccaae8h
+        sq: Portieri sot po{ing} luan shumë keq.
+        en: The goalkeeper is playing very badly today.
+        also:
+          - Sot portieri po luan shumë keq.
+          - Portieri (po luan|është duke luajtur) shumë keq sot.
+        gap: keq / keqe / këqij
+      - id: s8tiq78a
+        sq: Sapo shënuam dhe ti nuk e{it} pe!
+        en: We've just scored and you didn't see it!
+        also:
+          - (Ne) sapo (shënuam|bëmë gol|shënuam gol) (dhe|e) (ti) nuk e pe!
+          - (Ne) sapo (shënuam|bëmë gol) (dhe|e) (ju) nuk e patë!
+        gap: Sapo / Ende / Rrallë
+      - id: sv7vj2p2
+        sq: Nuk e{it} di saktësisht kur fillon.
+        en: I don't know exactly when it starts.
+        also:
+          - (Unë) nuk (e) di (saktësisht|tamam|saktë|me saktësi) (se) kur (fillon|nis).
+      - id: sao8wxou
+        sq: Ai gjuajti fort, por portieri e{it} priti topin.
+        en: He shot hard, but the goalkeeper stopped the ball.
+        also:
+          - (Ai) (gjuajti|goditi) fort, (por|po) portieri (e) (priti|ndaloi|kapi) topin.
+      - id: s92kxzz3
+        sq: Sapo dola nga dhoma, ata bënë gol.
+        en: As soon as I left the room, they scored a goal.
+        also:
+          - Sapo (unë) dola nga dhoma, (ata) (bënë|shënuan) (një) gol.
   - id: lsvfj92o
     title: "What's the score?"
     words:
@@ -30,7 +119,51 @@ lessons:
       - { id: w7wh5wvp, sq: sekóndë, en: second (of time), pos: noun, gender: f, def: sekónda, pl: sekónda, pic: stopwatch }
       - { id: wirifim1, sq: rezultát, en: result; score, pos: noun, gender: m, def: rezultáti, pl: rezultáte }
       - { id: w1rpalpe, sq: barazím, en: draw (in a match), pos: noun, gender: m, def: barazími, pl: barazíme, pic: heavy-equals-sign }
-      - { id: w1c2m7jr, sq: gjyqtár, en: referee; judge, pos: noun, gender: m, def: gjyqtári, pl: gjyqtárë, also: [arbitër] }
+      - { id: w1c2m7jr, sq: gjyqtár, en: referee; judge, pos: noun, gender: m, def: gjyqtári, pl: gjyqtárë, also: [ arbitër ] }
+    sentences:
+      - id: s6h7hq5c
+        sq: Sa është rezultati tani?
+        en: What's the score now?
+        also:
+          - (Si|Cili) është rezultati tani?
+          - Tani sa është rezultati?
+          - Sa është tani rezultati?
+      - id: sppm4opk
+        sq: Është ende barazim, një me një.
+        en: It's still a draw, one all.
+        also:
+          - (Është akoma|Ende është|Akoma është|Janë ende|Jemi ende) barazim, një me një.
+        gap: ende / sapo / kurrë
+      - id: s26a57bn
+        sq: Nuk kemi fituar që nga shtatori.
+        en: We haven't won since September.
+        also:
+          - (Ne) nuk kemi fituar (që nga shtatori|që në shtator|prej shtatorit|që prej shtatorit).
+          - Që nga shtatori nuk kemi fituar.
+        gap: shtatori / shtatorin / shtatorit
+      - id: sbpf1rh1
+        sq: Kanë mbetur vetëm tridhjetë sekonda.
+        en: There are only thirty seconds left.
+        also:
+          - (Kanë mbetur|Kanë ngelur|Mbeten) (vetëm|veç) (edhe) tridhjetë sekonda.
+          - Vetëm tridhjetë sekonda kanë mbetur.
+      - id: s6stbpw3
+        sq: Gjyqtari sapo e{it} nxori nga fusha.
+        en: The referee has just sent him off the pitch.
+        also:
+          - (Gjyqtari|Arbitri) sapo e (nxori|ka nxjerrë|përjashtoi) (atë) (nga fusha|jashtë fushës).
+      - id: s1su2b1g
+        sq: Bie shi që nga mëngjesi dhe fusha është liqen.
+        en: It has been raining since the morning and the pitch is a lake.
+        also:
+          - (Po) bie shi (që nga mëngjesi|që në mëngjes|prej mëngjesit) (dhe|e) fusha është (një) liqen.
+        gap: Bie / Bien / Bjerë
+      - id: svun0vz6
+        sq: Goni po{ing} i{him} bërtet gjyqtarit prej një ore{orë}.
+        en: Goni has been shouting at the referee for an hour.
+        also:
+          - Goni (po) i bërtet (gjyqtarit|arbitrit) (që) prej një ore.
+          - Goni ka një orë (që i bërtet|që po i bërtet|duke i bërtitur) (gjyqtarit|arbitrit).
   - id: lerqt4j4
     title: In training
     words:
@@ -40,6 +173,51 @@ lessons:
       - { id: wdjbqxw4, sq: kapitén, en: captain, pos: noun, gender: m, def: kapiténi, pl: kapiténë }
       - { id: wdknwlc0, sq: vazhdimísht, en: constantly, pos: adverb }
       - { id: w3551vt3, sq: fuqí, en: power, pos: noun, gender: f, def: fuqía, pl: fuqí }
+    sentences:
+      - id: so1xht5l
+        sq: Forca, djema, edhe pak!
+        en: Come on, lads, a little more!
+        also:
+          - (Forca|Hajde|Hajdeni), (djema|çuna), edhe pak!
+      - id: sql1d6si
+        sq: Stërvitem me këtë trajner prej dy muajsh.
+        en: I have been training with this coach for two months.
+        also:
+          - (Unë) (po) stërvitem me këtë trajner (që) prej dy muajsh.
+          - (Kam|Ka) dy muaj që (po) stërvitem me këtë trajner.
+          - Prej dy muajsh stërvitem me këtë trajner.
+        gap: prej / nga / para
+      - id: sk0i9mke
+        sq: Trajneri shikon vazhdimisht orën.
+        en: The coach constantly looks at his watch.
+        also:
+          - Trajneri (e) (shikon|sheh) (vazhdimisht orën|orën vazhdimisht).
+          - Trajneri vazhdimisht (shikon|sheh) orën.
+      - id: s9n6r7jz
+        sq: Nuk kam më{more} fuqi për të vrapuar.
+        en: I have no strength left to run.
+        also:
+          - (Unë) nuk kam më (fuqi|forcë) (për të vrapuar|të vrapoj).
+          - Nuk më ka mbetur (më) (fuqi|forcë) (për të vrapuar|të vrapoj).
+      - id: s5henw8k
+        sq: Kapiteni ynë është tashmë dyzet vjeç.
+        en: Our captain is already forty.
+        also:
+          - (Kapiteni ynë tashmë|Tashmë kapiteni ynë) është dyzet (vjeç).
+          - Kapiteni ynë është dyzet vjeç tashmë.
+        gap: tashmë / sapo / ende
+      - id: srcbabvg
+        sq: Vajzat stërviten këtu që nga marsi.
+        en: The girls have been training here since March.
+        also:
+          - Vajzat (po) stërviten këtu (që nga marsi|që në mars|prej marsit|që prej marsit).
+          - Që nga marsi vajzat stërviten këtu.
+        gap: stërviten / stërvitet / stërvitemi
+      - id: sqy4uw21
+        sq: Kapiteni e{it} goditi topin me forcë.
+        en: The captain struck the ball with force.
+        also:
+          - Kapiteni (e) (goditi|gjuajti) (topin me forcë|me forcë topin|fort topin|topin fort).
   - id: llx3fq6k
     title: Never give up
     words:
@@ -48,7 +226,50 @@ lessons:
       - { id: wyw43jtr, sq: sulm, en: attack, pos: noun, gender: m, def: súlmi, pl: súlme }
       - { id: wqphsy6f, sq: mbrójtje, en: defence; protection, pos: noun, gender: f, def: mbrójtja, pl: mbrójtje, pic: shield }
       - { id: w1bobpqj, sq: plotësísht, en: fully, pos: adverb }
-      - { id: wh9dq8iu, sq: krejt, en: completely, pos: adverb, also: [krejtësisht, plotësisht] }
+      - { id: wh9dq8iu, sq: krejt, en: completely, pos: adverb, also: [ krejtësisht, plotësisht ] }
+    sentences:
+      - id: shomi95w
+        sq: Mos u dorëzoni, ka ende kohë!
+        en: Don't give up, there is still time! (plural)
+        also:
+          - Mos u dorëzoni, (ka akoma|ende ka|akoma ka) kohë!
+          - Mos u dorëzoni, ka kohë (ende|akoma)!
+        gap: ende / sapo / kurrë
+      - id: sfjq6134
+        sq: Luftuam deri në sekondën e fundit.
+        en: We fought until the last second.
+        also:
+          - (Ne) (luftuam|kemi luftuar) deri në sekondën e fundit.
+      - id: se0ob0og
+        sq: Jam plotësisht dakord me trajnerin.
+        en: I fully agree with the coach.
+        also:
+          - (Unë) jam (plotësisht|krejt|krejtësisht) dakord me trajnerin.
+          - Pajtohem plotësisht me trajnerin.
+        gap: plotësisht / plotë / plotësoj
+      - id: sgdg575z
+        sq: Sulmi luan mirë, kurse mbrojtja ende fle.
+        en: The attack is playing well, whereas the defence is still asleep.
+        also:
+          - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (ende|akoma) (po) fle.
+          - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (fle ende|fle akoma|është ende në gjumë).
+        gap: mirë / mira / miri
+      - id: smgmxw7d
+        sq: Portieri mbeti krejt vetëm.
+        en: The goalkeeper was left completely alone.
+        also:
+          - Portieri (mbeti|ngeli) (krejt|krejtësisht|fare|plotësisht) (vetëm|i vetëm).
+      - id: s201tu0z
+        sq: Luan në sulm apo në mbrojtje?
+        en: Do you play in attack or in defence?
+        also:
+          - (A) (luan|luani) në sulm apo (në) mbrojtje?
+          - Ti luan në sulm apo (në) mbrojtje?
+      - id: sj3xf8md
+        sq: Kjo skuadër lufton fort dhe nuk dorëzohet lehtë.
+        en: This team fights hard and doesn't give up easily.
+        also:
+          - (Kjo skuadër|Ky ekip) lufton (fort|shumë) (dhe|e) nuk dorëzohet (lehtë|kollaj|lehtësisht).
   - id: llckronx
     title: Champions
     words:
@@ -58,3 +279,123 @@ lessons:
       - { id: w2cvq51m, sq: bast, en: bet, pos: noun, gender: m, def: básti, pl: báste, note: '"Vë bast" is "I bet".' }
       - { id: wq2nu7qa, sq: shans, en: chance, pos: noun, gender: m, def: shánsi, pl: shánse }
       - { id: whhufqwz, sq: absolutísht, en: absolutely, pos: adverb }
+    sentences:
+      - id: svbtv7k3
+        sq: Vë bast se do të fitojmë.
+        en: I bet that we will win.
+        also:
+          - (Unë) vë bast (se|që) (ne) (do të|do) fitojmë.
+          - Vë bast (se|që) fitojmë.
+      - id: snc6769x
+        sq: Kjo është fitorja e parë që nga janari.
+        en: This is the first victory since January.
+        also:
+          - (Kjo) është fitorja e parë (që nga janari|prej janarit|që prej janarit).
+        gap: janari / janarit / janarin
+      - id: sh65mkny
+        sq: Kemi ende një shans të vogël.
+        en: We still have a small chance.
+        also:
+          - (Ne) (kemi ende|kemi akoma|ende kemi|akoma kemi) një (shans|mundësi) të vogël.
+      - id: s984dd8l
+        sq: Tashmë jemi kampionë!
+        en: We are already champions!
+        also:
+          - (Ne) (jemi tashmë|tashmë jemi) (kampionë|kampione)!
+          - (Ne) jemi kampionë tashmë!
+        gap: Tashmë / Ende / Sapo
+      - id: sll02hqy
+        sq: Që nga ajo humbje, Goni nuk flet për futboll.
+        en: Since that defeat, Goni hasn't talked about football.
+        also:
+          - (Që nga ajo humbje|Që prej asaj humbjeje), Goni nuk (flet|ka folur) (më) për futboll.
+          - Goni nuk (flet|ka folur) (më) për (futboll|futbollin) që nga ajo humbje.
+      - id: s61fd3ky
+        sq: E{it} meritojmë absolutisht këtë fitore.
+        en: We absolutely deserve this victory.
+        also:
+          - (Ne) (e meritojmë absolutisht|absolutisht e meritojmë) këtë fitore.
+          - Këtë fitore e meritojmë absolutisht.
+      - id: sqlfymz4
+        sq: E{it} presim këtë ditë prej vitesh.
+        en: We have been waiting for this day for years.
+        also:
+          - (Ne) (po) (e) presim këtë ditë prej vitesh.
+          - Prej vitesh (po) (e) presim këtë ditë.
+          - (Kemi|Ka) vite që (e) presim këtë ditë.
+        gap: vitesh / vite / vitet
+story:
+  title: The lucky seat
+  scene: Albania are two goals down, and everyone is watching at Goni's. Arben comes back in from taking a call.
+  lines:
+    - who: arben
+      sq: Dola vetëm për një minutë. Pse po{ing} bërtisni kaq fort?
+      en: I only went out for a minute. Why are you shouting so loudly?
+    - who: leo
+      sq: Sapo shënuam! Tani është dy me një.
+      en: We've just scored! It's two-one now.
+    - who: arben
+      sq: Oh, harrova syzet jashtë. Erdha për dhjetë sekonda.
+      en: Oh, I left my glasses outside. Back in ten seconds.
+    - who: goni
+      sq: Gol! Barazim! Forca, Shqipëri!
+      en: Goal! We're level! Come on, Albania!
+    - who: arben
+      sq: Prapë? Mjaft, tani nuk lëviz më{more} nga kjo karrige.
+      en: Again? That's it, I'm not moving from this chair now.
+    - who: ema
+      sq: Interesante. Që nga fillimi, shënojmë saktësisht kur Arbeni është jashtë.
+      en: Interesting. Since the start, we've scored exactly when Arben is outside.
+    - who: goni
+      sq: Arben, vëlla, sapo më{me} mbaruan limonët. Shko të{to} blesh ca.
+      en: Arben, brother, I've just run out of lemons. Go and buy some.
+    - who: arben
+      sq: Ke ende një shportë plot! E{it} pres këtë ndeshje prej një viti!
+      en: You've still got a full basket! I've been waiting for this match for a year!
+    - who: leo
+      sq: Kanë mbetur dy minuta. Skuadra ka nevojë për ty. Jashtë.
+      en: There are two minutes left. The team needs you. Outside.
+    - who: arben
+      sq: Mirë, dorëzohem. Por jeni krejt të çmendur.
+      en: All right, I give up. But you're completely mad.
+    - who: leo
+      sq: Kapiteni merr topin, gjuan… Gol! Fitore!
+      en: The captain gets the ball, he shoots… Goal! Victory!
+    - who: arben
+      sq: Ja limonët. Ej, pse po{ing} më{me} ngrini{ngre} lart? Unë nuk pashë absolutisht asgjë!
+      en: Here are the lemons. Hey, why are you lifting me up? I saw absolutely nothing!
+    - who: goni
+      sq: Lojtari më{more} i mirë i{of} ndeshjes! Të martën luajmë me Italinë. Ti shkon në Berat.
+      en: Man of the match! On Tuesday we play Italy. You're going to Berat.
+forms:
+  vrapoj: { vrapón: you run; he/she runs }
+  gjuaj: { gjúan: you shoot; he/she shoots, gjúajti: he/she shot }
+  muaj: { múajsh: "months (after prej, pas or para)" }
+  kush: { kë: whom }
+  lojtar: { lojtárët: the players }
+  skuadër: { skuádre: "team (of, to, from)" }
+  tifoz: { tifózët: the fans }
+  ndeshje: { ndéshjes: "the match (of, to, during)" }
+  shënoj: { shënói: he/she scored, shënúam: we scored, shënójmë: we score }
+  gol: { gólin: the goal (object) }
+  shoh: { pe: you saw }
+  bëj: { bë́në: they did; they made }
+  gjyqtar: { gjyqtárit: to or of the referee }
+  djalë: { djéma: lads; boys }
+  stërvitem: { stërvíten: they train }
+  dorëzohem: { u dorëzóni: give up (after mos; polite or plural), dorëzóhet: he/she/it gives up }
+  luftoj: { luftúam: we fought, luftón: you fight; he/she/it fights }
+  sekondë: { sekóndën: the second (object) }
+  trajner: { trajnérin: the coach (object) }
+  mbetem: { mbéti: he/she/it was left }
+  meritoj: { meritójmë: we deserve }
+  vit: { vítesh: "years (after prej, pas or para)" }
+  bërtas: { bërtísni: you shout (polite or plural) }
+  mbaroj: { mbarúan: they ran out; they finished }
+  limon: { limónët: the lemons }
+  blej: { blesh: you buy (after të) }
+  ngre: { ngríni: you lift (polite or plural) }
+glosses:
+  - { id: wijcf86r, sq: léhtë, en: easily; lightly, pos: adverb }
+  - { id: wuynua9w, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }
+names: [ Italínë ]
