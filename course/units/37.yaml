@@ -14,43 +14,43 @@ lessons:
       - { id: wivy411f, sq: i shóqi, en: her husband, pos: noun, gender: m, def: i shóqi }
       - { id: w7gfx3zv, sq: e shóqja, en: his wife, pos: noun, gender: f, def: e shóqja, note: 'Without the article, "shoqja" is just "the friend".' }
     sentences:
-      - id: scq2kb3j
+      - id: suvytt0x
         sq: Drita{name} është e ëma e{of} Arbenit.
         en: Drita is Arben's mother.
         also:
           - Drita është (nëna|mamaja|mami) e Arbenit.
           - (E ëma|Nëna|Mamaja) e Arbenit është Drita.
         gap: ëma / bija / shoqja
-      - id: s5462qnt
+      - id: s4tf9vgd
         sq: I ati punon në Itali.
         en: His father works in Italy.
         also:
           - (Babai|Babi) i tij punon në Itali.
-      - id: sktjx78m
+      - id: sa7phltu
         sq: Fqinji erdhi me të birin.
         en: The neighbour came with his son.
         also:
           - (Fqinji|Komshiu) erdhi (bashkë) me (të birin|djalin|djalin e tij|djalin e vet).
         gap: birin / biri / birit
-      - id: siwz9qwu
+      - id: scgo6bms
         sq: E bija i{him} telefonon çdo mbrëmje.
         en: Her daughter phones her every evening.
         also:
           - (E bija|Vajza e saj) (i telefonon|e telefonon|e merr në telefon) çdo mbrëmje.
           - Çdo mbrëmje (i telefonon|e telefonon|e merr në telefon) e bija.
-      - id: s5omv5ku
+      - id: sje0rfsn
         sq: I shoqi gatuan, kurse ajo lan enët.
         en: Her husband cooks, whereas she washes the dishes.
         also:
           - (I shoqi|Burri i saj) gatuan, (kurse|ndërsa) ajo (i) lan enët.
-      - id: slpjx80r
+      - id: s5noviio
         sq: Goni i{him} bleu lule së shoqes.
         en: Goni bought his wife flowers.
         also:
           - Goni i bleu lule (gruas|gruas së tij|gruas së vet).
           - Goni i bleu (së shoqes|gruas|gruas së tij) lule.
         gap: shoqes / shoqja / shoqen
-      - id: szyj8n5r
+      - id: sl9axvw8
         sq: Ema flet anglisht me të ëmën.
         en: Ema speaks English with her mother.
         also:
@@ -67,41 +67,41 @@ lessons:
       - { id: wsc2jske, sq: fis, en: clan; extended family, pos: noun, gender: m, def: físi, pl: físe }
       - { id: wtuhffye, sq: të dy, en: both, pos: pronoun, note: 'The feminine is "të dyja".' }
     sentences:
-      - id: swygjof4
+      - id: s5js3vzz
         sq: Këta janë prindërit e mi.
         en: These are my parents.
         gap: mi / mia / tu
-      - id: sqasy1ke
+      - id: s6beg4b2
         sq: Ku jetojnë motrat e tua?
         en: Where do your sisters live?
         also:
           - Ku (jetojnë|banojnë) motrat (e tua|tuaja)?
           - Motrat (e tua|tuaja) ku (jetojnë|banojnë)?
         gap: tua / tu / mia
-      - id: s6lenjvl
+      - id: sd0z8ynd
         sq: Fëmijët tanë flasin dy gjuhë.
         en: Our children speak two languages.
         gap: tanë / ynë / jonë
-      - id: sb5pe9k1
+      - id: s8rcqlj4
         sq: Kam shumë të afërm në Kosovë.
         en: I have a lot of relatives in Kosovo.
         also:
           - (Unë) kam (shumë|plot) të afërm në Kosovë.
           - Në Kosovë kam (shumë|plot) të afërm.
-      - id: sd9ll23t
+      - id: s11yfvke
         sq: Të dy vëllezërit e mi janë mjekë.
         en: Both my brothers are doctors.
         also:
           - (Që) të dy vëllezërit e mi janë (mjekë|doktorë).
           - Vëllezërit e mi janë (që) të dy (mjekë|doktorë).
-      - id: sgfnq4lv
+      - id: suqj8i3d
         sq: Të dielën mblidhet gjithë fisi.
         en: On Sunday the whole clan gets together.
         also:
           - Të dielën mblidhet (i) (gjithë|tërë) fisi.
           - (I) (gjithë|tërë) fisi mblidhet të dielën.
           - Të dielën (i) (gjithë|tërë) fisi mblidhet.
-      - id: scsyo2cv
+      - id: s8kyenl5
         sq: Të afërmit e tu i{them} njohin vajzat tona.
         en: Your relatives know our daughters.
         also:
@@ -116,42 +116,42 @@ lessons:
       - { id: whjhch42, sq: núse, en: bride; daughter-in-law, pos: noun, gender: f, def: núsja, pl: núse, pic: woman-with-veil }
       - { id: wj6h1b11, sq: dhë́ndër, en: groom; son-in-law, pos: noun, gender: m, def: dhë́ndri, pl: dhëndúrë, pic: man-in-tuxedo }
     sentences:
-      - id: sgty236f
+      - id: sdzqooh6
         sq: Vjehrra ime gatuan për njëzet veta.
         en: My mother-in-law cooks for twenty people.
         also:
           - (Vjehrra ime|Vjehrra|Ime vjehërr) gatuan për njëzet (veta|vetë|persona|njerëz).
-      - id: sjcs9xaq
+      - id: syahoj7c
         sq: Nusja dhe dhëndri po{ing} kërcejnë.
         en: The bride and groom are dancing.
         also:
           - Nusja (dhe|e) dhëndri po (kërcejnë|vallëzojnë).
           - Po (kërcejnë|vallëzojnë) nusja (dhe|e) dhëndri.
-      - id: s7vbsadz
+      - id: sgyg030t
         sq: Vjehrri im e{it} bën vetë rakinë.
         en: My father-in-law makes the raki himself.
         also:
           - Vjehrri (im) e bën (vetë rakinë|rakinë vetë).
           - Vjehrri (im) rakinë e bën vetë.
         gap: Vjehrri / Vjehrra / Vjehrrin
-      - id: ssf17xla
+      - id: sz3itbr8
         sq: Kunatat e mia dinë gjithçka.
         en: My sisters-in-law know everything.
         also:
           - Kunatat e mia (dinë çdo gjë|i dinë të gjitha).
         gap: mia / mi / tua
-      - id: stx7cprp
+      - id: syyn7dcj
         sq: Kunati erdhi me djemtë e tij.
         en: My brother-in-law came with his sons.
         also:
           - (Kunati|Kunati im|Im kunat) erdhi (bashkë) me (djemtë|djemtë e tij|djemtë e vet|të bijtë).
         gap: tij / saj / tyre
-      - id: s11bv86u
+      - id: seldgh9e
         sq: I ati i{of} nuses qau më{more} shumë se të gjithë.
         en: The bride's father cried more than everyone.
         also:
           - (I ati|Babai|Babi) i nuses qau më (shumë|tepër) (se|sesa|nga) të gjithë.
-      - id: szowumug
+      - id: s5ws6nz1
         sq: Dhëndri ynë është anglez, por flet shqip.
         en: Our son-in-law is English, but he speaks Albanian.
         also:
@@ -166,44 +166,44 @@ lessons:
       - { id: wyb3qsxb, sq: lídhje, en: relationship; connection, pos: noun, gender: f, def: lídhja, pl: lídhje, pic: link }
       - { id: w8zb2j5g, sq: beqár, en: single (unmarried), pos: adjective, fem: beqáre }
     sentences:
-      - id: sbqj0goz
+      - id: saqex4lq
         sq: Je i martuar apo beqar?
         en: Are you married or single?
         also:
           - (A) (je|jeni) i martuar apo beqar?
           - (A) (je|jeni) e martuar apo beqare?
           - (Ti je|Ju jeni) (i martuar apo beqar|e martuar apo beqare)?
-      - id: snytd9ah
+      - id: sfkdzqja
         sq: Prindërit e mi u martuan në Berat.
         en: My parents got married in Berat.
         also:
           - Prindërit e mi janë martuar në Berat.
         gap: martuan / martua / martuam
-      - id: snkje6nj
+      - id: s7tl31sq
         sq: E bija e{of} fqinjit u fejua dje.
         en: The neighbour's daughter got engaged yesterday.
         also:
           - (E bija|Vajza) e (fqinjit|komshiut) u fejua dje.
           - Dje u fejua (e bija|vajza) e (fqinjit|komshiut).
         gap: fejua / fejova / fejuan
-      - id: sp4894kq
+      - id: sy8igys0
         sq: Jeni një çift shumë i bukur.
         en: You are a very beautiful couple.
         also:
           - (Ju) jeni (një) çift shumë i bukur.
-      - id: s6gny0cd
+      - id: strh7mms
         sq: Ajo u nda nga i shoqi vjet.
         en: She split up with her husband last year.
         also:
           - (Ajo) u nda (nga i shoqi|me të shoqin|nga burri|me burrin|nga burri i saj) (vjet|vitin e kaluar).
           - (Vjet|Vitin e kaluar) (ajo) u nda (nga i shoqi|me të shoqin|nga burri|me burrin).
         gap: shoqi / shoqin / shoqit
-      - id: s1jy0bdf
+      - id: srtcow8d
         sq: Lidhja e tyre filloi në universitet.
         en: Their relationship began at university.
         also:
           - (Lidhja|Marrëdhënia) e tyre (filloi|nisi|ka filluar) në universitet.
-      - id: s5gov1es
+      - id: s9byxmxs
         sq: Hallat e mia pyesin kur do të martohem.
         en: My aunts ask when I will get married.
         also:
@@ -218,44 +218,44 @@ lessons:
       - { id: w3usj97x, sq: fémër, en: female, pos: noun, gender: f, def: fémra, pl: fémra, pic: female-sign }
       - { id: w1fjpzzt, sq: rris, en: I bring up; I increase, pos: verb, past: rríta, part: rrítur, also: [ rrit ] }
     sentences:
-      - id: svjskrew
+      - id: sdqb9mw6
         sq: Foshnja fle vetëm ditën.
         en: The baby only sleeps in the daytime.
         also:
           - (Foshnja|Bebi|Bebja) fle vetëm (ditën|gjatë ditës).
-      - id: se0j3gss
+      - id: s8oog03i
         sq: Djali i{him} ngjan të atit.
         en: The boy looks like his father.
         also:
           - Djali i ngjan (babait|babit) (të tij|të vet).
           - Djali ngjan me (të atin|babanë|babain|babin).
         gap: atit / ati / atin
-      - id: sz4rz8gn
+      - id: sc3zbe2e
         sq: Nipërit e mi janë binjakë.
         en: My nephews are twins.
         also:
           - Nipat e mi janë binjakë.
         gap: mi / mia / tu
-      - id: s3etlwgj
+      - id: sy2g4ll6
         sq: Macja jote është mashkull apo femër?
         en: Is your cat male or female?
         also:
           - (A) është mashkull apo femër macja (jote|juaj)?
           - Macja juaj është mashkull apo femër?
-      - id: stxy8pwc
+      - id: s9n4w9wj
         sq: Gjyshja rriti shtatë fëmijë në këtë shtëpi.
         en: Grandma brought up seven children in this house.
         also:
           - Gjyshja ka rritur shtatë fëmijë në këtë shtëpi.
           - Në këtë shtëpi gjyshja (rriti|ka rritur) shtatë fëmijë.
-      - id: sifsekia
+      - id: s5bxpti9
         sq: Të dyja vajzat i{him} ngjajnë së ëmës.
         en: Both girls look like their mother.
         also:
           - (Që) të (dyja|dy) vajzat i ngjajnë (së ëmës|nënës|mamasë|nënës së tyre|mamasë së tyre).
           - Të (dyja|dy) vajzat ngjajnë me (të ëmën|nënën|nënën e tyre|mamanë).
         gap: ëmës / ëma / ëmën
-      - id: saow9hfj
+      - id: s9yozjnh
         sq: Në fisin tonë ka më{more} shumë femra se meshkuj.
         en: In our clan there are more females than males.
         also:
@@ -271,44 +271,44 @@ lessons:
       - { id: w8ydkpk0, sq: krenár, en: proud, pos: adjective, fem: krenáre }
       - { id: wjaz7j25, sq: respékt, en: respect, pos: noun, gender: m, def: respékti }
     sentences:
-      - id: sv24a5cd
+      - id: siagemhp
         sq: Si e{it} keni mbiemrin?
         en: What is your surname? (polite)
         also:
           - Ju si e keni mbiemrin?
           - (Cili|Si) është mbiemri juaj?
           - Mbiemrin si e keni?
-      - id: s1d6t0pw
+      - id: skvv5n5u
         sq: Jam krenar për fëmijët e mi.
         en: I am proud of my children.
         also:
           - (Unë) jam (krenar|krenare) (për|me) fëmijët e mi.
         gap: mi / tu / tij
-      - id: s1thsg46
+      - id: snmmd8fi
         sq: Në shtëpinë tonë jetojnë tre breza.
         en: Three generations live in our house.
         also:
           - Tre breza (jetojnë|banojnë) në shtëpinë tonë.
           - Në shtëpinë tonë banojnë tre breza.
-      - id: sxq1ze2h
+      - id: sx8o5292
         sq: Kam shumë respekt për prindërit e tu.
         en: I have a lot of respect for your parents.
         also:
           - (Unë) kam (shumë respekt|respekt të madh) për prindërit (e tu|tuaj).
         gap: tu / tua / mi
-      - id: sbdu3x33
+      - id: scbmvs8o
         sq: I ati vdiq kur ajo ishte e vogël.
         en: Her father died when she was little.
         also:
           - (I ati|Babai i saj|Babai) (i) (vdiq|ka vdekur) kur (ajo) ishte e vogël.
           - Kur (ajo) ishte e vogël, (i) vdiq (i ati|babai).
-      - id: slbjupud
+      - id: sl0v86t8
         sq: Pas vdekjes së gjyshit, e{it} shitëm tokën.
         en: After Grandad's death, we sold the land.
         also:
           - (Pas|Mbas) vdekjes së gjyshit, (ne) (e) shitëm tokën.
           - (Ne) (e) shitëm tokën pas vdekjes së gjyshit.
-      - id: s80pdd8y
+      - id: s6jz9cv6
         sq: Familjet tona kanë të njëjtin mbiemër.
         en: Our families have the same surname.
         also:
@@ -407,8 +407,8 @@ forms:
   lidhje: { lídhjeje: connection (after çfarë; of or to a) }
   karrige: { karríget: the chairs }
 glosses:
-  - { id: whg9c0i1, sq: véta, en: people (after a number), pos: noun, gender: m, def: vétat }
-  - { id: wdhy4cc6, sq: áxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: áxha }
-  - { id: w1twj6p6, sq: míxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: míxha }
-  - { id: wmia0tq7, sq: bácë, en: "older man, respectfully (Kosovo)", pos: noun, gender: m, def: báca }
+  - { id: w2kai1b4, sq: véta, en: people (after a number), pos: noun, gender: m, def: vétat }
+  - { id: wesikh5x, sq: áxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: áxha }
+  - { id: w74atioc, sq: míxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: míxha }
+  - { id: wl0hmdj5, sq: bácë, en: "older man, respectfully (Kosovo)", pos: noun, gender: m, def: báca }
 names: [ Fatmíri ]

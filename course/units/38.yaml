@@ -14,41 +14,41 @@ lessons:
       - { id: wgkv67cv, sq: urgjént, en: urgent, pos: adjective, fem: urgjénte }
       - { id: w54odm5f, sq: bisédë, en: conversation, pos: noun, gender: f, def: biséda, pl: biséda, pic: speech-balloon }
     sentences:
-      - id: sfhqjdin
+      - id: sslnuq3a
         sq: Pse nuk më{me} përgjigjesh?
         en: Why don't you answer me?
         also:
           - (Ti) (pse|përse) nuk (po) më përgjigjesh?
           - (Ju) (pse|përse) nuk (po) më përgjigjeni?
         gap: përgjigjesh / përgjigjem / përgjigjet
-      - id: s56hx73b
+      - id: s2wmlt11
         sq: Duhet të{to} bëj një telefonatë urgjente.
         en: I have to make an urgent phone call.
         also:
           - (Unë|Më) duhet të bëj një telefonatë urgjente.
         gap: urgjente / urgjent / urgjenca
-      - id: ss6p06db
+      - id: sgipop8z
         sq: Kam nëntë thirrje të humbura nga mami.
         en: I have nine missed calls from Mum.
         also:
           - (Unë) kam nëntë (thirrje|telefonata) të humbura nga (mami|mamaja|nëna).
-      - id: sqklfz83
+      - id: sz8ncdos
         sq: Më falni që po{ing} ju shqetësoj kaq vonë.
         en: Sorry to disturb you so late. (polite)
         also:
           - (Më falni|Më vjen keq) që (po) ju shqetësoj kaq vonë.
-      - id: stztnvvc
+      - id: s5sec2fp
         sq: Më{me} merr në telefon, është urgjente!
         en: Phone me, it's urgent!
         also:
           - (Më merr|Më merrni|Merrmë) në telefon, është urgjente!
           - Më (telefono|telefononi), është urgjente!
-      - id: svicx5j3
+      - id: s6sc8gpu
         sq: Biseda me tezen zgjati dy orë.
         en: The conversation with my aunt lasted two hours.
         also:
           - Biseda me (tezen|hallën) (time) zgjati dy orë.
-      - id: sc5jbhup
+      - id: srb7jfmm
         sq: I{him} telefonova Arbenit, por nuk u përgjigj.
         en: I phoned Arben, but he didn't answer.
         also:
@@ -64,13 +64,13 @@ lessons:
       - { id: w33tolx7, sq: sinjál, en: signal, pos: noun, gender: m, def: sinjáli, pl: sinjále, pic: antenna-bars }
       - { id: wxg25c0f, sq: m'i, en: them to me, pos: pronoun, note: '"Më" and "i" joined into one word.' }
     sentences:
-      - id: sdlhixmp
+      - id: sh0qnqrv
         sq: Këtu nuk ka sinjal fare.
         en: There's no signal at all here.
         also:
           - Këtu nuk ka (fare|aspak) sinjal.
           - Nuk ka (sinjal fare|fare sinjal|aspak sinjal) këtu.
-      - id: s8zc5p00
+      - id: s9npdupc
         sq: M'i dërgo fotot sonte.
         en: Send me the photos tonight.
         also:
@@ -78,33 +78,33 @@ lessons:
           - Dërgomi (fotot|fotografitë) sonte.
           - Fotot m'i (dërgo|dërgoni) sonte.
         gap: M'i / Ma / T'i
-      - id: s4bh9at4
+      - id: szdarqhe
         sq: Po{ing} më{me} mbaron bateria.
         en: My battery is running out.
         also:
           - Po më (bie|ikën|mbarohet) bateria.
-          - Bateria (ime) po (më) mbaron.
-      - id: sxpouage
+          - (Bateria po më|Bateria ime po|Bateria po) mbaron.
+      - id: szt62zde
         sq: A ma jep pak karikuesin?
         en: Will you give me the charger for a bit?
         also:
           - (A) ma (jep|jepni) (pak karikuesin|karikuesin pak|karikuesin për pak)?
           - (A) mund të ma (japësh|jepni) pak karikuesin?
         gap: ma / m'i / ta
-      - id: sbnzwzig
+      - id: syino0qn
         sq: Ekrani i{of} celularit u thye përsëri.
         en: The screen of the mobile broke again.
         also:
           - Ekrani i (celularit|telefonit) u thye (përsëri|prapë|sërish).
           - U thye (përsëri|prapë|sërish) ekrani i (celularit|telefonit).
-      - id: sw2nohh3
+      - id: sg0bx1cy
         sq: Mesazhet m'i lexon mbesa.
         en: My granddaughter reads the messages to me.
         also:
           - Mbesa (ime) (m'i|më) lexon mesazhet.
           - Mesazhet m'i lexon mbesa ime.
         gap: m'i / ma / t'i
-      - id: set2kz3u
+      - id: sj1g0cvy
         sq: Celularin ta kthej pas pesë minutash.
         en: I'll give you the mobile back in five minutes.
         also:
@@ -120,7 +120,7 @@ lessons:
       - { id: wtvwkezs, sq: gabimísht, en: by mistake, pos: adverb }
       - { id: wt30mypd, sq: kontákt, en: contact, pos: noun, gender: m, def: kontákti, pl: kontákte }
     sentences:
-      - id: scfq3xyh
+      - id: snnqlnob
         sq: Ia dhashë numrin tënd Gonit.
         en: I gave your number to Goni.
         also:
@@ -128,19 +128,19 @@ lessons:
           - (Unë) (ia|i) dhashë Gonit numrin (tënd|tuaj).
           - Numrin (tënd|tuaj) ia dhashë Gonit.
         gap: Ia / Ma / Ta
-      - id: shug41fw
+      - id: s81kppkp
         sq: Ke të fala nga gjyshi.
         en: Grandad sends you his regards.
         also:
           - (Keni) të fala nga gjyshi.
           - Gjyshi (të|ju) (bën|dërgon|çon) të fala.
-      - id: soln769p
+      - id: s2toesmh
         sq: Më{me} lajmëro kur të{to} arrish.
         en: Let me know when you arrive.
         also:
           - (Më lajmëro|Lajmëromë|Më njofto|Më thuaj) kur të (arrish|mbërrish).
           - Më (lajmëroni|njoftoni) kur të (arrini|mbërrini).
-      - id: sn9p0mye
+      - id: sm9xbdxn
         sq: Mesazhin ia nisa gabimisht vjehrrës.
         en: I sent the message to my mother-in-law by mistake.
         also:
@@ -148,19 +148,19 @@ lessons:
           - (Unë) ia (nisa|dërgova|çova) mesazhin vjehrrës (sime) gabimisht.
           - Mesazhin ia (nisa|dërgova|çova) (gabimisht vjehrrës|vjehrrës gabimisht).
         gap: ia / ma / m'i
-      - id: s7gvqxbv
+      - id: sdvopmu1
         sq: Nuk të{you} gjej te kontaktet e mia.
         en: I can't find you in my contacts.
         also:
           - (Unë) nuk (po) (të|ju) gjej (dot) (te|në) kontaktet e mia.
-      - id: suuls25k
+      - id: s2uypjbs
         sq: Mos ia trego këtë foto mamit!
         en: Don't show this photo to Mum!
         also:
           - Mos ia (trego|tregoni) këtë (foto|fotografi) (mamit|mamasë|nënës)!
           - Mos ia (trego|tregoni) (mamit|mamasë|nënës) këtë (foto|fotografi)!
         gap: ia / ma / ta
-      - id: sp2o2n55
+      - id: s9kkggf3
         sq: A mund t'ia nisësh adresën Vlorës?
         en: Can you send the address to Vlora?
         also:
@@ -175,13 +175,13 @@ lessons:
       - { id: wtverrik, sq: rúaj, en: I keep; I save; I guard, pos: verb, past: rúajta, part: rúajtur, pic: floppy-disk }
       - { id: wc7nvnze, sq: tingëllón, en: it sounds, pos: verb, past: tingëllói, part: tingëllúar }
     sentences:
-      - id: slevn7n1
+      - id: s67kjcez
         sq: Hape kamerën, nuk të{you} shoh!
         en: Turn on the camera, I can't see you!
         also:
           - (Hape|Hap|Ndize|Ndiz) kamerën, nuk (po) të (shoh|shikoj) (dot)!
           - (Hapeni|Hapni|Ndizeni|Ndizni) kamerën, nuk (po) ju (shoh|shikoj) (dot)!
-      - id: shx2sjrm
+      - id: slo9amne
         sq: Ua dërgova videon prindërve.
         en: I sent the video to my parents.
         also:
@@ -189,31 +189,31 @@ lessons:
           - (Unë) (ua|u) (dërgova|nisa|çova) prindërve (të mi) videon.
           - Videon ua (dërgova|nisa) prindërve (të mi).
         gap: Ua / Ia / Ma
-      - id: sdz4hlad
+      - id: smfh0w00
         sq: Grupi i{of} familjes nuk fle kurrë.
         en: The family group never sleeps.
         also:
           - Grupi i familjes (nuk fle asnjëherë|kurrë nuk fle).
-      - id: sbx9taha
+      - id: sqgs1mou
         sq: E{it} ruajte numrin tim?
         en: Did you save my number?
         also:
           - (A) e (ruajte|ruajtët|ke ruajtur|keni ruajtur) numrin tim?
           - (A) ma (ruajte|ruajtët) numrin?
         gap: ruajte / ruajta / ruajti
-      - id: sgdsbydt
+      - id: s3svg6er
         sq: Zëri yt tingëllon ndryshe në telefon.
         en: Your voice sounds different on the phone.
         also:
           - Në telefon zëri (yt|juaj) tingëllon ndryshe.
           - Zëri (juaj|të) tingëllon ndryshe në telefon.
-      - id: sefto77u
+      - id: s535qipv
         sq: Kush ua tha lajmin kushërinjve?
         en: Who told the cousins the news?
         also:
           - Kush (ua|u) (tha|tregoi|dha) (lajmin kushërinjve|kushërinjve lajmin)?
         gap: ua / ia / ta
-      - id: snwrsqcc
+      - id: ssntplak
         sq: Drita{name} i{them} ruan videot dhe ua tregon shoqeve.
         en: Drita saves the videos and shows them to her friends.
         also:
@@ -228,45 +228,45 @@ lessons:
       - { id: wwr4bgxp, sq: butón, en: button (on a device), pos: noun, gender: m, def: butóni, pl: butóna }
       - { id: wpvk18hk, sq: lídhem, en: I connect; I get through, pos: verb, past: u lídha, part: lídhur, pic: wireless }
     sentences:
-      - id: svzo4h28
+      - id: sxreqyw0
         sq: Shtypni butonin jeshil, ju lutem.
         en: Press the green button, please. (polite)
         also:
           - (Shtypni|Shtypeni) butonin (jeshil|e gjelbër), ju lutem.
           - Ju lutem, (shtypni|shtypeni) butonin (jeshil|e gjelbër).
-      - id: s8cvx7kw
+      - id: sksfyydt
         sq: Nuk lidhem dot me internetin.
         en: I can't connect to the internet.
         also:
           - (Unë) nuk (po) lidhem dot (me internetin|në internet).
           - (Unë) nuk mund të lidhem (me internetin|në internet).
-      - id: sasqqyre
+      - id: slubmq4g
         sq: Shkarkova një aplikacion për gjuhën shqipe.
         en: I downloaded an app for the Albanian language.
         also:
           - (Unë) (shkarkova|kam shkarkuar) një aplikacion për (gjuhën shqipe|shqipen).
-      - id: szl71u3u
+      - id: sz3lwc76
         sq: Zonjë, jua shpjegoj unë.
         en: Madam, I'll explain it to you.
         also:
           - Zonjë, (unë) (jua|po jua|do t'jua|do jua) shpjegoj.
           - (Po) jua shpjegoj (unë), zonjë.
         gap: jua / ma / ia
-      - id: s1wnuooh
+      - id: si3waeeg
         sq: Kush jua dha fjalëkalimin?
         en: Who gave you the password? (polite)
         also:
           - Fjalëkalimin kush jua dha?
           - Kush (ju dha|jua ka dhënë) fjalëkalimin?
         gap: jua / ia / ma
-      - id: szb4mwe9
+      - id: sf0gpc7z
         sq: Era{name} ia shkarkoi aplikacionin gjyshit.
         en: Era downloaded the app for Grandad.
         also:
           - Era (ia|i) shkarkoi gjyshit aplikacionin.
           - Era (e) shkarkoi aplikacionin për gjyshin.
         gap: ia / ua / jua
-      - id: sqdf1giw
+      - id: szh6qul6
         sq: Shtypa një buton dhe u zhduk gjithçka.
         en: I pressed a button and everything disappeared.
         also:
@@ -281,43 +281,43 @@ lessons:
       - { id: w7alydyb, sq: dirékt, en: directly; straight away, pos: adverb }
       - { id: wguj1ces, sq: ej, en: hey (to a friend), pos: interjection, also: [ hej ] }
     sentences:
-      - id: sbmi54dj
+      - id: sfuzud9u
         sq: Ej, dëgjohemi nesër në mëngjes!
         en: Hey, speak to you tomorrow morning!
         also:
           - (Ej|Hej), (dëgjohemi|flasim) nesër në mëngjes!
-      - id: se09toju
+      - id: sv78qgoa
         sq: Linja është e zënë, provo më{more} vonë.
         en: The line is busy, try later.
         also:
           - Linja është e zënë, (provoni|provoje|provojeni) më vonë.
-      - id: s3zfcoui
+      - id: s524s8lt
         sq: Mos u shqetëso, do{will} t'ia dalësh!
         en: Don't worry, you'll manage!
         also:
           - Mos u (shqetëso|bëj merak), (ti) (do t'ia dalësh|do ia dalësh|ia del)!
           - Mos u shqetësoni, (ju) do t'ia dilni!
         gap: dalësh / dalë / dalim
-      - id: sen75mij
+      - id: ssqc2vvv
         sq: Nuk të{you} marr vesh, fol më{more} ngadalë.
         en: I don't understand you, speak more slowly.
         also:
           - Nuk (po) të (marr vesh|kuptoj), fol më ngadalë.
           - Nuk (po) ju (marr vesh|kuptoj), flisni më ngadalë.
-      - id: st9oc86d
+      - id: sugxq1nq
         sq: Pse nuk ia thua direkt?
         en: Why don't you say it to her directly?
         also:
           - (Pse|Përse) nuk ia (thua|thoni) (direkt|drejtpërdrejt) (asaj)?
           - Pse nuk ia (thua|thoni) asaj direkt?
         gap: ia / ua / ma
-      - id: sokm0id9
+      - id: suc94fvm
         sq: Si e{it} more vesh kaq shpejt?
         en: How did you find out so quickly?
         also:
           - Si (e) (more|morët) vesh (kaq|aq) shpejt?
         gap: more / mora / mori
-      - id: s1yky1hw
+      - id: s20rooul
         sq: Ia dola, fola shqip në telefon!
         en: I managed it, I spoke Albanian on the phone!
         also:
@@ -401,6 +401,7 @@ forms:
   martohem: { martóhesh: you get married }
   i humbur: { të húmbura: lost; missed (feminine plural) }
   thërras: { thirr: I call (Kosovo) }
+  t'i: { t'i: them to you; to … them (të + i) }
 glosses:
-  - { id: wh1lliu0, sq: i húmbur, en: lost; missed, pos: adjective, fem: e húmbur }
+  - { id: wqdjmnfo, sq: i húmbur, en: lost; missed, pos: adjective, fem: e húmbur }
 names: [ Vlórës ]

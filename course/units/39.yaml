@@ -14,44 +14,44 @@ lessons:
       - { id: w9250n7x, sq: dúke, en: while (doing); by (doing), pos: particle }
       - { id: webxfjhi, sq: guáskë, en: shell, pos: noun, gender: f, def: guáska, pl: guáska, pic: spiral-shell }
     sentences:
-      - id: ser6fy1c
+      - id: s6m5l3j9
         sq: Jemi duke shkuar në plazh.
         en: We are going to the beach.
         also:
           - (Ne) (jemi duke shkuar|po shkojmë|po ikim) në plazh.
         gap: shkuar / shkojmë / shkuam
-      - id: sy5pm4cq
+      - id: s30d5rzd
         sq: Fëmijët janë duke luajtur me rërë.
         en: The children are playing with sand.
         also:
           - Fëmijët po luajnë me rërë.
         gap: luajtur / luajnë / luan
-      - id: snl53wd3
+      - id: scy3990m
         sq: Sot deti ka valë të mëdha.
         en: The sea has big waves today.
         also:
           - Sot deti ka dallgë të mëdha.
           - Deti (sot ka|ka sot) (valë|dallgë) të mëdha.
           - Deti ka (valë|dallgë) të mëdha sot.
-      - id: s655tovq
+      - id: sff8x2io
         sq: Duke ecur në breg, gjeta një guaskë.
         en: While walking on the shore, I found a shell.
         also:
           - (Unë) gjeta një guaskë duke (ecur|shëtitur) në breg.
           - (Ndërsa|Kur|Teksa) (po) ecja në breg, gjeta një guaskë.
         gap: Duke / Pa / Nga
-      - id: sjubo7vy
+      - id: skg7kl0h
         sq: Era{name} erdhi duke vrapuar nga plazhi.
         en: Era came running from the beach.
         also:
           - Era erdhi nga plazhi (duke vrapuar|me vrap).
           - Era erdhi me vrap nga plazhi.
-      - id: s7u6o56p
+      - id: swo7w1vp
         sq: Rëra është shumë e nxehtë në drekë.
         en: The sand is very hot at lunchtime.
         also:
           - Në drekë rëra është shumë e nxehtë.
-      - id: ssilugm3
+      - id: s7vu3gqk
         sq: E{it} kaluam mëngjesin duke mbledhur{mbledh} guaska.
         en: We spent the morning collecting shells.
         also:
@@ -67,42 +67,42 @@ lessons:
       - { id: wm22xgra, sq: dígjem, en: I get burnt, pos: verb, past: u dógja, part: djégur, pic: hot-face }
       - { id: wh2ycand, sq: nxíhem, en: I get a tan, pos: verb, past: u nxíva, part: nxírë }
     sentences:
-      - id: sq6q8dto
+      - id: s6864fqy
         sq: Sa kushtojnë dy shezlongë dhe një çadër?
         en: How much are two sunloungers and an umbrella?
         also:
           - Sa (kushtojnë|bëjnë|janë) dy shezlongë (dhe|e|me) një çadër?
-      - id: s5mtbn0e
+      - id: sdl0bryi
         sq: Mos dil në diell pa{pa} vënë krem.
         en: Don't go out in the sun without putting on cream.
         also:
           - Mos (dil|dilni) në diell pa (vënë|vendosur|u lyer me) krem.
         gap: pa / duke / me
-      - id: skemddnt
+      - id: skeoknhf
         sq: Unë nuk nxihem, vetëm digjem.
         en: I don't tan, I only burn.
         also:
           - (Unë) nuk nxihem, (unë) (vetëm|veç|thjesht) digjem.
-      - id: sg227bhi
+      - id: s5nnqf92
         sq: Më{me} duhen rroba banje të reja.
         en: I need a new swimming costume.
         also:
           - (Mua) më duhen (një palë) rroba (banje|banjoje) të reja.
           - (Unë) kam nevojë për (një palë) rroba banje të reja.
-      - id: sauqzdcg
+      - id: s269izv8
         sq: Gjyshi rri në hije duke lexuar gazetën.
         en: Grandad sits in the shade reading the newspaper.
         also:
           - Gjyshi (rri|rri ulur|ulet) në hije (duke lexuar|dhe lexon|e lexon) gazetën.
         gap: lexuar / lexon / lexoi
-      - id: so0eaxe5
+      - id: sgarr0ud
         sq: U dogja duke fjetur në shezlong.
         en: I got burnt while sleeping on the sunlounger.
         also:
           - (Unë) u dogja (duke fjetur|kur po flija|ndërsa flija|ndërsa po flija) (në|mbi) shezlong.
           - Duke fjetur në shezlong, u dogja.
         gap: fjetur / fle / flinte
-      - id: spt4g4ma
+      - id: sbpxqnvc
         sq: Arbeni nxihet edhe në hije.
         en: Arben gets a tan even in the shade.
         also:
@@ -118,43 +118,43 @@ lessons:
       - { id: wnllqt62, sq: i krípur, en: salty, pos: adjective, fem: e krípur, pic: salt }
       - { id: wriu4kkt, sq: lágem, en: I get wet, pos: verb, past: u lága, part: lágur, pic: sweat-droplets }
     sentences:
-      - id: so2esy1h
+      - id: s46fx068
         sq: A është i thellë uji këtu?
         en: Is the water deep here?
         also:
           - (A) është (i thellë uji|uji i thellë) këtu?
           - (Uji këtu|Këtu uji) (a) është i thellë?
           - Uji është i thellë këtu?
-      - id: sy4wg631
+      - id: s8a68q53
         sq: Në Durrës deti është i cekët.
         en: In Durrës the sea is shallow.
         also:
           - Deti (në Durrës është i cekët|është i cekët në Durrës).
-      - id: sn7dt2qa
+      - id: suoc75gh
         sq: Mos u zhyt pa{pa} parë ku janë gurët.
         en: Don't dive without seeing where the stones are.
         also:
           - Mos u (zhyt|zhytni) pa (parë|shikuar) (se) ku janë gurët.
         gap: parë / sheh / pashë
-      - id: srfkwbtb
+      - id: s10ag5zb
         sq: Drita{name} noton pa{pa} i{them} lagur flokët.
         en: Drita swims without getting her hair wet.
         also:
           - Drita (noton|bën not) pa (i) lagur flokët.
         gap: pa / duke / për
-      - id: sjmjntjx
+      - id: sntf31kq
         sq: Ndihmë, dikush po{ing} mbytet!
         en: Help, someone is drowning!
         also:
           - Ndihmë, (po mbytet dikush|dikush është duke u mbytur|po mbytet një njeri)!
-      - id: s9zm3vju
+      - id: sv086btb
         sq: Duke notuar, piva shumë ujë të kripur.
         en: While swimming, I drank a lot of salty water.
         also:
           - (Unë) piva shumë ujë të kripur (duke notuar|kur po notoja|ndërsa notoja).
           - (Kur|Ndërsa) (po) notoja, piva shumë ujë të kripur.
         gap: notuar / notoj / notova
-      - id: sq4a7gey
+      - id: s2xzc83h
         sq: U lagëm duke pritur autobusin.
         en: We got wet waiting for the bus.
         also:
@@ -170,43 +170,43 @@ lessons:
       - { id: wosj13sh, sq: peshkatár, en: fisherman, pos: noun, gender: m, def: peshkatári, pl: peshkatárë, pic: fishing-pole }
       - { id: wz6zh9bi, sq: i káltër, en: sky blue, pos: adjective, fem: e káltër }
     sentences:
-      - id: sr5tr5wi
+      - id: smblzc12
         sq: Kemi ardhur këtu për të pushuar.
         en: We have come here to rest.
         also:
           - (Ne) (kemi ardhur|erdhëm) këtu (për të pushuar|të pushojmë|që të pushojmë|për t'u çlodhur).
         gap: pushuar / pushojmë / pushuam
-      - id: s60k9j8z
+      - id: s670numq
         sq: Anija është duke hyrë në port.
         en: The ship is entering the port.
         also:
           - Anija po (hyn|futet) në port.
           - Anija është duke u futur në port.
         gap: duke / pa / për
-      - id: sb5cgm49
+      - id: sezhdxqd
         sq: Morëm një varkë për të shkuar në ishull.
         en: We took a boat to go to the island.
         also:
           - (Ne) morëm një varkë (për të shkuar|që të shkonim|që të shkojmë) (në ishull|tek ishulli).
           - Për të shkuar në ishull, morëm një varkë.
         gap: shkuar / shkojmë / shkuam
-      - id: shxj9cbz
+      - id: sv5mj150
         sq: Uji rreth ishullit është i kaltër.
         en: The water around the island is sky blue.
         also:
           - Uji (rreth|përreth|rrotull) ishullit është (i kaltër|bojëqielli).
           - (Rreth|Përreth) ishullit uji është i kaltër.
-      - id: saff1iiu
+      - id: sapc01rq
         sq: Peshkatarët zgjohen herët për të dalë në det.
         en: The fishermen wake early to go out to sea.
         also:
           - Peshkatarët (zgjohen|ngrihen|çohen) herët (për të dalë|që të dalin) në det.
-      - id: sihju2qx
+      - id: sa4g71lt
         sq: A keni diçka për të pirë?
         en: Have you got something to drink?
         also:
           - (A) (ke|keni) (diçka|ndonjë gjë|gjë) për të pirë?
-      - id: sgjz6u1h
+      - id: s691iarj
         sq: Zbritëm në port për të parë anijet.
         en: We went down to the port to see the ships.
         also:
@@ -221,43 +221,43 @@ lessons:
       - { id: wisvyds1, sq: shijój, en: I enjoy; I savour, pos: verb, past: shijóva, part: shijúar, pic: face-savoring-food }
       - { id: wgo4ekn8, sq: shalqí, en: watermelon, pos: noun, gender: m, def: shalqíri, pl: shalqínj, pic: watermelon }
     sentences:
-      - id: shpsppxm
+      - id: smxboev4
         sq: Një oktapod në zgarë, ju lutem.
         en: One grilled octopus, please.
         also:
           - Një oktapod (në zgarë|zgare|në skarë), (ju|të) lutem.
           - (Ju|Të) lutem, një oktapod (në zgarë|zgare).
-      - id: s6sikqo2
+      - id: s3tsujuh
         sq: Mos ik nga Saranda pa{pa} provuar midhjet.
         en: Don't leave Saranda without trying the mussels.
         also:
           - Mos (ik|ikni|u largo|u largoni) nga Saranda pa (i) provuar midhjet.
         gap: provuar / provon / provo
-      - id: snzqzn1i
+      - id: sr15mzqb
         sq: Jam duke qëruar karkalecat.
         en: I am peeling the prawns.
         also:
           - (Unë) (jam duke qëruar|po qëroj|po i qëroj) karkalecat.
         gap: qëruar / qëroj / qërova
-      - id: s7emxpfp
+      - id: sifs33zv
         sq: Më{me} duhet një thikë për të prerë shalqirin.
         en: I need a knife to cut the watermelon.
         also:
           - (Më duhet|Kam nevojë për|Dua) një thikë (për të prerë|që të pres|të pres) (shalqirin|shalqinin).
-      - id: syudncu5
+      - id: seng9s1b
         sq: Ha ngadalë për ta shijuar.
         en: Eat slowly to enjoy it.
         also:
           - Ha ngadalë që ta shijosh.
           - Hani ngadalë (për ta shijuar|që ta shijoni).
         gap: shijuar / shijoj / shijova
-      - id: swaqy3wd
+      - id: sfz7obne
         sq: Në verë{summer} hamë shalqi me djathë.
         en: In summer we eat watermelon with cheese.
         also:
           - (Ne) hamë shalqi me djathë në verë.
           - (Në verë|Verës|Gjatë verës) (ne) hamë shalqi me djathë.
-      - id: sjw2511p
+      - id: sl0g5kbv
         sq: Leo porositi karkaleca pa{pa} pyetur për çmimin.
         en: Leo ordered prawns without asking about the price.
         also:
@@ -272,46 +272,46 @@ lessons:
       - { id: wy9embzb, sq: i mahnítshëm, en: stunning, pos: adjective, fem: e mahnítshme, pic: star-struck }
       - { id: wt4aduaw, sq: mushkónjë, en: mosquito, pos: noun, gender: f, def: mushkónja, pl: mushkónja, pic: mosquito }
     sentences:
-      - id: si4o670q
+      - id: snlilkdj
         sq: Sonte qielli është plot me yje.
         en: Tonight the sky is full of stars.
         also:
           - Sonte qielli është (plot|i mbushur me) yje.
           - Qielli (sonte) është plot (me) yje.
           - Qielli është plot (me) yje sonte.
-      - id: so3pkf25
+      - id: s9ryurfb
         sq: Dolëm në ballkon për të parë perëndimin.
         en: We went out on the balcony to see the sunset.
         also:
           - (Ne) dolëm në ballkon (për të parë|për të shikuar|që të shihnim|të shihnim) perëndimin (e diellit).
         gap: parë / pamë / pashë
-      - id: sdgg0y6h
+      - id: sdqwp8jo
         sq: Hëna është duke dalë mbi det.
         en: The moon is coming out over the sea.
         also:
           - Hëna po del mbi det.
           - Mbi det (po del|është duke dalë) hëna.
         gap: dalë / del / doli
-      - id: sqymuz0q
+      - id: sh2oolvg
         sq: Pamja nga këtu është e mahnitshme.
         en: The view from here is stunning.
         also:
           - Pamja (nga këtu|prej këtu|që këtej|prej këtej) është (e mahnitshme|mahnitëse).
           - (Nga këtu|Që këtej) pamja është (e mahnitshme|mahnitëse).
-      - id: s21usdbf
+      - id: sxs4szhq
         sq: Mushkonjat më{me} kanë lënë pa{pa} gjumë.
         en: The mosquitoes have left me without sleep.
         also:
           - Mushkonjat më (lanë|kanë lënë) pa (gjumë|fjetur).
           - Më lanë pa gjumë mushkonjat.
-      - id: syzw812z
+      - id: sczvfqqk
         sq: Na zuri gjumi duke parë yjet.
         en: We fell asleep looking at the stars.
         also:
           - Na zuri gjumi duke (parë|shikuar) yjet.
           - Duke (parë|shikuar) yjet, na zuri gjumi.
         gap: duke / pa / për
-      - id: s4a71sqq
+      - id: sztbmg9q
         sq: Ishte një perëndim i mahnitshëm.
         en: It was a stunning sunset.
         also:
@@ -381,5 +381,5 @@ forms:
   iki: { íkni: leave! (polite or plural); you leave }
   shikoj: { shikóni: look! (polite or plural); you look }
 glosses:
-  - { id: wxt991yy, sq: túe, en: while doing (Kosovo), pos: particle }
+  - { id: weatez1y, sq: túe, en: while doing (Kosovo), pos: particle }
 names: [ Saránda ]

@@ -14,7 +14,7 @@ lessons:
       - { id: wh97e7xm, sq: udhërrëfýes, en: guide, pos: noun, gender: m, def: udhërrëfýesi, pl: udhërrëfýes, also: [ guidë ] }
       - { id: wg9c7dhc, sq: i lártë, en: high, pos: adjective, fem: e lártë }
     sentences:
-      - id: s6v6tzop
+      - id: svmt0fvc
         sq: Nëse je i lodhur, pushojmë pak.
         en: If you are tired, we'll rest a bit.
         also:
@@ -22,38 +22,38 @@ lessons:
           - Po të jesh (i|e) lodhur, (do të) pushojmë pak.
           - (Do të) pushojmë pak nëse (je|jeni) (i|e) lodhur.
         gap: Nëse / Sepse / Kurse
-      - id: scvjvdhr
+      - id: sn4irsv0
         sq: Korabi është mali më{more} i lartë i{of} Shqipërisë.
         en: Korab is Albania's highest mountain.
         also:
           - Mali më i lartë (i Shqipërisë|në Shqipëri) është Korabi.
           - Korabi është mali më i lartë në Shqipëri.
-      - id: sdw58gdk
+      - id: sf3imeto
         sq: Ky shteg zbret në luginë.
         en: This path goes down into the valley.
         also:
           - Ky shteg (zbret|të çon|shkon) poshtë në luginë.
-      - id: snbx9vq8
+      - id: scj05sh4
         sq: Nëse nisemi tani, arrijmë në majë në drekë.
         en: If we set off now, we'll reach the peak at lunchtime.
         also:
           - (Nëse|Po të|Në qoftë se) nisemi tani, (do të) (arrijmë|mbërrijmë|dalim) në majë në drekë.
           - (Do të) (arrijmë|mbërrijmë) në majë në drekë (nëse|po të) nisemi tani.
         gap: nisemi / nisem / nisen
-      - id: scu4ebp7
+      - id: sl8uo04g
         sq: Nëse nuk e{it} njihni shtegun, merrni një udhërrëfyes.
         en: If you don't know the trail, take a guide. (plural)
         also:
           - (Nëse|Në qoftë se) nuk e (njihni|dini) shtegun, merrni një (udhërrëfyes|guidë).
           - Po të mos e (njihni|dini) shtegun, merrni një (udhërrëfyes|guidë).
           - Merrni një (udhërrëfyes|guidë) nëse nuk e (njihni|dini) shtegun.
-      - id: snyesgk8
+      - id: sb6jnhh0
         sq: Nga maja duket e gjithë lugina.
         en: From the peak the whole valley is visible.
         also:
           - (Nga maja|Prej majës) (duket|shihet) (e) (gjithë|tërë) lugina.
           - (E) (gjithë|tërë) lugina (duket|shihet) nga maja.
-      - id: swv601x3
+      - id: sp3z1gzc
         sq: Pyete udhërrëfyesin nëse jemi afër.
         en: Ask the guide whether we are close.
         also:
@@ -69,33 +69,33 @@ lessons:
       - { id: whntx1p1, sq: përndrýshe, en: otherwise, pos: adverb }
       - { id: wnwcmkre, sq: mbétem, en: I remain; I am left, pos: verb, past: mbéta, part: mbétur }
     sentences:
-      - id: sr1sgd8y
+      - id: sc37ndpr
         sq: Po të bjerë shi, rrimë brenda.
         en: If it rains, we'll stay inside.
         also:
           - (Po të bjerë|Nëse bie|Po ra|Në qoftë se bie) shi, (do të) (rrimë|qëndrojmë) brenda.
           - (Do të) (rrimë|qëndrojmë) brenda (po të bjerë|nëse bie|po ra) shi.
         gap: bjerë / bie / ra
-      - id: scvlu5sk
+      - id: sk4o0p91
         sq: Po të ketë mjegull, mos u nisni.
         en: If there is fog, don't set off. (plural)
         also:
           - (Nëse ka|Në qoftë se ka|Po pati) mjegull, mos u nisni.
           - Mos u nisni (po të ketë|nëse ka) mjegull.
         gap: ketë / ka / kanë
-      - id: sarntbdt
-        sq: Vish pallton, përndryshe do të ngrish.
+      - id: se1yw1yr
+        sq: Vishe pallton, përndryshe do të ngrish.
         en: Put on your coat, otherwise you will freeze.
         also:
           - (Vish|Vishe) pallton, (përndryshe|ndryshe|se) do (të) ngrish.
           - (Vishni|Visheni) pallton, (përndryshe|ndryshe|se) do (të) ngrini.
-      - id: s5dzdnhc
-        sq: Pas stuhisë mbetëm pa{pa} drita.
+      - id: szbhk12s
+        sq: Pas stuhisë mbetëm pa{pa} drita{dritë}.
         en: After the storm we were left without electricity.
         also:
           - (Pas|Mbas) stuhisë (ne) (mbetëm|ngelëm) pa (drita|energji|korrent|rrymë).
           - (Ne) mbetëm pa (drita|energji|korrent|rrymë) pas stuhisë.
-      - id: shsh6c0z
+      - id: sxj4bjgy
         sq: Po të duash, të{you} jap xhaketën time.
         en: If you want, I'll give you my jacket.
         also:
@@ -103,13 +103,13 @@ lessons:
           - (Po të doni|Nëse doni), (ju|do t'ju) jap xhaketën time.
           - (Të|Ta) jap xhaketën time, (po të duash|nëse do|po deshe).
         gap: duash / do / dua
-      - id: sso0nrsf
+      - id: sledt94v
         sq: Po të vijë stuhia, do të mbetemi në mal.
         en: If the storm comes, we will be left on the mountain.
         also:
           - (Po të vijë|Nëse vjen|Po erdhi) stuhia, (ne) do (të) (mbetemi|ngelemi) në mal.
           - Do të mbetemi në mal (po të vijë|nëse vjen) stuhia.
-      - id: swyi2xzh
+      - id: s7oqc6ox
         sq: Më{me} kanë ngrirë duart dhe këmbët.
         en: My hands and feet have frozen.
         also:
@@ -125,45 +125,45 @@ lessons:
       - { id: w3mc2gy9, sq: përmés, en: through, pos: preposition }
       - { id: wwo87zcm, sq: në́për, en: through; all around (a place), pos: preposition }
     sentences:
-      - id: sr35uu41
+      - id: sepjun0x
         sq: Shtegu kalon përmes pyllit.
         en: The path goes through the forest.
         also:
           - Shtegu (kalon|shkon) (përmes pyllit|nëpër pyll|mes pyllit).
         gap: pyllit / pylli / pyllin
-      - id: sq27r0y9
+      - id: snfwnzsh
         sq: A mund të{to} pi ujë nga ky burim?
         en: Can I drink water from this spring?
         also:
           - (A) mund të pi ujë (nga ky burim|te ky burim|në këtë burim|prej këtij burimi)?
-      - id: s26phat6
+      - id: s2w75rwd
         sq: Ecëm tri orë nëpër pyll.
         en: We walked through the forest for three hours.
         also:
           - (Ne) ecëm (për) (tri|tre) orë (nëpër pyll|përmes pyllit).
           - (Ne) ecëm (nëpër pyll|përmes pyllit) (për) (tri|tre) orë.
-      - id: szyecfqc
+      - id: sy7e3kzs
         sq: Po të vazhdosh drejt, do të shohësh ujëvarën.
         en: If you carry straight on, you will see the waterfall.
         also:
           - (Po të vazhdosh|Nëse vazhdon) drejt, do (të|ta) (shohësh|shikosh) ujëvarën.
           - (Po të|Nëse) vazhdoni drejt, do (të|ta) (shihni|shikoni) ujëvarën.
         gap: vazhdosh / vazhdon / vazhdo
-      - id: sv7gfvzn
+      - id: sh4ub4d0
         sq: Mos hip mbi shkëmb nëse ke frikë.
         en: Don't climb on the rock if you are afraid.
         also:
           - Mos (hip|u ngjit) (mbi|në) shkëmb (nëse ke|po të kesh) frikë.
           - (Nëse ke|Po të kesh) frikë, mos (hip|u ngjit) (mbi|në) shkëmb.
           - Mos (hipni|u ngjitni) (mbi|në) shkëmb (nëse|po të) keni frikë.
-      - id: svqr6f29
+      - id: s14kjx7z
         sq: Nëse gjejmë një burim, mbushim shishet.
         en: If we find a spring, we'll fill the bottles.
         also:
           - (Nëse|Po të) gjejmë (një|ndonjë) burim, (i|do të|do t'i) mbushim shishet.
           - Po të gjejmë (një|ndonjë) burim, mbushim shishet.
         gap: gjejmë / gjej / gjejnë
-      - id: sewvpxyo
+      - id: s9040rsj
         sq: Ujëvara bie nga një shkëmb i lartë.
         en: The waterfall drops from a high cliff.
         also:
@@ -178,7 +178,7 @@ lessons:
       - { id: w480vi1v, sq: afróhem, en: I come closer, pos: verb, past: u afróva, part: afrúar }
       - { id: wq4qfimi, sq: barí, en: shepherd, pos: noun, gender: m, def: baríu, pl: barínj }
     sentences:
-      - id: sabfilxf
+      - id: s8slmxlj
         sq: Po të shohësh një ari{ari}, mos vrapo.
         en: If you see a bear, don't run.
         also:
@@ -186,38 +186,38 @@ lessons:
           - (Po të|Nëse) (shihni|shikoni) (një|ndonjë) ari, mos vraponi.
           - Mos vrapo (po të shohësh|nëse sheh) një ari.
         gap: shohësh / sheh / shoh
-      - id: scs40c6y
+      - id: sfz6oc7d
         sq: A ka kafshë të egra këtu?
         en: Are there wild animals here?
         also:
           - Ka kafshë të egra këtu?
           - Këtu (a) ka kafshë të egra?
-      - id: swfoex64
+      - id: s8uwnmyi
         sq: Bariu i{them} mbron delet nga ujku.
         en: The shepherd protects the sheep from the wolf.
         also:
           - Bariu (i) (mbron|ruan) delet (nga ujku|prej ujkut).
-      - id: s7igkggq
+      - id: sngm04jw
         sq: Po të afrohesh, qeni do të të{you} kafshojë.
         en: If you come closer, the dog will bite you.
         also:
           - (Po të|Nëse) afrohesh, (qeni do të të kafshojë|qeni të kafshon|të kafshon qeni|do të të kafshojë qeni).
           - (Po të|Nëse) afroheni, qeni (do t'ju kafshojë|ju kafshon).
         gap: afrohesh / afrohem / afrohet
-      - id: sras5849
+      - id: sdtmpzt8
         sq: Rruga është e rrezikshme nëse bie borë.
         en: The road is dangerous if it snows.
         also:
           - Rruga është e rrezikshme (po të bjerë|në qoftë se bie|po ra) borë.
           - (Nëse bie|Po të bjerë) borë, rruga është e rrezikshme.
         gap: rrezikshme / rrezikshëm / rrezik
-      - id: sipshyhe
+      - id: s7q4ih5o
         sq: Ujqit nuk afrohen nëse ndezim zjarr.
         en: The wolves won't come close if we light a fire.
         also:
           - Ujqit nuk (do të) afrohen (nëse|po të) ndezim (një) zjarr.
           - (Nëse|Po të) ndezim (një) zjarr, ujqit nuk (do të) afrohen.
-      - id: snrid533
+      - id: s9u2cxan
         sq: Sipas bariut, ariu nuk është i rrezikshëm.
         en: According to the shepherd, the bear isn't dangerous.
         also:
@@ -232,42 +232,42 @@ lessons:
       - { id: wo5fg951, sq: métër, en: metre, pos: noun, gender: m, def: métri, pl: métra }
       - { id: wxcj1vhp, sq: ndjek, en: I follow, pos: verb, past: ndóqa, part: ndjékur }
     sentences:
-      - id: sne8jan5
+      - id: sbf5pd1c
         sq: Je nga veriu apo nga jugu?
         en: Are you from the north or from the south?
         also:
           - (A) (je|jeni) nga veriu apo (nga) jugu?
           - (Ti je|Ju jeni) nga veriu apo (nga) jugu?
-      - id: s6kygeyh
+      - id: s57bru4x
         sq: Burimi është njëqind metra më{more} tutje.
         en: The spring is a hundred metres further on.
         also:
           - Burimi (është|ndodhet) njëqind metra më (tutje|tej|përpara).
-      - id: ssrcna0h
+      - id: sobv9pbd
         sq: Po të ndjekësh shenjat, nuk humbet.
         en: If you follow the signs, you won't get lost.
         also:
           - (Po të ndjekësh|Po t'i ndjekësh|Nëse ndjek|Nëse i ndjek) shenjat, nuk (humbet|humb|do të humbësh|do të humbasësh).
           - (Po të|Nëse) ndiqni shenjat, nuk (do të) (humbni|humbisni).
         gap: ndjekësh / ndjek / ndiq
-      - id: s5u4r0t4
+      - id: s1dsykjq
         sq: Nëse zgjohemi herët, shohim lindjen e{of} diellit.
         en: If we wake up early, we'll see the sunrise.
         also:
           - (Nëse|Po të) (zgjohemi|ngrihemi|çohemi) herët, (do të) (shohim|shikojmë) lindjen e diellit.
         gap: zgjohemi / zgjohem / zgjohen
-      - id: sl5m2xr4
+      - id: ssvmtsvf
         sq: Fshati ynë është në lindje të{of} liqenit.
         en: Our village is to the east of the lake.
         also:
           - Fshati ynë (ndodhet|bie) në lindje të liqenit.
-      - id: seg8pm3d
+      - id: snd89o1t
         sq: Një dhi na ndoqi deri në majë.
         en: A goat followed us as far as the peak.
         also:
           - Një dhi na (ndoqi|erdhi) (pas|nga pas) deri në majë.
           - Na ndoqi një dhi deri në majë.
-      - id: smmj3nkx
+      - id: sz1vnmu7
         sq: Po të kemi kohë, shkojmë edhe në jug.
         en: If we have time, we'll go to the south too.
         also:
@@ -283,43 +283,43 @@ lessons:
       - { id: whrqc0x6, sq: lidh, en: I tie, pos: verb, past: lídha, part: lídhur }
       - { id: wgit7cj9, sq: çízme, en: boot, pos: noun, gender: f, def: çízmja, pl: çízme, pic: hiking-boot }
     sentences:
-      - id: su1d8pp4
+      - id: s4h9vsma
         sq: Bujtina jonë është një kullë e vjetër.
         en: Our guesthouse is an old tower house.
         also:
           - Bujtina jonë është kullë e vjetër.
-      - id: s5ehhfby
+      - id: sc69p5nl
         sq: Nëse do{dua} ajër të pastër, eja në Theth.
         en: If you want clean air, come to Theth.
         also:
           - (Po të duash|Nëse dëshiron|Nëse do) ajër të pastër, (eja|hajde) në Theth.
           - (Nëse|Po të) doni ajër të pastër, (ejani|hajdeni) në Theth.
-      - id: s4kkyjg0
+      - id: sq2vktsx
         sq: Lidhi mirë çizmet, përndryshe do të rrëzohesh.
         en: Tie your boots well, otherwise you will fall.
         also:
           - (Lidh|Lidhi) (mirë çizmet|çizmet mirë), (përndryshe|ndryshe|se) do (të) (rrëzohesh|biesh).
           - (Lidhni|Lidhini) (mirë çizmet|çizmet mirë), (përndryshe|ndryshe|se) do (të) (rrëzoheni|bini).
-      - id: szcozipw
+      - id: scjmw7pl
         sq: E{it} lidhëm kalin me një litar.
         en: We tied the horse with a rope.
         also:
           - (Ne) (e) lidhëm kalin me (një) litar.
           - Kalin e lidhëm me (një) litar.
-      - id: sfx5acub
+      - id: stxz6xvd
         sq: Po të jetë{jam} plot bujtina, flemë në çadër.
         en: If the guesthouse is full, we'll sleep in a tent.
         also:
           - (Po të jetë|Nëse është) (plot bujtina|bujtina plot), (do të) flemë në (një) çadër.
           - Nëse bujtina është plot, (do të) flemë në (një) çadër.
         gap: jetë / është / jenë
-      - id: sm3zx31k
+      - id: svrnx3v5
         sq: Nëse nuk keni çizme, ju japim ne.
         en: If you haven't got boots, we'll give you some. (plural)
         also:
           - (Nëse nuk keni|Po të mos keni) çizme, (ju japim|ne ju japim|do t'ju japim|ju japim ne) (një palë).
         gap: Nëse / Përndryshe / Kurse
-      - id: s565o0so
+      - id: sjhsixwu
         sq: Po të mos kesh litar, mos u ngjit.
         en: If you haven't got a rope, don't climb.
         also:
@@ -412,6 +412,10 @@ forms:
   ngjitem: { u ngjit: climb (after mos); he/she climbed }
   lëviz: { lëvízni: move! (polite or plural); you move }
   kam uri: { kétë urí: he/she/it is hungry (after të) }
+  vesh: { víshe: put it on! }
+  çadër: { çádër: tent; umbrella }
+  dritë: { dríta: lights; electricity }
+  hip: { hip: I climb; climb! }
 glosses:
-  - { id: wvadcpy1, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
+  - { id: wknqlu5s, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
 names: [ Korábi, Theth ]

@@ -14,45 +14,45 @@ lessons:
       - { id: wym6gzji, sq: rrógë, en: salary, pos: noun, gender: f, def: rróga, pl: rróga, pic: money-bag, also: [ pagë ] }
       - { id: wjtuhp4a, sq: drejtój, en: I manage; I lead, pos: verb, past: drejtóva, part: drejtúar }
     sentences:
-      - id: sbqqm6c2
+      - id: s1qpxzhr
         sq: Ky është kolegu që më{me} ndihmoi.
         en: This is the colleague who helped me.
         also:
           - Ky është kolegu (që|i cili) më (ndihmoi|ka ndihmuar).
           - Kjo është kolegia (që|e cila) më ndihmoi.
         gap: që / kush / çfarë
-      - id: sfgitgim
+      - id: spv0av2u
         sq: Punoj në një kompani që organizon udhëtime.
         en: I work at a company that organises trips.
         also:
           - (Unë) punoj (në|për|te) një (kompani|firmë) (që|e cila) organizon udhëtime.
         gap: që / se / kush
-      - id: sqh7c972
+      - id: sgtv5an2
         sq: Gruaja që drejton zyrën quhet Mira.
         en: The woman who manages the office is called Mira.
         also:
           - Gruaja (që|e cila) (e) drejton zyrën (quhet|e ka emrin) Mira.
-      - id: sziiqbr4
+      - id: sineq18r
         sq: Rrogën e{it} marrim në fund të{of} muajit.
         en: We get our salary at the end of the month.
         also:
           - (Ne) (e) marrim (rrogën|pagën) në fund të muajit.
           - Pagën e marrim në fund të muajit.
           - Në fund të muajit (e) marrim (rrogën|pagën).
-      - id: suuzm566
+      - id: slamy3qs
         sq: Kam një shef që nuk bërtet kurrë.
         en: I have a boss who never shouts.
         also:
           - (Unë) kam një shef (që|i cili) nuk bërtet (kurrë|asnjëherë).
           - (Unë) kam një shefe (që|e cila) nuk bërtet (kurrë|asnjëherë).
-      - id: s3axqm0o
+      - id: s6n6ipfo
         sq: Burri që takove në ashensor ishte drejtori.
         en: The man you met in the lift was the director.
         also:
           - (Burri|Njeriu) që (ti) takove në ashensor ishte drejtori.
           - (Burri|Njeriu) që (ju) takuat në ashensor ishte drejtori.
         gap: takove / takova / takoi
-      - id: sb9r0g5a
+      - id: spfpp2hm
         sq: Kolegët e mi pinë kafe{coffee} tri herë në ditë.
         en: My colleagues have coffee three times a day.
         also:
@@ -68,42 +68,42 @@ lessons:
       - { id: w15nzz8t, sq: përfundój, en: I complete; I end up, pos: verb, past: përfundóva, part: përfundúar, pic: chequered-flag }
       - { id: wm6bmfo6, sq: çë́shtje, en: matter; issue, pos: noun, gender: f, def: çë́shtja, pl: çë́shtje }
     sentences:
-      - id: sdoobzad
+      - id: ss71nhqm
         sq: E{it} lexove raportin që të{you} dërgova?
         en: Did you read the report I sent you?
         also:
           - (A) e (lexove|ke lexuar) raportin që të (dërgova|nisa|çova)?
           - (A) e (lexuat|keni lexuar) raportin që ju (dërgova|nisa|çova)?
         gap: që / se / çfarë
-      - id: s40lzytn
+      - id: s8tin3n2
         sq: Afati i{of} projektit është të premten.
         en: The project's deadline is on Friday.
         also:
           - Afati (i fundit) i projektit (është|mbaron|përfundon) të premten.
-      - id: s7pavvmr
+      - id: s63vw7qp
         sq: Mbledhja që filloi në nëntë ende vazhdon.
         en: The meeting that began at nine is still going on.
         also:
           - Mbledhja që (filloi|nisi) në (orën) nëntë (ende|akoma) (po) vazhdon.
           - Mbledhja që (filloi|nisi) në (orën) nëntë (po) vazhdon (ende|akoma).
-      - id: sofdzbgv
+      - id: sd6dlrkk
         sq: Kjo është një çështje që nuk pret.
         en: This is a matter that won't wait.
         also:
           - (Kjo) është (një) çështje që nuk (pret|mund të presë).
         gap: pret / presin / pres
-      - id: sc5jx5cf
+      - id: sq48aeob
         sq: Duhet ta përfundojmë raportin sot.
         en: We must complete the report today.
         also:
           - (Ne) duhet (ta|të) (përfundojmë|mbarojmë) (raportin sot|sot raportin).
           - Sot duhet (ta|të) (përfundojmë|mbarojmë) raportin.
-      - id: scqh5lba
+      - id: sr4xxpt0
         sq: Jam në mbledhje, të{you} marr pas pak.
         en: I'm in a meeting, I'll ring you in a bit.
         also:
           - (Unë) jam në (një) mbledhje, (të|ju|do të të|do t'ju) (marr|telefonoj|marr në telefon) pas pak.
-      - id: s2fl9ep4
+      - id: su8ec5wy
         sq: Afati që na dhanë është shumë i shkurtër.
         en: The deadline they gave us is very short.
         also:
@@ -119,41 +119,41 @@ lessons:
       - { id: w5xjwz2m, sq: i shkëlqýer, en: excellent, pos: adjective, fem: e shkëlqýer, pic: glowing-star }
       - { id: w80gke0u, sq: vlerësój, en: I appreciate; I assess, pos: verb, past: vlerësóva, part: vlerësúar }
     sentences:
-      - id: sh1ut0hd
+      - id: scagitna
         sq: Kush është përgjegjës për këtë projekt?
         en: Who is responsible for this project?
         also:
           - Kush (përgjigjet|është përgjegjëse) për këtë projekt?
           - Për këtë projekt kush është përgjegjës?
-      - id: skfwmcio
+      - id: s3wxg09p
         sq: Kërkojmë një person të aftë që flet anglisht.
         en: We are looking for a capable person who speaks English.
         also:
           - (Ne) (po) kërkojmë një (person|njeri) të aftë (që flet|që të flasë|i cili flet) anglisht.
         gap: që / kush / cili
-      - id: syifvy2b
+      - id: syxy30de
         sq: Jam i gatshëm të{to} filloj nesër.
         en: I am willing to start tomorrow.
         also:
           - (Unë) jam (i gatshëm|e gatshme|gati) (të filloj|të nis|për të filluar) nesër.
-      - id: scg3n7me
+      - id: sokmy4fr
         sq: Numrat që më{me} dërgove nuk janë të saktë.
         en: The numbers you sent me are not accurate.
         also:
           - Numrat që më (dërgove|dërguat|nise|ke dërguar|keni dërguar) nuk janë të saktë.
         gap: janë / është / jemi
-      - id: sajmkxrg
+      - id: sqs6glvq
         sq: E{it} vlerësoj shumë atë që bëre.
         en: I really appreciate what you did.
         also:
           - (Unë) (e) vlerësoj (shumë|vërtet) atë që (bëre|bëtë|ke bërë|keni bërë).
         gap: atë / ai / asaj
-      - id: sva3owjy
+      - id: sar1802s
         sq: Ideja që pate ishte e shkëlqyer.
         en: The idea you had was excellent.
         also:
           - Ideja që (pate|kishe|patët|kishit) ishte e (shkëlqyer|shkëlqyeshme).
-      - id: si9kjw4o
+      - id: sgt7p0v4
         sq: Shefi i{them} vlerëson ata që vijnë në kohë.
         en: The boss appreciates those who come on time.
         also:
@@ -168,41 +168,41 @@ lessons:
       - { id: wgofg95v, sq: i qártë, en: clear, pos: adjective, fem: e qártë }
       - { id: wrywmoj4, sq: kryesór, en: main, pos: adjective, fem: kryesóre }
     sentences:
-      - id: sy46rzsb
+      - id: skaoth0u
         sq: A mund të{to} më{me} japësh një shembull?
         en: Can you give me an example?
         also:
           - (A) mund të më (japësh|jepni) një shembull?
           - (A) më (jep|jepni) (dot) një shembull?
-      - id: sov9t504
+      - id: szgswhfj
         sq: Ky është problemi kryesor që duhet të{to} zgjidhim.
         en: This is the main problem that we have to solve.
         also:
           - Ky është problemi kryesor (që|të cilin) (ne) duhet (të|ta) zgjidhim.
         gap: kryesor / kryesore / kryesorë
-      - id: s9wlmy79
+      - id: sxrytrib
         sq: Zgjidhja që gjetëm është shumë e thjeshtë.
         en: The solution we found is very simple.
         also:
           - Zgjidhja që (ne) (gjetëm|kemi gjetur) është shumë e thjeshtë.
         gap: që / se / ku
-      - id: sadqfu40
+      - id: st3fmzzr
         sq: Ajo që thua nuk është e qartë.
         en: What you're saying isn't clear.
         also:
           - (Ajo|Kjo) që (po) (thua|thoni) nuk është e qartë.
         gap: Ajo / Atë / Asaj
-      - id: s6netq9b
+      - id: s4il8lan
         sq: Dua të{to} dëgjoj edhe mendimin tënd.
         en: I want to hear your opinion too.
         also:
           - (Unë) dua (të|ta) dëgjoj edhe mendimin (tënd|tuaj).
-      - id: swz416eq
+      - id: sfwi37of
         sq: Nuk ka problem që Goni nuk e{it} zgjidh.
         en: There's no problem that Goni doesn't solve.
         also:
           - Nuk ka (asnjë) problem që (Goni nuk e zgjidh|nuk e zgjidh Goni|Goni të mos e zgjidhë).
-      - id: sm6hlqr3
+      - id: sv7skvll
         sq: Për shembull, mund të{to} punojmë nga shtëpia.
         en: For example, we can work from home.
         also:
@@ -218,40 +218,40 @@ lessons:
       - { id: wf9uck1q, sq: sistém, en: system, pos: noun, gender: m, def: sistémi, pl: sistéme }
       - { id: wzcwz1cc, sq: fórmë, en: shape; form, pos: noun, gender: f, def: fórma, pl: fórma }
     sentences:
-      - id: s3gt54z3
+      - id: sdmmr1q4
         sq: Kjo është shkolla që ndërtuam vjet.
         en: This is the school that we built last year.
         also:
           - Kjo është shkolla që (ne) (e) (ndërtuam|kemi ndërtuar) (vjet|vitin e kaluar).
         gap: ndërtuam / ndërtuan / ndërtova
-      - id: sb0vdlrt
+      - id: snvtbap3
         sq: Ekipi ynë krijon aplikacione për banka.
         en: Our team creates apps for banks.
         also:
           - (Ekipi ynë|Skuadra jonë) (krijon|bën) aplikacione për (banka|bankat).
-      - id: sz68z32h
+      - id: scrscj66
         sq: Ka fjalë që nuk i{them} përkthej dot.
         en: There are words that I can't translate.
         also:
           - Ka fjalë që (unë) nuk (i përkthej dot|mund t'i përkthej).
         gap: i / e / u
-      - id: sqlwm2jp
+      - id: s41fepz2
         sq: Sistemi që përdorim është shumë i ngadaltë.
         en: The system we use is very slow.
         also:
           - Sistemi që (ne) përdorim është (shumë|tepër) i ngadaltë.
-      - id: sgrt1tt6
+      - id: svap2dd0
         sq: Ndërtesa që vizatoi Arbeni ka formë të çuditshme.
         en: The building that Arben drew has a strange shape.
         also:
           - Ndërtesa që (vizatoi Arbeni|Arbeni vizatoi|ka vizatuar Arbeni) ka (një) formë të çuditshme.
-      - id: so6hepcp
+      - id: sq3hixrk
         sq: Zyra ku punon ekipi nuk ka dritare.
         en: The office where the team works has no windows.
         also:
           - Zyra (ku|në të cilën) (punon ekipi|ekipi punon) (nuk ka|është pa) dritare.
         gap: ku / kur / kush
-      - id: skylrnwb
+      - id: shz857sy
         sq: Ema përkthen gjithçka që shkruan drejtori.
         en: Ema translates everything that the director writes.
         also:
@@ -266,17 +266,17 @@ lessons:
       - { id: wluy3f42, sq: rëndësí, en: importance, pos: noun, gender: f, def: rëndësía, note: '"S''ka rëndësi" is "it doesn''t matter".' }
       - { id: warmz4ga, sq: i dréjtë, en: fair; straight, pos: adjective, fem: e dréjtë }
     sentences:
-      - id: so748f3t
+      - id: srlfchtd
         sq: Suksese në punën e re!
         en: Good luck in the new job!
         also:
           - (Sukses|Paç fat|Suksese) (në|me) punën e re!
-      - id: s414530z
+      - id: s2veb9ot
         sq: Biznesi që hapi motra ime pati sukses.
         en: The business my sister opened was a success.
         also:
           - Biznesi që (hapi motra ime|motra ime hapi|hapi ime motër) (pati sukses|ishte i suksesshëm|ishte një sukses|doli me sukses).
-      - id: s112v340
+      - id: sjoe4rgs
         sq: Më{me} intereson puna që ofroni.
         en: I'm interested in the job you are offering. (polite)
         also:
@@ -284,26 +284,26 @@ lessons:
           - Puna që (po) ofroni më intereson.
           - Jam (i|e) interesuar për punën që (po) ofroni.
         gap: intereson / interesojnë / interesoj
-      - id: svgqn652
+      - id: smuwnzvp
         sq: Kemi gjithçka që na nevojitet.
         en: We have everything we need.
         also:
           - (Ne) kemi (gjithçka|çdo gjë) që na (nevojitet|duhet).
           - (Ne) kemi gjithçka na (nevojitet|duhet).
         gap: që / se / kush
-      - id: sdkme66l
+      - id: sakhy8t2
         sq: Ajo që ka rëndësi është shëndeti.
         en: What matters is health.
         also:
           - Ajo që është e rëndësishme është shëndeti.
           - (Rëndësi ka|E rëndësishme është) shëndeti.
         gap: që / çfarë / se
-      - id: s2h5623n
+      - id: sa4cztpz
         sq: Nuk është e drejtë të{to} punosh pa{pa} rrogë.
         en: It isn't fair to work without a salary.
         also:
           - Nuk është e drejtë (që) të (punosh|punoni) pa (rrogë|pagë).
-      - id: s926rhgt
+      - id: sbyx6hy2
         sq: Për këtë biznes nevojitet shumë kohë.
         en: A lot of time is needed for this business.
         also:
@@ -374,7 +374,7 @@ forms:
   dërgoj: { dërgóve: you sent }
   kam: { páte: you had }
   vlerësoj: { vlerësón: you appreciate; he/she appreciates }
-  zgjidh: { zgjídhim: we solve }
+  zgjidh: { zgjídhim: we solve, zgjidh: I solve; you solve; he/she solves }
   mendim: { mendímin: the opinion (object) }
   ndërtoj: { ndërtúam: we built }
   krijoj: { krijón: you create; he/she/it creates }
@@ -391,3 +391,5 @@ forms:
   shkruaj: { shkróve: you wrote }
   fshij: { fshíje: delete it!; wipe it! }
   gomar: { gomárit: "the donkey (of, to, next to)" }
+  prek: { prek: I touch; you touch; he/she/it touches }
+  sukses: { suksése: good luck!; successes }

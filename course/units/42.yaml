@@ -14,42 +14,42 @@ lessons:
       - { id: wtg6ly7z, sq: borxh, en: debt, pos: noun, gender: m, def: bórxhi, pl: bórxhe, note: '"Të kam borxh" is "I owe you".' }
       - { id: wohz8mrr, sq: këmbéj, en: I change (money), pos: verb, past: këmbéva, part: këmbýer, pic: currency-exchange }
     sentences:
-      - id: sbtgvr87
+      - id: sglcof0t
         sq: Dua të{to} hap një llogari në këtë bankë.
         en: I want to open an account at this bank.
         also:
           - (Unë) (dua|dëshiroj) të hap (një) llogari (në këtë|te kjo) bankë.
         gap: këtë / kjo / kësaj
-      - id: sep5um8n
+      - id: sxj3f9ci
         sq: Ky bankomat nuk ma kthen kartën.
         en: This cash machine won't give me my card back.
         also:
           - Ky bankomat nuk (po) (ma|më) (kthen|jep) kartën.
         gap: Ky / Këtë / Këtij
-      - id: s4xuq54t
+      - id: sq7md5r0
         sq: E{it} kam harruar kodin e{of} kësaj karte.
         en: I have forgotten the code for this card.
         also:
           - (Unë) (e) (kam harruar|harrova) kodin (e kësaj karte|për këtë kartë).
         gap: kësaj / këtij / këtë
-      - id: scofjaa7
+      - id: sl3c6fpp
         sq: Sa mund të{to} tërheq nga kjo llogari?
         en: How much can I withdraw from this account?
         also:
           - Sa (para|lekë) mund të tërheq (nga kjo llogari|prej kësaj llogarie)?
-      - id: skvafzpw
+      - id: sjsw3urb
         sq: Ku mund t'i këmbej këta dollarë?
         en: Where can I change these dollars?
         also:
           - Ku mund (t'i|të) (këmbej|thyej|ndërroj) këta dollarë?
           - Këta dollarë ku mund t'i (këmbej|thyej)?
-      - id: sr02iajv
+      - id: s7gfao8d
         sq: Atij i{him} kam borxh një mijë lekë.
         en: I owe him a thousand lekë.
         also:
           - (Unë|Atij) i kam (borxh një mijë lekë|një mijë lekë borxh).
           - (Unë) i kam (borxh atij një mijë lekë|një mijë lekë borxh atij).
-      - id: sd1fy7de
+      - id: snk74n40
         sq: Bankomati është përballë atij dyqani.
         en: The cash machine is opposite that shop.
         also:
@@ -65,43 +65,43 @@ lessons:
       - { id: wgava4rk, sq: peshój, en: I weigh, pos: verb, past: peshóva, part: peshúar, pic: balance-scale }
       - { id: wslhv9zy, sq: lístë, en: list, pos: noun, gender: f, def: lísta, pl: lísta, pic: spiral-notepad }
     sentences:
-      - id: sixx8rbe
+      - id: sjoidlkj
         sq: Sa peshon kjo pako?
         en: How much does this parcel weigh?
         also:
           - Kjo pako sa peshon?
         gap: kjo / këtë / kësaj
-      - id: sx4so49w
+      - id: s2lctlsi
         sq: Më{me} duhen dy pulla për këtë zarf.
         en: I need two stamps for this envelope.
         also:
           - (Mua më duhen|Kam nevojë për|Dua) dy pulla për këtë zarf.
           - Për këtë zarf më duhen dy pulla.
-      - id: syghvslg
+      - id: suroceaa
         sq: Postieri ia dorëzoi pakon asaj zonje.
         en: The postman delivered the parcel to that lady.
         also:
           - Postieri (ia|i) (dorëzoi|dha|çoi) (pakon asaj zonje|asaj zonje pakon).
         gap: asaj / atij / ajo
-      - id: sacohmu5
+      - id: s9q9mymf
         sq: Emri im nuk është në atë listë.
         en: My name isn't on that list.
         also:
           - Emri im nuk është tek ajo listë.
           - Në atë listë nuk është emri im.
-      - id: savhclcu
+      - id: scagxx4l
         sq: Postieri i{of} kësaj lagjeje i{them} njeh të gjithë.
         en: This neighbourhood's postman knows everyone.
         also:
           - Postieri i kësaj (lagjeje|zone) (i) njeh të gjithë.
-      - id: sc2f1meq
+      - id: si3paai1
         sq: Sa është çmimi i{of} këtyre pullave?
         en: What is the price of these stamps?
         also:
           - Cili është çmimi i këtyre pullave?
           - Sa kushtojnë këto pulla?
         gap: këtyre / këto / kësaj
-      - id: swn0atj4
+      - id: sldeob53
         sq: Ku duhet t'i dorëzoj këto letra?
         en: Where do I have to hand in these papers?
         also:
@@ -117,45 +117,45 @@ lessons:
       - { id: wdno5q90, sq: vúlë, en: official stamp; seal, pos: noun, gender: f, def: vúla, pl: vúla }
       - { id: wvdkw7g8, sq: i plótë, en: full; complete, pos: adjective, fem: e plótë }
     sentences:
-      - id: sw2orb0f
+      - id: seebl00l
         sq: Plotësoni këtë formular, ju lutem.
         en: Fill in this form, please. (polite)
         also:
           - Plotësojeni këtë formular, ju lutem.
           - Ju lutem, (plotësoni|plotësojeni) këtë formular.
         gap: këtë / ky / këtij
-      - id: sob6syi2
+      - id: so77wxkf
         sq: Këtij dokumenti i{him} mungon vula.
         en: This document is missing the stamp.
         also:
           - I mungon vula këtij dokumenti.
           - (Në këtë|Te ky) dokument mungon vula.
         gap: Këtij / Kësaj / Ky
-      - id: sdcq9985
+      - id: s7frni8f
         sq: Firmosni në fund të{of} kësaj faqeje.
         en: Sign at the bottom of this page. (polite)
         also:
           - (Firmosni|Nënshkruani) në (fund të|fundin e) kësaj faqeje.
         gap: kësaj / këtij / kjo
-      - id: sla8v6d4
+      - id: spy4caa0
         sq: Shkruani këtu emrin tuaj të plotë.
         en: Write your full name here. (polite)
         also:
           - Shkruani emrin (tuaj të|e) plotë këtu.
           - (Shkruani këtu|Këtu shkruani) emrin (tuaj të|e) plotë.
-      - id: sgyww9sm
+      - id: slok1yr4
         sq: Nuk e{it} firmos atë pa{pa} e{it} lexuar.
         en: I won't sign that without reading it.
         also:
           - (Unë) nuk (e|do ta) (firmos|nënshkruaj) (atë) pa e lexuar.
           - Atë nuk (e|do ta) (firmos|nënshkruaj) pa e lexuar.
-      - id: swh65elt
+      - id: s9ry9aqo
         sq: Atë formular e{it} kam plotësuar tri herë.
         en: I have filled in that form three times.
         also:
           - (Unë) e (kam plotësuar|plotësova) atë formular (tri|tre) herë.
           - Atë formular e (kam plotësuar|plotësova) (tri|tre) herë.
-      - id: sv1k7zom
+      - id: sjclcezo
         sq: Pa{pa} këtë vulë, dokumentet nuk vlejnë.
         en: Without this stamp, the documents aren't valid.
         also:
@@ -171,44 +171,44 @@ lessons:
       - { id: whfd1oqh, sq: i nevójshëm, en: necessary, pos: adjective, fem: e nevójshme }
       - { id: who3a7ks, sq: personál, en: personal, pos: adjective, fem: personále }
     sentences:
-      - id: s4cbofoa
+      - id: sgxzfc3t
         sq: Kjo leje skadon në fund të{of} këtij viti.
         en: This permit expires at the end of this year.
         also:
           - Kjo leje (skadon|mbaron) në (fund të|fundin e) këtij viti.
         gap: këtij / kësaj / këtë
-      - id: sm24i5ny
+      - id: sma0mrpq
         sq: A keni letërnjoftim ose pasaportë?
         en: Do you have an identity card or a passport? (polite)
         also:
           - (A|Ju) keni (një) (letërnjoftim|kartë identiteti) (ose|apo) (një) pasaportë?
           - Keni (letërnjoftim|kartë identiteti) (ose|apo) pasaportë?
-      - id: s9zbq8lc
+      - id: sijtw9bl
         sq: Data e{of} asaj certifikate është e gabuar.
         en: The date of that certificate is wrong.
         also:
           - Data (e asaj certifikate|në atë certifikatë) është (e gabuar|gabim).
         gap: asaj / atij / atë
-      - id: sj6ee71h
+      - id: slkm9bcc
         sq: A janë të nevojshme të gjitha këto dokumente?
         en: Are all these documents necessary?
         also:
           - (A) (janë të nevojshme|duhen|nevojiten) (të gjitha|gjithë) këto dokumente?
           - Të gjitha këto dokumente janë të nevojshme?
         gap: këto / këta / këtyre
-      - id: sylyr7y1
+      - id: sb7icqu9
         sq: Numrin personal e{it} gjeni në letërnjoftim.
         en: You'll find the personal number on the identity card. (polite)
         also:
           - (E|Do ta) gjeni numrin personal (në letërnjoftim|te letërnjoftimi).
           - Numrin personal (e|do ta) gjeni (në letërnjoftim|te letërnjoftimi|në kartën e identitetit).
-      - id: slbkah52
+      - id: slyf7wow
         sq: Më{me} duhet certifikata e{of} lindjes së gjyshes.
         en: I need Grandma's birth certificate.
         also:
           - (Mua) më (duhet|nevojitet) certifikata e lindjes (së|e) gjyshes.
           - Kam nevojë për certifikatën e lindjes (së|të) gjyshes.
-      - id: srub6c1w
+      - id: so3v9tl4
         sq: Kush u{them} dha leje atyre njerëzve?
         en: Who gave those people permission?
         also:
@@ -224,44 +224,44 @@ lessons:
       - { id: wp1db9sw, sq: fotokópje, en: photocopy, pos: noun, gender: f, def: fotokópja, pl: fotokópje, pic: printer }
       - { id: wlcnruse, sq: i péstë, en: fifth, pos: adjective, fem: e péstë }
     sentences:
-      - id: st3y63bh
+      - id: s7hm3agn
         sq: Për informacion, shkoni te sporteli i pestë.
         en: For information, go to the fifth counter. (polite)
         also:
           - Për informacion, shkoni në sportelin e pestë.
           - Shkoni (te sporteli i pestë|në sportelin e pestë) për informacion.
-      - id: szm3ekak
+      - id: scaqfx2w
         sq: Fotokopjen ia dhashë atij nëpunësi.
         en: I gave the photocopy to that clerk.
         also:
           - (Unë) (ia|i) dhashë fotokopjen (atij nëpunësi|asaj nëpunëseje).
           - (Unë) (ia|i) dhashë atij nëpunësi fotokopjen.
         gap: atij / asaj / atë
-      - id: sb4aw4i7
+      - id: sj5ogv9s
         sq: Në këto zyra duhet shumë durim.
         en: In these offices you need a lot of patience.
         also:
           - (Në|Te) këto zyra (të duhet|duhet|nevojitet|duhet të kesh) shumë durim.
           - (Të) duhet shumë durim në këto zyra.
-      - id: s9ioo4j1
+      - id: sbt0vlop
         sq: Radha e{of} këtij sporteli nuk lëviz fare.
         en: This counter's queue isn't moving at all.
         also:
           - Radha (e këtij sporteli|te ky sportel|në këtë sportel) nuk (po) (lëviz|ecën) (fare|aspak).
         gap: këtij / ky / kësaj
-      - id: sk6j22i0
+      - id: stcxzmm0
         sq: Nga kush e{it} morët këtë informacion?
         en: Who did you get this information from? (polite)
         also:
           - (Nga kush|Prej kujt) e (morët|keni marrë) këtë informacion?
           - Këtë informacion nga kush e morët?
-      - id: spd08sxw
+      - id: shovvv23
         sq: Nëpunësi kërkon një fotokopje të{of} këtyre dokumenteve.
         en: The clerk is asking for a photocopy of these documents.
         also:
           - (Nëpunësi|Nëpunësja) (po) kërkon një fotokopje të këtyre dokumenteve.
         gap: këtyre / këto / këtij
-      - id: smoachy0
+      - id: suvzvkt7
         sq: Kjo është hera e pestë që vij këtu.
         en: This is the fifth time I've come here.
         also:
@@ -276,43 +276,43 @@ lessons:
       - { id: wtpwbjg3, sq: i mjaftúeshëm, en: sufficient, pos: adjective, fem: e mjaftúeshme }
       - { id: wfp3qsg7, sq: veç, en: separately; only, pos: adverb, note: 'Before a noun it means "apart from".' }
     sentences:
-      - id: sykt6va4
+      - id: s7p631j6
         sq: A është e mundur këtë javë?
         en: Is it possible this week?
         also:
           - (A) (është e mundur|ka mundësi) këtë javë?
           - Këtë javë (a) (është e mundur|ka mundësi)?
         gap: këtë / kjo / këtij
-      - id: s1wghgg8
+      - id: sf8onpbp
         sq: Sipas këtij kompjuteri, unë nuk ekzistoj.
         en: According to this computer, I don't exist.
         also:
           - Sipas këtij kompjuteri, nuk ekzistoj.
           - (Unë) nuk ekzistoj sipas këtij kompjuteri.
         gap: këtij / ky / këtë
-      - id: st5459tj
+      - id: s5ccapnt
         sq: Mjafton një foto apo duhen dy?
         en: Is one photo enough, or are two needed?
         also:
           - (A) mjafton një (foto|fotografi) apo (duhen|nevojiten) dy?
           - Një foto (mjafton|është e mjaftueshme) apo duhen dy?
-      - id: s4oghoyj
+      - id: shkqtmx0
         sq: Pa{pa} atë dokument është e pamundur.
         en: Without that document it is impossible.
         also:
           - (Është e pamundur|Nuk është e mundur) pa atë dokument.
-      - id: sq9pxx7w
+      - id: s4cf2q31
         sq: Nuk kam para{money} të mjaftueshme në atë llogari.
         en: I don't have sufficient money in that account.
         also:
           - (Unë) nuk kam (para të mjaftueshme|mjaft para|mjaftueshëm para) në atë llogari.
           - Në atë llogari nuk kam para të mjaftueshme.
-      - id: s4rgxxhq
+      - id: s9qa6tpa
         sq: Këto dy fatura do{will} t'i paguaj veç.
         en: I will pay these two bills separately.
         also:
           - (Unë) do (t'i|të) paguaj (veç këto dy fatura|këto dy fatura veç|këto dy fatura veçmas|këto dy fatura veç e veç).
-      - id: s9zl8lui
+      - id: sf5nvig6
         sq: Veç kësaj, zyra mbyllet në orën dy.
         en: Apart from this, the office closes at two o'clock.
         also:
@@ -397,6 +397,8 @@ forms:
   erë: { érën: the smell; the wind (object) }
   grua: { grúaje: "woman (of, to, from)" }
   ekzistoj: { ekzistón: you exist; he/she/it exists }
+  hap: { hap: I open; you open; he/she/it opens }
+  lëviz: { lëvíz: I move; you move; he/she/it moves }
 glosses:
-  - { id: w5dnxgmd, sq: atësí, en: father's name (on a form), pos: noun, gender: f, def: atësía }
-  - { id: w8nsulol, sq: me véte, en: with me; with you; with oneself, pos: phrase }
+  - { id: wlokfogw, sq: atësí, en: father's name (on a form), pos: noun, gender: f, def: atësía }
+  - { id: wl6m7tv7, sq: me véte, en: with me; with you; with oneself, pos: phrase }

@@ -14,44 +14,44 @@ lessons:
       - { id: w3hmr6au, sq: disí, en: somehow; somewhat, pos: adverb }
       - { id: wd1fstoj, sq: aspák, en: not at all, pos: adverb }
     sentences:
-      - id: s4c17du8
+      - id: scr97gtu
         sq: Nuk ndiej asgjë për atë djalë.
         en: I don't feel anything for that boy.
         also:
           - (Unë) nuk (ndiej|ndjej) (asgjë|gjë) për atë djalë.
           - Për atë djalë nuk (ndiej|ndjej) asgjë.
         gap: asgjë / askush / askund
-      - id: sn1yihzi
+      - id: smxwq6v6
         sq: Dikush po{ing} të{you} buzëqesh.
         en: Someone is smiling at you.
         also:
           - Dikush po ju buzëqesh.
           - Po (të|ju) buzëqesh dikush.
         gap: Dikush / Dikë / Dikujt
-      - id: sd5mizcz
+      - id: sanr26mv
         sq: Është një ndjenjë disi e çuditshme.
         en: It's a somewhat strange feeling.
         also:
           - (Kjo) është (një) ndjenjë (disi|pak|paksa) e çuditshme.
-      - id: sjej1zx3
+      - id: sndtijvh
         sq: Nuk jam aspak i mërzitur me ty.
         en: I'm not at all upset with you.
         also:
           - (Unë) nuk jam (aspak|fare) (i|e) mërzitur me (ty|ju).
           - (Unë) nuk jam (i|e) mërzitur (aspak|fare) me (ty|ju).
-      - id: su04b7l5
+      - id: s3m1a2go
         sq: Askush nuk i{them} pa{shoh} lotët e mi.
         en: Nobody saw my tears.
         also:
           - (Askush|Asnjeri) nuk (m'i pa lotët|i pa lotët e mi).
           - Lotët e mi nuk i pa (askush|njeri|asnjeri).
-      - id: sscxltan
+      - id: s8xa4tjk
         sq: Leo nuk i{him} flet askujt për ndjenjat e tij.
         en: Leo doesn't talk to anyone about his feelings.
         also:
           - Leo nuk (i flet askujt|i flet njeriu|flet me askënd|flet me njeri|flet me asnjeri) për ndjenjat e (tij|veta).
         gap: askujt / askush / askënd
-      - id: s7cl99ti
+      - id: s4xdfya3
         sq: Gjyshja buzëqeshi me lot në sy.
         en: Grandma smiled with tears in her eyes.
         also:
@@ -67,44 +67,44 @@ lessons:
       - { id: wog1nvfr, sq: kushdó, en: anyone; whoever, pos: pronoun }
       - { id: wld9q4in, sq: çdokúsh, en: everyone; each person, pos: pronoun }
     sentences:
-      - id: sshiyygs
+      - id: s8r4soym
         sq: Çdokush ka nevojë për një mik.
         en: Everyone needs a friend.
         also:
           - (Kushdo|Secili|Çdo njeri|Gjithkush|Çdokush) ka nevojë për një (mik|shok).
           - Të gjithë kanë nevojë për një (mik|shok).
-      - id: sp7pn235
+      - id: ssvfyy7x
         sq: Ai nuk ka besim tek askush.
         en: He has no trust in anyone.
         also:
           - (Ai) nuk ka besim (tek askush|te askush|te njeri|tek asnjeri).
           - (Ai) nuk i (beson|zë besë) askujt.
         gap: askush / askënd / askujt
-      - id: scyadw3u
+      - id: sd1khjqw
         sq: Dua dikë që më{me} mbështet.
         en: I want someone who supports me.
         also:
           - (Unë) dua (dikë|një njeri) që (më mbështet|të më mbështesë).
         gap: dikë / dikush / dikujt
-      - id: ssnq1mfn
+      - id: sg54gcdx
         sq: Asgjë nuk e{it} prish miqësinë tonë.
         en: Nothing ruins our friendship.
         also:
           - Miqësinë tonë nuk e (prish|shkatërron) asgjë.
           - Asgjë nuk (e) (prish|shkatërron) miqësinë tonë.
         gap: Asgjë / Askush / Diçka
-      - id: ses2al16
+      - id: szprk1or
         sq: Kushdo mund të{to} bëjë një gabim.
         en: Anyone can make a mistake.
         also:
           - (Kushdo|Çdokush|Çdo njeri|Secili) mund të (bëjë një gabim|bëjë gabim|gabojë).
-      - id: sktkhtd8
+      - id: shqpgjvz
         sq: Dua të{to} jesh i sinqertë me mua.
         en: I want you to be honest with me.
         also:
           - (Unë) dua (që) (ti) të jesh (i|e) sinqertë me mua.
           - (Unë) dua (që) (ju) të jeni (i|e|të) sinqertë me mua.
-      - id: sqo562e3
+      - id: sq7llzl3
         sq: Miqtë e mi më{me} kanë mbështetur në çdo gjë.
         en: My friends have supported me in everything.
         also:
@@ -119,12 +119,12 @@ lessons:
       - { id: wmklacct, sq: kudó, en: everywhere; wherever, pos: adverb }
       - { id: wi5ql4dg, sq: i trishtúar, en: sad, pos: adjective, fem: e trishtúar, pic: pensive-face }
     sentences:
-      - id: sa08slx0
+      - id: sa7c08kc
         sq: Pse dukesh kaq e trishtuar?
         en: Why do you look so sad? (to a woman)
         also:
           - (Pse|Përse) (më) (dukesh|dukeni) (kaq|aq) e (trishtuar|mërzitur)?
-      - id: s8ai3r3z
+      - id: sz3nkeeb
         sq: Më{me} ka marrë{marr} malli për ty.
         en: I miss you.
         also:
@@ -132,32 +132,32 @@ lessons:
           - (Ti) më mungon.
           - (Ju) më mungoni.
           - Kam mall për (ty|ju).
-      - id: s8t6jcf0
+      - id: s46l85eq
         sq: Ndihem i vetmuar, nuk njoh askënd këtu.
         en: I feel lonely, I don't know anyone here.
         also:
           - (Unë) ndihem (i vetmuar|e vetmuar|vetëm), nuk njoh (askënd|njeri|asnjeri) këtu.
           - Ndihem (i vetmuar|e vetmuar|vetëm), këtu nuk njoh (askënd|njeri|asnjeri).
         gap: askënd / askush / askujt
-      - id: sjjwnfhx
+      - id: sdd695z2
         sq: Mos u bëj merak, nuk ka ndodhur{ndodh} asgjë.
         en: Don't worry, nothing has happened.
         also:
           - Mos (u bëj merak|u bëni merak|ki merak|u shqetëso|u shqetësoni), nuk (ka ndodhur|ndodhi) (asgjë|gjë).
           - Mos (u bëj merak|u shqetëso), asgjë nuk ka ndodhur.
         gap: asgjë / diçka / gjithçka
-      - id: sf7nih8v
+      - id: sepnleph
         sq: Ti je njeriu i vetëm që më{me} kupton.
         en: You are the only person who understands me.
         also:
           - (Ti) je (njeriu i vetëm|i vetmi njeri|personi i vetëm|i vetmi person|i vetmi|e vetmja) që më kupton.
-      - id: s2t4z4ww
+      - id: sa2t9mp0
         sq: Kudo që shkoj, takoj shqiptarë.
         en: Wherever I go, I meet Albanians.
         also:
           - (Kudo|Ngado) që (të) shkoj, (unë) takoj shqiptarë.
         gap: Kudo / Kushdo / Askund
-      - id: sfpc1qzk
+      - id: s7hcp0c1
         sq: Nëna ka gjithmonë merak për ne.
         en: Mother always worries about us.
         also:
@@ -173,45 +173,45 @@ lessons:
       - { id: wpkj72jj, sq: budallá, en: fool, pos: noun, gender: m, def: budallái, pl: budallénj, pic: clown-face }
       - { id: w9gc6147, sq: lëndój, en: I hurt (someone), pos: verb, past: lëndóva, part: lëndúar, pic: broken-heart }
     sentences:
-      - id: sv9suwlp
+      - id: sa0u7if7
         sq: Po{ing} tallesh me mua?
         en: Are you making fun of me?
         also:
           - (A|Ti|Mos) po tallesh me mua?
           - (A) po talleni me mua?
           - (A) po më (tall|tallni)?
-      - id: s6jhsnkx
+      - id: sk8naxp3
         sq: Gjyshi nuk zemërohet kurrë me askënd.
         en: Grandad never gets angry with anyone.
         also:
           - Gjyshi nuk (zemërohet|nxehet|inatoset) (kurrë|asnjëherë) me (askënd|njeri|asnjeri).
           - Gjyshi kurrë nuk zemërohet me (askënd|njeri).
         gap: askënd / askush / askujt
-      - id: s2jkotof
+      - id: s448iff2
         sq: Nuk jam aspak xheloze, vetëm po{ing} pyes.
         en: I'm not at all jealous, I'm only asking.
         also:
           - (Unë) nuk jam (aspak|fare) (xheloz|xheloze), (vetëm|thjesht|veç) po pyes.
           - (Unë) nuk jam (xheloz|xheloze) (aspak|fare), (vetëm|thjesht) po pyes.
-      - id: supzk4ph
+      - id: sw8i7r4z
         sq: Nuk dua të{to} lëndoj askënd.
         en: I don't want to hurt anyone.
         also:
           - (Unë) nuk dua të lëndoj (askënd|njeri|asnjeri).
         gap: Nuk / Mos / Jo
-      - id: sqpcptnz
+      - id: syusureh
         sq: Pa{pa} kafe{coffee}, Goni bëhet nervoz për çdo gjë.
         en: Without coffee, Goni gets irritable about everything.
         also:
           - Pa kafe, Goni (bëhet nervoz|nervozohet) për (çdo gjë|gjithçka).
           - Goni bëhet nervoz për (çdo gjë|gjithçka) pa kafe.
         gap: çdo / asnjë / ndonjë
-      - id: skhyeikt
+      - id: s2z8kwo8
         sq: Askush nuk mendon se je budalla.
         en: Nobody thinks that you are a fool.
         also:
           - (Askush|Asnjeri) nuk mendon (se|që) (ti) je (budalla|budallaqe).
-      - id: s6sw12sd
+      - id: s9yz4hlv
         sq: U zemërua dhe nuk tha asnjë fjalë.
         en: She got angry and didn't say a single word.
         also:
@@ -226,43 +226,43 @@ lessons:
       - { id: wdgyctxz, sq: fajtór, en: guilty; to blame, pos: adjective, fem: fajtóre }
       - { id: wci0lcnx, sq: çfarëdó, en: whatever; any, pos: pronoun }
     sentences:
-      - id: suejomgl
+      - id: s262crnw
         sq: Të{you} kërkoj falje për gjithçka.
         en: I apologise to you for everything.
         also:
           - (Unë) (të|ju) kërkoj (falje|ndjesë) për (gjithçka|çdo gjë).
-      - id: sgthmfn7
+      - id: s9pihoaj
         sq: Askush nuk është fajtor për këtë.
         en: Nobody is to blame for this.
         also:
           - (Askush|Asnjeri) nuk (është fajtor|ka faj|e ka fajin) për këtë.
           - Për këtë nuk (është fajtor|ka faj) (askush|njeri).
         gap: Askush / Askënd / Askujt
-      - id: saq6nhu5
+      - id: sq6j15hb
         sq: Nuk të{you} kam thënë asnjë gënjeshtër.
         en: I haven't told you a single lie.
         also:
           - (Unë) nuk (të|ju) kam thënë (asnjë|as edhe një) gënjeshtër.
         gap: asnjë / asgjë / askush
-      - id: s605vsss
+      - id: sy5wu08j
         sq: Çfarëdo që të bësh, nëna të{you} fal.
         en: Whatever you do, your mother forgives you.
         also:
           - Çfarëdo (që) të bësh, (nëna|mamaja) (jote) të fal.
           - Çfarëdo (që) të bëni, (nëna|mamaja) (juaj) ju fal.
         gap: Çfarëdo / Kushdo / Kudo
-      - id: sxrpl6b1
+      - id: srcitsip
         sq: Zihemi çdo mëngjes dhe pajtohemi çdo mbrëmje.
         en: We quarrel every morning and make up every evening.
         also:
           - (Ne) (zihemi|grindemi) çdo mëngjes (dhe|e) pajtohemi çdo mbrëmje.
-      - id: ssfq014k
+      - id: sxqu98ox
         sq: Ndihem fajtor, a do të më{me} falësh?
         en: I feel guilty, will you forgive me?
         also:
           - (Unë) ndihem (fajtor|fajtore|në faj), (a) do (të) më (falësh|falni)?
           - Ndihem (fajtor|fajtore), (a) më (fal|falni)?
-      - id: slqd1vaa
+      - id: scld2olh
         sq: U pajtuan pa{pa} i{him} thënë asgjë askujt.
         en: They made up without saying anything to anyone.
         also:
@@ -278,44 +278,44 @@ lessons:
       - { id: w5meql75, sq: i ménçur, en: wise, pos: adjective, fem: e ménçur, pic: owl }
       - { id: wsxxvicb, sq: amá, en: but; mind you, pos: conjunction }
     sentences:
-      - id: srh4ubxp
+      - id: suiho07b
         sq: Vlora është mikja ime më{more} e mirë.
         en: Vlora is my best friend.
         also:
           - Vlora është (shoqja|mikesha) ime më e (mirë|ngushtë).
           - (Mikja|Shoqja) ime më e mirë është Vlora.
-      - id: s4uo703w
+      - id: s4o2xnf1
         sq: Më{me} telefono kurdo që të duash.
         en: Phone me whenever you want.
         also:
           - (Më telefono|Më merr|Më merr në telefon|Telefonomë) (kurdo që|kurdo|kur|sa herë) të duash.
           - Më (telefononi|merrni në telefon) (kurdo që|kurdo|kur) të doni.
         gap: kurdo / kushdo / kudo
-      - id: sr5r827y
+      - id: slgfsnf3
         sq: A ka pyetur ndokush për mua?
         en: Has anybody asked about me?
         also:
           - (A) (ka pyetur|pyeti) (ndokush|njeri|dikush|kush|ndonjë njeri) për mua?
         gap: ndokush / çdokush / kushdo
-      - id: sz6dqtwr
+      - id: s9utd7z3
         sq: Në dashuri askush nuk është i mençur.
         en: In love, nobody is wise.
         also:
           - (Askush|Asnjeri) nuk është i mençur në dashuri.
           - Në dashuri (asnjeri nuk është|nuk është askush) i mençur.
-      - id: s5cwmi7f
+      - id: s3up78d8
         sq: Ta them, ama mos ia thuaj askujt.
         en: I'll tell you, but don't tell anyone.
         also:
           - (Do|Po) ta (them|tregoj), (ama|por|po) mos (ia|i) (thuaj|trego) (askujt|njeriu).
           - Jua them, (ama|por) mos (ia|i) thoni askujt.
         gap: askujt / askush / askënd
-      - id: s6etnndp
+      - id: s5p60yze
         sq: Drita{name} gatuan çdo gjë me dashuri.
         en: Drita cooks everything with love.
         also:
           - Drita (e) gatuan (çdo gjë|gjithçka) me dashuri.
-      - id: sqmdkoxc
+      - id: sedpxan9
         sq: Kam një mike të mençur që më{me} jep këshilla.
         en: I have a wise friend who gives me advice. (a woman)
         also:
@@ -379,7 +379,7 @@ forms:
   zemërohem: { zemëróhet: he/she gets angry, u zemërúa: he/she got angry }
   zihem: { zíhemi: we quarrel }
   pajtohem: { pajtóhemi: we make up, u pajtúan: they made up }
-  fal: { fálësh: you forgive (after të) }
+  fal: { fálësh: you forgive (after të), fal: I forgive; you forgive; he/she forgives }
   telefonoj: { telefonó: phone! }
   zhurmë: { zhúrmën: the noise (object) }
   picë: { pícën: the pizza (object) }
@@ -388,7 +388,8 @@ forms:
   digjem: { u dogj: he/she/it got burnt }
   heq: { hóqi: he/she took off }
   bëhem: { u bëj: become; get (after mos) }
+  prish: { prish: I spoil; you spoil; he/she/it spoils }
 glosses:
-  - { id: wrj2bclr, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
-  - { id: w78jas5l, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }
+  - { id: wak11y9v, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
+  - { id: wncqzqbl, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }
 names: [ Nju, Jork ]

@@ -14,21 +14,21 @@ lessons:
       - { id: wgr98xm1, sq: stadiúm, en: stadium, pos: noun, gender: m, def: stadiúmi, pl: stadiúme, pic: stadium }
       - { id: w3vn6da8, sq: tashmë́, en: already; by now, pos: adverb }
     sentences:
-      - id: sgkb3zch
+      - id: so6os10x
         sq: Ndeshja sapo ka filluar.
         en: The match has just started.
         also:
           - Ndeshja sapo (filloi|nisi|ka nisur).
           - Sapo (filloi|ka filluar|nisi) ndeshja.
         gap: sapo / ende / kurrë
-      - id: swab6rp6
+      - id: stjj2d8z
         sq: Stadiumi është tashmë plot.
         en: The stadium is already full.
         also:
           - (Tashmë stadiumi është|Stadiumi tashmë është) plot.
           - Stadiumi (është plot|është mbushur|u mbush) tashmë.
         gap: tashmë / ende / rrallë
-      - id: sqkleczh
+      - id: szbs2kzp
         sq: Lojtarët nuk kanë dalë ende.
         en: The players haven't come out yet.
         also:
@@ -36,26 +36,26 @@ lessons:
           - Lojtarët nuk kanë dalë akoma.
           - (Ende|Akoma) nuk kanë dalë lojtarët.
         gap: ende / sapo / shpesh
-      - id: sft1rc5a
+      - id: sxgrow1b
         sq: Me cilën skuadër je?
         en: Which team do you support?
         also:
           - (Ti) me (cilën skuadër|cilin ekip) je (tifoz|tifoze)?
           - Me (cilën skuadër|cilin ekip) jeni?
           - (Cilën skuadër|Cilin ekip) (mbështet|mbështetni)?
-      - id: svpiwm1k
+      - id: sf797qn7
         sq: Jam tifoz i{of} kësaj skuadre prej dhjetë vjetësh.
         en: I have been a fan of this team for ten years.
         also:
           - (Unë) jam (tifoz i|tifoze e) (kësaj skuadre|këtij ekipi) prej dhjetë (vjetësh|vitesh).
           - (Kam|Ka) dhjetë (vjet|vite) që jam (tifoz i|tifoze e) (kësaj skuadre|këtij ekipi).
-      - id: s3l1kfpb
+      - id: s631xbb7
         sq: Tifozët kënduan gjatë gjithë ndeshjes.
         en: The fans sang throughout the match.
         also:
           - Tifozët (kënduan|kanë kënduar|këndonin) (gjatë gjithë ndeshjes|gjithë ndeshjen|tërë ndeshjen).
           - Gjatë gjithë ndeshjes tifozët kënduan.
-      - id: srmorxho
+      - id: smqmbow6
         sq: Sapo pashë një lojtar të famshëm te stadiumi.
         en: I've just seen a famous player at the stadium.
         also:
@@ -70,43 +70,43 @@ lessons:
       - { id: wc2py619, sq: fort, en: hard; loudly, pos: adverb }
       - { id: wy18oxso, sq: saktësísht, en: exactly, pos: adverb, pic: bullseye, also: [ pikërisht, tamam ] }
     sentences:
-      - id: sl07d6y6
+      - id: s2kzstxk
         sq: Kush e{it} shënoi golin e parë?
         en: Who scored the first goal?
         also:
           - Kush (e) (shënoi|bëri) golin e parë?
           - Golin e parë kush e (shënoi|bëri)?
-      - id: sewgy5tw
+      - id: sswwpkke
         sq: Gjuaj më{more} fort!
         en: Shoot harder!
         also:
           - (Gjuaje|Gjuani|Godit|Godite) më fort!
         gap: fort / forcë / forta
-      - id: sccaae8h
+      - id: sma4klyf
         sq: Portieri sot po{ing} luan shumë keq.
         en: The goalkeeper is playing very badly today.
         also:
           - Sot portieri po luan shumë keq.
           - Portieri (po luan|është duke luajtur) shumë keq sot.
         gap: keq / keqe / këqij
-      - id: s8tiq78a
+      - id: sl7oflvj
         sq: Sapo shënuam dhe ti nuk e{it} pe!
         en: We've just scored and you didn't see it!
         also:
           - (Ne) sapo (shënuam|bëmë gol|shënuam gol) (dhe|e) (ti) nuk e pe!
           - (Ne) sapo (shënuam|bëmë gol) (dhe|e) (ju) nuk e patë!
         gap: Sapo / Ende / Rrallë
-      - id: sv7vj2p2
+      - id: srpky4m4
         sq: Nuk e{it} di saktësisht kur fillon.
         en: I don't know exactly when it starts.
         also:
           - (Unë) nuk (e) di (saktësisht|tamam|saktë|me saktësi) (se) kur (fillon|nis).
-      - id: sao8wxou
+      - id: scjyvr98
         sq: Ai gjuajti fort, por portieri e{it} priti topin.
         en: He shot hard, but the goalkeeper stopped the ball.
         also:
           - (Ai) (gjuajti|goditi) fort, (por|po) portieri (e) (priti|ndaloi|kapi) topin.
-      - id: s92kxzz3
+      - id: sc67at46
         sq: Sapo dola nga dhoma, ata bënë gol.
         en: As soon as I left the room, they scored a goal.
         also:
@@ -121,44 +121,44 @@ lessons:
       - { id: w1rpalpe, sq: barazím, en: draw (in a match), pos: noun, gender: m, def: barazími, pl: barazíme, pic: heavy-equals-sign }
       - { id: w1c2m7jr, sq: gjyqtár, en: referee; judge, pos: noun, gender: m, def: gjyqtári, pl: gjyqtárë, also: [ arbitër ] }
     sentences:
-      - id: s6h7hq5c
+      - id: s3npal3v
         sq: Sa është rezultati tani?
         en: What's the score now?
         also:
           - (Si|Cili) është rezultati tani?
           - Tani sa është rezultati?
           - Sa është tani rezultati?
-      - id: sppm4opk
+      - id: szzvjsg3
         sq: Është ende barazim, një me një.
         en: It's still a draw, one all.
         also:
           - (Është akoma|Ende është|Akoma është|Janë ende|Jemi ende) barazim, një me një.
         gap: ende / sapo / kurrë
-      - id: s26a57bn
+      - id: sqacnkml
         sq: Nuk kemi fituar që nga shtatori.
         en: We haven't won since September.
         also:
           - (Ne) nuk kemi fituar (që nga shtatori|që në shtator|prej shtatorit|që prej shtatorit).
           - Që nga shtatori nuk kemi fituar.
         gap: shtatori / shtatorin / shtatorit
-      - id: sbpf1rh1
+      - id: sym458aa
         sq: Kanë mbetur vetëm tridhjetë sekonda.
         en: There are only thirty seconds left.
         also:
           - (Kanë mbetur|Kanë ngelur|Mbeten) (vetëm|veç) (edhe) tridhjetë sekonda.
           - Vetëm tridhjetë sekonda kanë mbetur.
-      - id: s6stbpw3
+      - id: shlouhg0
         sq: Gjyqtari sapo e{it} nxori nga fusha.
         en: The referee has just sent him off the pitch.
         also:
           - (Gjyqtari|Arbitri) sapo e (nxori|ka nxjerrë|përjashtoi) (atë) (nga fusha|jashtë fushës).
-      - id: s1su2b1g
+      - id: s726ipcz
         sq: Bie shi që nga mëngjesi dhe fusha është liqen.
         en: It has been raining since the morning and the pitch is a lake.
         also:
           - (Po) bie shi (që nga mëngjesi|që në mëngjes|prej mëngjesit) (dhe|e) fusha është (një) liqen.
         gap: Bie / Bien / Bjerë
-      - id: svun0vz6
+      - id: szi6zrh6
         sq: Goni po{ing} i{him} bërtet gjyqtarit prej një ore{orë}.
         en: Goni has been shouting at the referee for an hour.
         also:
@@ -174,12 +174,12 @@ lessons:
       - { id: wdknwlc0, sq: vazhdimísht, en: constantly, pos: adverb }
       - { id: w3551vt3, sq: fuqí, en: power, pos: noun, gender: f, def: fuqía, pl: fuqí }
     sentences:
-      - id: so1xht5l
+      - id: sw23sqor
         sq: Forca, djema, edhe pak!
         en: Come on, lads, a little more!
         also:
           - (Forca|Hajde|Hajdeni), (djema|çuna), edhe pak!
-      - id: sql1d6si
+      - id: s2ob6eut
         sq: Stërvitem me këtë trajner prej dy muajsh.
         en: I have been training with this coach for two months.
         also:
@@ -187,33 +187,33 @@ lessons:
           - (Kam|Ka) dy muaj që (po) stërvitem me këtë trajner.
           - Prej dy muajsh stërvitem me këtë trajner.
         gap: prej / nga / para
-      - id: sk0i9mke
+      - id: s8phb1at
         sq: Trajneri shikon vazhdimisht orën.
         en: The coach constantly looks at his watch.
         also:
           - Trajneri (e) (shikon|sheh) (vazhdimisht orën|orën vazhdimisht).
           - Trajneri vazhdimisht (shikon|sheh) orën.
-      - id: s9n6r7jz
+      - id: snfjgdzx
         sq: Nuk kam më{more} fuqi për të vrapuar.
         en: I have no strength left to run.
         also:
           - (Unë) nuk kam më (fuqi|forcë) (për të vrapuar|të vrapoj).
           - Nuk më ka mbetur (më) (fuqi|forcë) (për të vrapuar|të vrapoj).
-      - id: s5henw8k
+      - id: so4x7999
         sq: Kapiteni ynë është tashmë dyzet vjeç.
         en: Our captain is already forty.
         also:
           - (Kapiteni ynë tashmë|Tashmë kapiteni ynë) është dyzet (vjeç).
           - Kapiteni ynë është dyzet vjeç tashmë.
         gap: tashmë / sapo / ende
-      - id: srcbabvg
+      - id: sjlgzhla
         sq: Vajzat stërviten këtu që nga marsi.
         en: The girls have been training here since March.
         also:
           - Vajzat (po) stërviten këtu (që nga marsi|që në mars|prej marsit|që prej marsit).
           - Që nga marsi vajzat stërviten këtu.
         gap: stërviten / stërvitet / stërvitemi
-      - id: sqy4uw21
+      - id: smeeelpm
         sq: Kapiteni e{it} goditi topin me forcë.
         en: The captain struck the ball with force.
         also:
@@ -228,44 +228,44 @@ lessons:
       - { id: w1bobpqj, sq: plotësísht, en: fully, pos: adverb }
       - { id: wh9dq8iu, sq: krejt, en: completely, pos: adverb, also: [ krejtësisht, plotësisht ] }
     sentences:
-      - id: shomi95w
+      - id: s4nngv4f
         sq: Mos u dorëzoni, ka ende kohë!
         en: Don't give up, there is still time! (plural)
         also:
           - Mos u dorëzoni, (ka akoma|ende ka|akoma ka) kohë!
           - Mos u dorëzoni, ka kohë (ende|akoma)!
         gap: ende / sapo / kurrë
-      - id: sfjq6134
+      - id: s2pq4axj
         sq: Luftuam deri në sekondën e fundit.
         en: We fought until the last second.
         also:
           - (Ne) (luftuam|kemi luftuar) deri në sekondën e fundit.
-      - id: se0ob0og
+      - id: s5n54x3b
         sq: Jam plotësisht dakord me trajnerin.
         en: I fully agree with the coach.
         also:
           - (Unë) jam (plotësisht|krejt|krejtësisht) dakord me trajnerin.
           - Pajtohem plotësisht me trajnerin.
         gap: plotësisht / plotë / plotësoj
-      - id: sgdg575z
+      - id: s89ahizk
         sq: Sulmi luan mirë, kurse mbrojtja ende fle.
         en: The attack is playing well, whereas the defence is still asleep.
         also:
           - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (ende|akoma) (po) fle.
           - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (fle ende|fle akoma|është ende në gjumë).
         gap: mirë / mira / miri
-      - id: smgmxw7d
+      - id: sku029go
         sq: Portieri mbeti krejt vetëm.
         en: The goalkeeper was left completely alone.
         also:
           - Portieri (mbeti|ngeli) (krejt|krejtësisht|fare|plotësisht) (vetëm|i vetëm).
-      - id: s201tu0z
+      - id: sw6nw7uz
         sq: Luan në sulm apo në mbrojtje?
         en: Do you play in attack or in defence?
         also:
           - (A) (luan|luani) në sulm apo (në) mbrojtje?
           - Ti luan në sulm apo (në) mbrojtje?
-      - id: sj3xf8md
+      - id: scscwp37
         sq: Kjo skuadër lufton fort dhe nuk dorëzohet lehtë.
         en: This team fights hard and doesn't give up easily.
         also:
@@ -280,43 +280,43 @@ lessons:
       - { id: wq2nu7qa, sq: shans, en: chance, pos: noun, gender: m, def: shánsi, pl: shánse }
       - { id: whhufqwz, sq: absolutísht, en: absolutely, pos: adverb }
     sentences:
-      - id: svbtv7k3
+      - id: skvlqrmb
         sq: Vë bast se do të fitojmë.
         en: I bet that we will win.
         also:
           - (Unë) vë bast (se|që) (ne) (do të|do) fitojmë.
           - Vë bast (se|që) fitojmë.
-      - id: snc6769x
+      - id: s41xefvu
         sq: Kjo është fitorja e parë që nga janari.
         en: This is the first victory since January.
         also:
           - (Kjo) është fitorja e parë (që nga janari|prej janarit|që prej janarit).
         gap: janari / janarit / janarin
-      - id: sh65mkny
+      - id: s5w7opzv
         sq: Kemi ende një shans të vogël.
         en: We still have a small chance.
         also:
           - (Ne) (kemi ende|kemi akoma|ende kemi|akoma kemi) një (shans|mundësi) të vogël.
-      - id: s984dd8l
+      - id: sdlt8q70
         sq: Tashmë jemi kampionë!
         en: We are already champions!
         also:
           - (Ne) (jemi tashmë|tashmë jemi) (kampionë|kampione)!
           - (Ne) jemi kampionë tashmë!
         gap: Tashmë / Ende / Sapo
-      - id: sll02hqy
+      - id: shl8ki9o
         sq: Që nga ajo humbje, Goni nuk flet për futboll.
         en: Since that defeat, Goni hasn't talked about football.
         also:
           - (Që nga ajo humbje|Që prej asaj humbjeje), Goni nuk (flet|ka folur) (më) për futboll.
           - Goni nuk (flet|ka folur) (më) për (futboll|futbollin) që nga ajo humbje.
-      - id: s61fd3ky
+      - id: s5um59u3
         sq: E{it} meritojmë absolutisht këtë fitore.
         en: We absolutely deserve this victory.
         also:
           - (Ne) (e meritojmë absolutisht|absolutisht e meritojmë) këtë fitore.
           - Këtë fitore e meritojmë absolutisht.
-      - id: sqlfymz4
+      - id: sxnbunml
         sq: E{it} presim këtë ditë prej vitesh.
         en: We have been waiting for this day for years.
         also:
@@ -335,7 +335,7 @@ story:
       sq: Sapo shënuam! Tani është dy me një.
       en: We've just scored! It's two-one now.
     - who: arben
-      sq: Oh, harrova syzet jashtë. Erdha për dhjetë sekonda.
+      sq: Oh, harrova syzet jashtë. Vij për dhjetë sekonda.
       en: Oh, I left my glasses outside. Back in ten seconds.
     - who: goni
       sq: Gol! Barazim! Forca, Shqipëri!
@@ -369,7 +369,7 @@ story:
       en: Man of the match! On Tuesday we play Italy. You're going to Berat.
 forms:
   vrapoj: { vrapón: you run; he/she runs }
-  gjuaj: { gjúan: you shoot; he/she shoots, gjúajti: he/she shot }
+  gjuaj: { gjúan: you shoot; he/she shoots, gjúajti: he/she shot, gjúaj: I shoot; shoot! }
   muaj: { múajsh: "months (after prej, pas or para)" }
   kush: { kë: whom }
   lojtar: { lojtárët: the players }
@@ -395,7 +395,9 @@ forms:
   limon: { limónët: the lemons }
   blej: { blesh: you buy (after të) }
   ngre: { ngríni: you lift (polite or plural) }
+  pres: { príti: he/she stopped (a ball); he/she waited }
+  forcë: { fórca: come on!; the strength }
 glosses:
-  - { id: wijcf86r, sq: léhtë, en: easily; lightly, pos: adverb }
-  - { id: wuynua9w, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }
+  - { id: wwv2z912, sq: léhtë, en: easily; lightly, pos: adverb }
+  - { id: ww9u8tg1, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }
 names: [ Italínë ]

@@ -14,43 +14,43 @@ lessons:
       - { id: wt5u4u2f, sq: autostrádë, en: motorway, pos: noun, gender: f, def: autostráda, pl: autostráda, pic: motorway }
       - { id: wyc7w7zi, sq: ndódhem, en: I am situated; I find myself, pos: verb, past: u ndódha, part: ndódhur }
     sentences:
-      - id: s6ezmht0
+      - id: s6931fx0
         sq: Prizreni ndodhet afër kufirit.
         en: Prizren is situated near the border.
         also:
           - Prizreni (ndodhet|është|gjendet) (afër|pranë) kufirit.
         gap: Prizreni / Prizrenin / Prizrenit
-      - id: s5d5pdc6
+      - id: siwo4ld8
         sq: Në Kosovë paguajmë me euro.
         en: In Kosovo we pay in euros.
         also:
           - Në Kosovë (ne) paguajmë (me|në) euro.
           - (Ne) paguajmë (me|në) euro në Kosovë.
         gap: Kosovë / Kosova / Kosovës
-      - id: s9awh159
+      - id: sxocwvhi
         sq: Kafeja kushton një euro e{and} njëzet centë.
         en: The coffee costs one euro and twenty cents.
         also:
           - (Kafeja|Kafja) (kushton|bën) një euro (e|dhe) njëzet (centë|cent).
-      - id: sfuxrlyk
+      - id: swz2pbmm
         sq: Kjo autostradë lidh Tiranën me Prishtinën.
         en: This motorway links Tirana with Prishtina.
         also:
           - Kjo autostradë e lidh Tiranën me Prishtinën.
         gap: Prishtinën / Prishtina / Prishtinës
-      - id: sen0zzvq
+      - id: scqeev7o
         sq: Në doganë na pyetën vetëm për rakinë.
         en: At customs they only asked us about the raki.
         also:
           - (Ata) na pyetën vetëm për rakinë në doganë.
           - (Te dogana|Në doganë) (ata) na pyetën vetëm për rakinë.
-      - id: sh03nde5
+      - id: sszssx7g
         sq: E{it} kaluam kufirin për dhjetë minuta.
         en: We crossed the border in ten minutes.
         also:
           - (Ne) (e) kaluam kufirin (për|në) dhjetë minuta.
           - Kufirin e kaluam (për|në) dhjetë minuta.
-      - id: sgzh6s9k
+      - id: s7bwquhe
         sq: Tani ndodhemi në autostradë, pranë Kukësit.
         en: We are now on the motorway, near Kukës.
         also:
@@ -66,12 +66,12 @@ lessons:
       - { id: wrkyqgf9, sq: shpi, en: house; home (Kosovo), pos: noun, gender: f, def: shpía, pl: shpi, pic: house }
       - { id: wuyiaell, sq: tungjatjéta, en: hello (traditional), pos: interjection, note: 'Literally "may your life be long".' }
     sentences:
-      - id: shchhym4
+      - id: sguinjp1
         sq: Tung, Vlora, qysh je?
         en: Hi, Vlora, how are you? (as in Kosovo)
         also:
           - Tung, Vlora, (si je|qysh je ti|qysh jeni|a je mirë)?
-      - id: s2nqe89w
+      - id: s56ndyz2
         sq: Çka po{ing} bën tash?
         en: What are you doing now? (as in Kosovo)
         also:
@@ -79,32 +79,32 @@ lessons:
           - Çka po bëni tash?
           - Tash çka po (bën|bëni)?
         gap: Çka / Qysh / Kush
-      - id: s2rxuzz0
+      - id: s624xczi
         sq: A je në shpi?
         en: Are you at home? (as in Kosovo)
         also:
           - (A) (je|jeni) (në shpi|te shpia)?
-      - id: suupy7fx
+      - id: stlvwvka
         sq: Tungjatjeta, a jeni nga Gjakova?
         en: Hello, are you from Gjakova? (traditional and polite)
         also:
           - Tungjatjeta, (ju) jeni nga Gjakova?
           - Tungjatjeta, (a) jeni prej (Gjakove|Gjakovës)?
         gap: Gjakova / Gjakovën / Gjakovës
-      - id: sepo1y60
+      - id: sfhfo8bf
         sq: Qysh e{it} ke emrin?
         en: What's your name? (as in Kosovo)
         also:
           - (Ti) qysh (e ke emrin|quhesh)?
           - Qysh (e keni emrin|quheni)?
         gap: Qysh / Tash / Tung
-      - id: s66st77l
+      - id: scwf1sbi
         sq: Tash po{ing} shkoj te shpia, tung!
         en: I'm going home now, bye! (as in Kosovo)
         also:
           - (Unë) tash po shkoj (te shpia|në shpi), tung!
           - (Unë) po shkoj (te shpia|në shpi) tash, tung!
-      - id: s7g205li
+      - id: sl8yegqb
         sq: Çka ka të re në Prishtinë?
         en: What's new in Prishtina? (as in Kosovo)
         also:
@@ -119,43 +119,43 @@ lessons:
       - { id: wu1mmlci, sq: mbáse, en: maybe, pos: adverb, also: [ ndoshta ] }
       - { id: wvimnfoz, sq: bre, en: mate; come on (for emphasis), pos: interjection }
     sentences:
-      - id: skrh7w43
+      - id: sm0asjkq
         sq: Më{me} pëlqen shumë theksi i{of} Prizrenit.
         en: I really like the accent of Prizren.
         also:
           - (Mua) më pëlqen (shumë|vërtet) theksi i Prizrenit.
           - Theksi i Prizrenit më pëlqen shumë.
         gap: Prizrenit / Prizreni / Prizrenin
-      - id: sbkja4kt
+      - id: sl52ew1u
         sq: Hajde, bre, po{ing} na presin!
         en: Come on, mate, they're waiting for us!
         also:
           - (Hajde|Eja), (bre|mor|ore), (ata) (po na presin|janë duke na pritur)!
-      - id: s1wo158g
+      - id: sfi8ig28
         sq: Gjuha shqipe ka dy dialekte kryesore.
         en: The Albanian language has two main dialects.
         also:
           - Shqipja ka dy dialekte kryesore.
-      - id: spm9ffzo
+      - id: s8kcrrh4
         sq: Domethënë, ti je nga Peja?
         en: So that means you're from Peja?
         also:
           - (Domethënë|Pra), (je|ti je|jeni|ju jeni) nga Peja?
           - (Pra) (kjo) do të thotë (se|që) (ti) je nga Peja?
         gap: Peja / Pejën / Pejës
-      - id: s1spds41
+      - id: sjvczbpi
         sq: Të{you} dallova menjëherë nga theksi.
         en: I picked you out at once by your accent.
         also:
           - (Unë) (të|ju) (dallova|njoha) (menjëherë nga theksi|nga theksi menjëherë).
           - Nga theksi (të|ju) (dallova|njoha) menjëherë.
-      - id: skutdkgv
+      - id: s6j687zc
         sq: Mbase nuk e{it} kupton dialektin tonë.
         en: Maybe he doesn't understand our dialect.
         also:
           - (Mbase|Ndoshta) (ai) nuk (e) kupton dialektin tonë.
         gap: dialektin / dialekti / dialektit
-      - id: si7pr60h
+      - id: sfec8o55
         sq: Ende nuk i{them} dalloj dot dialektet.
         en: I still can't tell the dialects apart.
         also:
@@ -171,42 +171,42 @@ lessons:
       - { id: wfc6fzw9, sq: tunél, en: tunnel, pos: noun, gender: m, def: tunéli, pl: tunéle }
       - { id: wtskugdx, sq: përtéj, en: beyond; across, pos: preposition }
     sentences:
-      - id: sijf5711
+      - id: syf38nml
         sq: Kalaja e{of} Prizrenit është mbi një kodër.
         en: Prizren's castle is on a hill.
         also:
           - Kalaja e Prizrenit (është|ndodhet) (mbi|në) (një) kodër.
-      - id: s7nb54le
+      - id: s6b07jhp
         sq: Çarshia ndodhet përtej urës.
         en: The old bazaar is across the bridge.
         also:
           - (Çarshia|Çarshia e vjetër|Pazari i vjetër) (ndodhet|është) (përtej|matanë) urës.
         gap: urës / ura / urën
-      - id: sk2uwmkl
+      - id: svla3y8w
         sq: Kush pi ujë te ky krua, kthehet në Prizren.
         en: Whoever drinks water at this fountain returns to Prizren.
         also:
           - (Kush|Kushdo që|Ai që) pi ujë (te ky|në këtë|nga ky) krua, kthehet në Prizren.
         gap: Prizren / Prizreni / Prizrenit
-      - id: sn5flqyo
+      - id: s72tnw7t
         sq: Me këto këpucë nuk eci dot në kalldrëm.
         en: In these shoes I can't walk on the cobbles.
         also:
           - Me këto këpucë nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm.
           - (Unë) nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm me këto këpucë.
-      - id: sidq3bwm
+      - id: s6baoc6d
         sq: Rruga për në Kosovë kalon përmes një tuneli.
         en: The road to Kosovo goes through a tunnel.
         also:
           - Rruga për (në) Kosovë kalon (përmes një tuneli|nëpër një tunel|në një tunel).
-      - id: s4u3i4oa
+      - id: snu6jsqn
         sq: Këtë unazë e{it} bleva në çarshinë e{of} Gjakovës.
         en: I bought this ring in Gjakova's old bazaar.
         also:
           - (Unë) (e) (bleva|kam blerë) këtë unazë në çarshinë (e|e vjetër të) Gjakovës.
           - Këtë unazë e (bleva|kam blerë) në çarshinë (e|e vjetër të) Gjakovës.
         gap: Gjakovës / Gjakova / Gjakovën
-      - id: sgj1340v
+      - id: s6l9oiza
         sq: Përtej atyre kodrave fillon Shqipëria.
         en: Beyond those hills Albania begins.
         also:
@@ -222,43 +222,43 @@ lessons:
       - { id: w1qiqqrj, sq: rrótull, en: around; round and round, pos: adverb }
       - { id: ww4mbtzf, sq: i panjóhur, en: unknown, pos: adjective, fem: e panjóhur, pic: bust-in-silhouette, note: 'Also a noun: "a stranger".' }
     sentences:
-      - id: sed7ybs2
+      - id: stdhhwsg
         sq: Po{ing} kërkoj një portë të vjetër prej druri.
         en: I'm looking for an old wooden gate.
         also:
           - (Unë) (po kërkoj|kërkoj|jam duke kërkuar) një (portë|derë) të vjetër (prej) druri.
-      - id: sm2mf494
+      - id: sumtzk3m
         sq: Ku të{you} nxjerr kjo rrugicë?
         en: Where does this lane take you?
         also:
           - Ku (të çon|ju çon|të nxjerr|del) kjo rrugicë?
           - Kjo rrugicë ku (të çon|të nxjerr|del)?
-      - id: sggf1i37
+      - id: syhib0jj
         sq: Shumë banorë të{of} Prizrenit flasin tri gjuhë.
         en: Many residents of Prizren speak three languages.
         also:
           - (Shumë|Mjaft) banorë të Prizrenit flasin (tri|tre) gjuhë.
         gap: Prizrenit / Prizreni / Prizren
-      - id: sm81gu00
+      - id: smni79l3
         sq: Oborri është mbrapa, ejani me mua.
         en: The yard is at the back, come with me. (plural)
         also:
           - Oborri (është|ndodhet) (nga) (mbrapa|prapa), (ejani|hajdeni) me mua.
-      - id: spbeam39
+      - id: slfkc69h
         sq: Kemi një orë që vijmë rrotull.
         en: We've been going round and round for an hour.
         also:
           - (Ne) kemi një orë që (po) (vijmë|sillemi) (rrotull|vërdallë).
           - Ka një orë që (po) (vijmë|sillemi) (rrotull|vërdallë).
           - (Po) (vijmë|sillemi) (rrotull|vërdallë) prej një ore.
-      - id: suxwhz7w
+      - id: skt76wvw
         sq: Një grua e panjohur na hapi portën.
         en: An unknown woman opened the gate for us.
         also:
           - Një grua e panjohur na e hapi (portën|derën).
           - Portën na e hapi një grua e panjohur.
         gap: portën / porta / portës
-      - id: snszjfyz
+      - id: sxm9pr5n
         sq: Banorët e{of} rrugicës e{it} mbajnë mend gjyshen.
         en: The residents of the lane remember Grandma.
         also:
@@ -274,42 +274,42 @@ lessons:
       - { id: w6r9u9i9, sq: ftúa, en: quince, pos: noun, gender: m, def: ftói, pl: ftonj }
       - { id: w7yevqwz, sq: lamtumírë, en: farewell, pos: interjection }
     sentences:
-      - id: s8978d64
+      - id: s534xvwj
         sq: Rrënjët e mia janë në Kosovë.
         en: My roots are in Kosovo.
         also:
           - (Unë) i kam rrënjët në Kosovë.
           - Rrënjët i kam në Kosovë.
-      - id: syey48wc
+      - id: sai61r8o
         sq: Pas luftës, shumë familje u kthyen në vendlindje.
         en: After the war, many families returned to their birthplace.
         also:
           - (Pas|Mbas) luftës, shumë familje u kthyen në (vendlindje|vendlindjen e tyre).
           - Shumë familje u kthyen në (vendlindje|vendlindjen e tyre) pas luftës.
-      - id: ssmmw3lg
+      - id: s7jatzng
         sq: Duam vetëm të{to} jetojmë në paqe.
         en: We only want to live in peace.
         also:
           - (Ne) (duam vetëm|vetëm duam|duam veç|thjesht duam|duam thjesht) të (jetojmë|rrojmë) në paqe.
-      - id: sjhg3c85
+      - id: sgkiu1ce
         sq: Gjyshja mbante gjithmonë një ftua në dollap.
         en: Grandma always kept a quince in the cupboard.
         also:
           - Gjyshja (gjithmonë mbante|mbante gjithnjë) një ftua në dollap.
-      - id: sjzbhmep
+      - id: sh999t9v
         sq: Ajo iku pa{pa} i{him} thënë lamtumirë Prizrenit.
         en: She left without saying farewell to Prizren.
         also:
           - (Ajo) (iku|u largua) pa i thënë (lamtumirë Prizrenit|Prizrenit lamtumirë).
         gap: Prizrenit / Prizreni / Prizrenin
-      - id: sl0vfxtp
+      - id: sani02im
         sq: Prishtina është vendlindja e{of} babait tim.
         en: Prishtina is my father's birthplace.
         also:
           - Prishtina është vendlindja e (babit tim|tim eti).
           - Vendlindja e (babait tim|babit tim|tim eti) është Prishtina.
         gap: Prishtina / Prishtinën / Prishtinës
-      - id: sp954n6d
+      - id: say1f4tu
         sq: E{it} vizitova Kosovën për të gjetur rrënjët e mia.
         en: I visited Kosovo to find my roots.
         also:
@@ -384,7 +384,9 @@ forms:
   kovë: { kóvën: the bucket (object) }
   gjuhë: { gjúhe: language (after çfarë; of or to a) }
   ruaj: { rúajti: he/she kept; he/she saved }
+  lidh: { lidh: I tie; it links }
+  nxjerr: { nxjerr: I take out; it brings out }
 glosses:
-  - { id: wbr9tivi, sq: lyp, en: I look for; I ask for (Kosovo), pos: verb }
-  - { id: wyh94j5m, sq: kóvë, en: bucket, pos: noun, gender: f, def: kóva, pl: kóva }
+  - { id: w9sqa3o7, sq: lyp, en: I look for; I ask for (Kosovo), pos: verb }
+  - { id: wv44t5wy, sq: kóvë, en: bucket, pos: noun, gender: f, def: kóva, pl: kóva }
 names: [ Prishtínën, Prishtínës, Prizrénin, Prizrénit, Tiránën, Kúkësit, Gjakóva, Gjakóvës, Péja, Kosóvën, Hasánit ]

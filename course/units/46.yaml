@@ -14,14 +14,14 @@ lessons:
       - { id: wedymbdv, sq: parkój, en: I park, pos: verb, past: parkóva, part: parkúar, pic: p-button }
       - { id: w8im5qjz, sq: i kujdésshëm, en: careful, pos: adjective, fem: e kujdésshme }
     sentences:
-      - id: shfdgj7a
+      - id: sns6xk34
         sq: Duhet të{to} vësh rripin.
         en: You must put on your belt.
         also:
           - (Ti) duhet (të|ta) (vësh|vendosësh|lidhësh) rripin (e sigurimit).
           - (Ju) duhet (të|ta) (vini|vendosni|lidhni) rripin (e sigurimit).
         gap: vësh / vë / vuri
-      - id: swj5mg6c
+      - id: szx6fpiy
         sq: Nuk duhet të{to} ngasësh makinën pa{pa} patentë.
         en: You mustn't drive the car without a licence.
         also:
@@ -29,18 +29,18 @@ lessons:
           - (Ju) nuk duhet (të|ta) ngisni makinën pa patentë.
           - Nuk duhet t'i (japësh|jepni) makinës pa patentë.
         gap: ngasësh / nget / ngava
-      - id: snevwcpn
+      - id: s53lp4nh
         sq: Ku mund të{to} parkoj këtu afër?
         en: Where can I park near here?
         also:
           - Ku mund (të parkoj|ta parkoj makinën) (këtu afër|këtu pranë|këtu rrotull|afër këtu)?
           - Këtu afër ku mund të parkoj?
-      - id: sh8k8482
+      - id: sp23l9e8
         sq: Mbaje timonin me të dyja duart.
         en: Hold the steering wheel with both hands.
         also:
           - (Mbaj|Mbaje|Mbani|Mbajeni) timonin me të (dyja|dy) duart.
-      - id: svic4uj1
+      - id: styubhjm
         sq: Natën duhet të{to} jesh më{more} i kujdesshëm.
         en: At night you should be more careful.
         also:
@@ -48,14 +48,14 @@ lessons:
           - (Ti) duhet të jesh më (i kujdesshëm|e kujdesshme) natën.
           - Natën duhet të jeni më (të kujdesshëm|i kujdesshëm|e kujdesshme).
         gap: jesh / je / jetë
-      - id: sbxvn5l0
+      - id: slmokmj6
         sq: Kush do ta ngasë makinën sot?
         en: Who is going to drive the car today?
         also:
           - Kush (do ta ngasë|do të ngasë|e nget) (makinën sot|sot makinën)?
           - Kush do t'i japë makinës sot?
           - Sot kush do ta ngasë makinën?
-      - id: shifua8i
+      - id: ss0je8vk
         sq: Ema e{it} mori patentën, por nuk parkon dot.
         en: Ema got her licence, but she can't park.
         also:
@@ -70,7 +70,7 @@ lessons:
       - { id: wzhwhgj0, sq: shpejtësí, en: speed, pos: noun, gender: f, def: shpejtësía, pl: shpejtësí }
       - { id: wt7rq62a, sq: tabélë, en: road sign; board, pos: noun, gender: f, def: tabéla, pl: tabéla, pic: placard }
     sentences:
-      - id: s82onowv
+      - id: sgb7rpjx
         sq: A lejohet të{to} parkoj këtu?
         en: Am I allowed to park here?
         also:
@@ -78,7 +78,7 @@ lessons:
           - (A) (lejohem|mund) të parkoj këtu?
           - (A) lejohet parkimi këtu?
         gap: lejohet / ndalohet / lejoj
-      - id: smrkmss3
+      - id: s9rxqzl9
         sq: Ndalohet duhani në autobus.
         en: Smoking is forbidden on the bus.
         also:
@@ -86,32 +86,32 @@ lessons:
           - Duhani (ndalohet|është i ndaluar) në autobus.
           - Ndalohet (pirja e duhanit|të pish duhan) në autobus.
         gap: Ndalohet / Lejohet / Ndalohen
-      - id: sk92g3h4
+      - id: ssibua1p
         sq: Mora një gjobë për shpejtësi.
         en: I got a fine for speeding.
         also:
           - (Unë) (mora|hëngra) (një) gjobë për shpejtësi.
           - Më vunë (një) gjobë për shpejtësi.
-      - id: sfk1zi5i
+      - id: sct84cef
         sq: Çfarë do të thotë ajo tabelë?
         en: What does that road sign mean?
         also:
           - Ç'do të thotë ajo (tabelë|shenjë)?
           - Ajo tabelë çfarë do të thotë?
           - Çfarë (kuptimi ka|do të thotë) ajo (tabelë|shenjë)?
-      - id: s7z6o3cc
+      - id: shetnjt4
         sq: Rregullat janë njësoj për të gjithë.
         en: The rules are the same for everyone.
         also:
           - Rregullat janë (të njëjta|njëlloj) për të gjithë.
-      - id: sbhhc6kj
+      - id: sqejnlco
         sq: Nuk lejohet të{to} flasësh në telefon në timon.
         en: You aren't allowed to talk on the phone at the wheel.
         also:
           - (Nuk lejohet|Ndalohet) të (flasësh|flisni) në (telefon|celular) në timon.
           - Në timon (nuk lejohet|ndalohet) të (flasësh|flisni) në (telefon|celular).
         gap: flasësh / flet / fol
-      - id: s7mxcysi
+      - id: s5n3s0it
         sq: Gjobën duhet ta paguani brenda javës.
         en: You must pay the fine within the week. (polite)
         also:
@@ -126,44 +126,44 @@ lessons:
       - { id: wh2d32rv, sq: kilométër, en: kilometre, pos: noun, gender: m, def: kilométri, pl: kilométra }
       - { id: wge4f9sq, sq: ndal, en: I halt; I stop, pos: verb, past: ndála, part: ndálur, pic: stop-sign, also: [ ndaloj ] }
     sentences:
-      - id: sfkq8utc
+      - id: sal2y69v
         sq: Kujdes, kjo kthesë është e rrezikshme!
         en: Careful, this bend is dangerous!
         also:
           - (Ki|Kini|Bëj|Bëni) kujdes, kjo kthesë është e rrezikshme!
-      - id: shcmv6nw
+      - id: s9bvfyqc
         sq: Duhet të{to} qëndrosh në korsinë e djathtë.
         en: You should stay in the right lane.
         also:
           - (Ti) duhet të (qëndrosh|rrish) në korsinë e djathtë.
           - (Ju) duhet të (qëndroni|rrini) në korsinë e djathtë.
         gap: qëndrosh / qëndron / qëndro
-      - id: s8szhcb6
+      - id: scevo1b9
         sq: Makinat duhet të{to} ndalin kur kalojnë këmbësorët.
         en: Cars must stop when pedestrians are crossing.
         also:
           - Makinat duhet të (ndalin|ndalojnë|ndalen) kur (po) kalojnë (këmbësorët|këmbësorë).
           - Kur (po) kalojnë këmbësorët, makinat duhet të (ndalin|ndalojnë).
         gap: duhet / duhen / duan
-      - id: stk4cvtn
+      - id: s5dvk4zu
         sq: Po{ing} shkojmë në drejtimin e gabuar.
         en: We are going in the wrong direction.
         also:
           - (Ne) (po shkojmë|po ecim|jemi duke shkuar) në (drejtimin e|drejtim të) gabuar.
-      - id: srjdv7av
+      - id: s8r4qob4
         sq: Sa kilometra janë deri në Berat?
         en: How many kilometres is it to Berat?
         also:
           - Sa kilometra (ka|është|kemi) deri në Berat?
           - Sa kilometra larg është Berati?
-      - id: s28dv8kq
+      - id: sy5qtg4n
         sq: Ndal pak pas kthesës, të lutem.
         en: Stop for a moment after the bend, please.
         also:
           - (Ndalo|Ndal|Ndalu) (pak|një moment|një çast) (pas|mbas) kthesës, të lutem.
           - (Ndalni|Ndaloni) (pak|një moment|një çast) (pas|mbas) kthesës, ju lutem.
         gap: kthesës / kthesa / kthesën
-      - id: st6sm5cc
+      - id: sfzbvv6u
         sq: Kjo rrugë është vetëm për këmbësorë.
         en: This street is only for pedestrians.
         also:
@@ -178,13 +178,13 @@ lessons:
       - { id: w9rcvs12, sq: mekaník, en: mechanic, pos: noun, gender: m, def: mekaníku, pl: mekaníkë, pic: mechanic }
       - { id: w7cvz1ec, sq: siguróhem, en: I make sure, pos: verb, past: u siguróva, part: sigurúar }
     sentences:
-      - id: sg8d05g3
+      - id: sz8rirdk
         sq: Makina është me benzinë apo me naftë?
         en: Is the car petrol or diesel?
         also:
           - Makina (është|punon|ecën) me benzinë apo (me) naftë?
           - (A) është me benzinë apo (me) naftë makina?
-      - id: ss8i5dza
+      - id: swaar2x9
         sq: Duhet ta ndërrojmë këtë gomë.
         en: We have to change this tyre.
         also:
@@ -192,32 +192,32 @@ lessons:
           - Duhet të ndërrojmë këtë gomë.
           - Këtë gomë duhet ta ndërrojmë.
         gap: ndërrojmë / ndërruam / ndërrojnë
-      - id: s5usapz2
+      - id: socgxvn8
         sq: Mekaniku po{ing} kontrollon frenat.
         en: The mechanic is checking the brakes.
         also:
           - Mekaniku (po i kontrollon|është duke kontrolluar|po shikon) frenat.
-      - id: sky1v7y9
+      - id: sd994bq7
         sq: Sigurohu që ke mjaft benzinë.
         en: Make sure that you have enough petrol.
         also:
           - Sigurohu (që|se) ke (mjaft benzinë|benzinë të mjaftueshme|benzinë mjaftueshëm).
           - Sigurohuni (që|se) keni (mjaft benzinë|benzinë të mjaftueshme).
         gap: Sigurohu / Sigurohem / Sigurohet
-      - id: sqkzro7u
+      - id: sdsmthjf
         sq: Duhet ta çosh makinën te mekaniku.
         en: You should take the car to the mechanic.
         also:
           - (Ti) duhet (ta|të) çosh makinën te mekaniku.
           - (Ju) duhet (ta|të) çoni makinën te mekaniku.
         gap: çosh / çon / çove
-      - id: sdj2xyan
+      - id: sbyt4gku
         sq: Nafta është më{more} e lirë në Kosovë.
         en: Diesel is cheaper in Kosovo.
         also:
           - Në Kosovë nafta (është më e lirë|kushton më lirë|kushton më pak).
           - Nafta (kushton më lirë|kushton më pak|është më lirë) në Kosovë.
-      - id: sy453aso
+      - id: smocsj0a
         sq: Dua të{to} sigurohem që frenat punojnë.
         en: I want to make sure that the brakes work.
         also:
@@ -232,43 +232,43 @@ lessons:
       - { id: w608wo9i, sq: kamión, en: lorry, pos: noun, gender: m, def: kamióni, pl: kamiónë, pic: articulated-lorry }
       - { id: wph92lcn, sq: lëshój, en: I let go; I release, pos: verb, past: lëshóva, part: lëshúar }
     sentences:
-      - id: seiip17k
+      - id: sw352gta
         sq: Le të presim pak këtu.
         en: Let's wait here a bit.
         also:
           - (Le të|Të|Hajde të) presim (pak këtu|këtu pak).
         gap: presim / pritëm / presin
-      - id: sc47em47
+      - id: sqbyilai
         sq: Kemi ngecur në trafik.
         en: We are stuck in traffic.
         also:
           - (Ne) (kemi ngecur|ngecëm|kemi mbetur|kemi ngelur|jemi bllokuar) në trafik.
-      - id: sfsq0pzm
+      - id: s5tm456b
         sq: Një kamion ka bllokuar rrugën.
         en: A lorry has blocked the road.
         also:
           - Një kamion (e) (ka bllokuar|bllokoi|ka zënë) rrugën.
           - Rrugën e ka bllokuar një kamion.
-      - id: sivf9n1s
+      - id: sb5kterh
         sq: Le të shtyjë Leo, unë mbaj timonin.
         en: Let Leo push, I'll hold the steering wheel.
         also:
           - (Le të shtyjë Leo|Leo le të shtyjë|Të shtyjë Leo), unë (po|do të) mbaj timonin.
           - Leo le të shtyjë, unë mbaj timonin.
         gap: shtyjë / shtyn / shtyu
-      - id: scpfr4pt
+      - id: snaxg8b1
         sq: Lëshoji frenat ngadalë.
         en: Release the brakes slowly.
         also:
           - (Lësho|Lëshoji|Lëshoni|Lëshojini) (frenat ngadalë|ngadalë frenat).
-      - id: s61g0lrp
+      - id: soxwx1d7
         sq: Le të kalojë kamioni i pari.
         en: Let the lorry go through first.
         also:
           - (Le të|Lëre të) kalojë (kamioni i pari|i pari kamioni|më parë kamioni|kamioni më parë|në fillim kamioni).
           - (Lëre|Lëreni) kamionin të kalojë (i pari|më parë).
         gap: kalojë / kalon / kaloi
-      - id: s3rdbqu1
+      - id: sk01w6ol
         sq: Duhet t'i lëshosh rrugë ambulancës.
         en: You must give way to the ambulance.
         also:
@@ -284,43 +284,43 @@ lessons:
       - { id: ww7gpn2y, sq: sidoqóftë, en: in any case, pos: adverb, also: [ gjithsesi ] }
       - { id: wveuyurk, sq: i detyrúar, en: obliged; forced, pos: adjective, fem: e detyrúar }
     sentences:
-      - id: sfhk3634
+      - id: s7rpde9w
         sq: Ule shpejtësinë, ka një shkollë këtu.
         en: Lower your speed, there's a school here.
         also:
           - (Ul|Ule|Ulni|Uleni) shpejtësinë, (ka një shkollë këtu|këtu ka një shkollë|këtu ka shkollë).
-      - id: svg12ev0
+      - id: sp9o11re
         sq: Siguria e{of} fëmijëve vjen e para.
         en: The children's safety comes first.
         also:
           - Siguria e fëmijëve (është e para|vjen në fillim|është mbi të gjitha).
           - E para vjen siguria e fëmijëve.
-      - id: smg2augv
+      - id: sdgad6ah
         sq: Duhet t'i lexosh tabelat me vëmendje.
         en: You should read the signs attentively.
         also:
           - (Ti) duhet (t'i|të) lexosh (tabelat me vëmendje|me vëmendje tabelat|tabelat me kujdes|me kujdes tabelat).
           - (Ju) duhet (t'i|të) lexoni (tabelat me vëmendje|me vëmendje tabelat|tabelat me kujdes).
         gap: lexosh / lexon / lexo
-      - id: sz1vekt3
+      - id: sy3ddnrd
         sq: Ki parasysh që rruga ka shumë kthesa.
         en: Bear in mind that the road has a lot of bends.
         also:
           - (Ki|Kini|Mbaj|Mbani) parasysh (që|se) rruga ka shumë kthesa.
         gap: Ki / Kam / Kanë
-      - id: sx9a9kdr
+      - id: sknqos4n
         sq: Nuk je i detyruar të{to} vish me makinë.
         en: You aren't obliged to come by car.
         also:
           - (Ti) nuk je (i|e) detyruar të vish me makinë.
           - (Ju) nuk jeni (i|e|të) detyruar të vini me makinë.
-      - id: s61b1cge
+      - id: sgdwhp9t
         sq: Sidoqoftë, le të nisemi herët.
         en: In any case, let's set off early.
         also:
           - (Sidoqoftë|Gjithsesi), (le të|të|hajde të) nisemi (herët|shpejt).
         gap: nisemi / nisem / nisen
-      - id: s4gi9f6p
+      - id: sb3m02wt
         sq: Me siguri Arbeni ka ngecur diku.
         en: Arben has surely got stuck somewhere.
         also:
@@ -384,7 +384,7 @@ forms:
   gjobë: { gjóbën: the fine (object) }
   qëndroj: { qëndrósh: you stay (after të) }
   korsi: { korsínë: the lane (object) }
-  ndal: { ndálin: they stop }
+  ndal: { ndálin: they stop, ndal: I stop; stop! }
   kaloj: { kalójnë: they cross; they pass, kalójë: "he/she/it crosses, passes (after të)" }
   këmbësor: { këmbësórët: the pedestrians }
   drejtim: { drejtímin: the direction (object) }
@@ -411,7 +411,7 @@ forms:
   kerr: { kérrin: the car (object; Kosovo) }
   i parë: { e pára: the first one (feminine) }
 glosses:
-  - { id: wapfszd6, sq: tremb, en: I frighten, pos: verb }
-  - { id: wrfahxi1, sq: kerr, en: car (Kosovo), pos: noun, gender: m, def: kérri }
-  - { id: wepgkdll, sq: vozís, en: I drive (Kosovo), pos: verb }
+  - { id: weukmca1, sq: tremb, en: I frighten, pos: verb }
+  - { id: whvg5xeo, sq: kerr, en: car (Kosovo), pos: noun, gender: m, def: kérri }
+  - { id: w6y19pxi, sq: vozís, en: I drive (Kosovo), pos: verb }
 names: [ Tiránës ]

@@ -14,45 +14,45 @@ lessons:
       - { id: w8ly6zos, sq: bakllavá, en: baklava, pos: noun, gender: f, def: bakllavája, pl: bakllavá }
       - { id: w1f0oo1c, sq: për shúmë vjet, en: for many years to come, pos: phrase, note: The wish for any yearly feast. }
     sentences:
-      - id: snq0y10l
+      - id: stq1j60e
         sq: Gëzuar Vitin e Ri!
         en: Happy New Year!
         also:
           - Gëzuar Viti i Ri!
           - Urime (Vitin e Ri|Viti i Ri|për Vitin e Ri)!
         gap: Vitin / Vitit / Vitet
-      - id: szbpk4t8
+      - id: scs28v9x
         sq: Gëzuar, për shumë vjet me shëndet!
         en: Cheers, for many years to come in good health!
         also:
           - Gëzuar (dhe|e|edhe) për shumë vjet me shëndet!
           - Gëzuar, për shumë (vjet|vite) me shëndet (të mirë|të plotë)!
-      - id: sczbymvv
+      - id: szx06l1a
         sq: Fëmijët po{ing} zbukurojnë pemën.
         en: The children are decorating the tree.
         also:
           - Fëmijët (po e zbukurojnë|janë duke zbukuruar|po stolisin) pemën.
         gap: zbukurojnë / zbukuron / zbukurojmë
-      - id: sb5yn7iz
+      - id: srjsnvzu
         sq: Për Vitin e Ri pjekim gjel deti.
         en: For New Year we roast a turkey.
         also:
           - Për (Vitin e Ri|Vit të Ri) (ne) pjekim (një) gjel (deti).
           - (Ne) pjekim (një) gjel deti për (Vitin e Ri|Vit të Ri).
-      - id: s18jzrf7
+      - id: soh8dql9
         sq: Në mesnatë qielli mbushet me fishekzjarrë.
         en: At midnight the sky fills with fireworks.
         also:
           - Qielli mbushet me (fishekzjarre|fishekzjarrë) në mesnatë.
           - Në mesnatë qielli mbushet (me|plot) (fishekzjarre|fishekzjarrë).
-      - id: s4cws9un
+      - id: sq4bgugh
         sq: Askush nuk e{it} bën bakllavanë si nëna ime.
         en: Nobody makes baklava like my mother.
         also:
           - (Askush|Asnjeri) nuk (e bën bakllavanë|bën bakllava) si (nëna ime|mamaja ime|mami|ime më).
           - Bakllavanë nuk e bën (askush|njeri) si (nëna|mamaja) ime.
         gap: bakllavanë / bakllavaja / bakllavasë
-      - id: shitn5za
+      - id: sixlfu0o
         sq: Merr edhe një copë bakllava, është festë!
         en: Have another piece of baklava, it's a holiday!
         also:
@@ -67,44 +67,44 @@ lessons:
       - { id: whpwc1tp, sq: lútem, en: I pray; I beg, pos: verb, past: u lúta, part: lútur, pic: folded-hands }
       - { id: wmq3m2lo, sq: i shénjtë, en: holy, pos: adjective, fem: e shénjtë }
     sentences:
-      - id: sv9iwu56
+      - id: s6eb6tze
         sq: Gëzuar Bajramin, të dashur miq!
         en: Happy Eid, dear friends!
         also:
           - (Gëzuar Bajramin|Urime Bajramin|Urime Bajrami), (të dashur miq|miq të dashur)!
         gap: Bajramin / Bajramit / Pashkët
-      - id: spr8mf63
+      - id: sr1f232q
         sq: Ku do{will} t'i kaloni Krishtlindjet?
         en: Where will you spend Christmas? (plural)
         also:
           - (Ju) ku do t'i (kaloni|festoni) Krishtlindjet?
           - (Ju) ku do ta kaloni Krishtlindjen?
           - Krishtlindjet ku do t'i kaloni?
-      - id: scjq4h9p
+      - id: sb6hq1mt
         sq: Për Pashkë fqinjët na sjellin vezë të kuqe.
         en: At Easter the neighbours bring us red eggs.
         also:
           - (Për Pashkë|Në Pashkë|Për Pashkët) (fqinjët|komshinjtë) na sjellin vezë të kuqe.
           - (Fqinjët|Komshinjtë) na sjellin vezë të kuqe për Pashkë.
-      - id: sp7mempj
+      - id: sufhpql6
         sq: Në familjen tonë ka dy fe.
         en: There are two religions in our family.
         also:
           - Ka dy fe në familjen tonë.
           - Në familjen tonë (janë|kemi) dy fe.
-      - id: sis92oki
+      - id: s4od2woz
         sq: Gjyshja lutet për ne çdo mbrëmje.
         en: Grandma prays for us every evening.
         also:
           - Çdo mbrëmje gjyshja lutet për ne.
           - Gjyshja lutet çdo mbrëmje për ne.
         gap: lutet / lutem / luten
-      - id: sck61oi4
+      - id: sxw4hm6y
         sq: Ky mal është i shenjtë për shumë njerëz.
         en: This mountain is holy for many people.
         also:
           - Për shumë njerëz ky mal është i shenjtë.
-      - id: ssrsy95g
+      - id: sffos6v9
         sq: Ne festojmë edhe Bajramin, edhe Pashkët.
         en: We celebrate both Eid and Easter.
         also:
@@ -121,42 +121,42 @@ lessons:
       - { id: wwe2dked, sq: i déhur, en: drunk, pos: adjective, fem: e déhur, pic: woozy-face }
       - { id: wqv41drr, sq: të lúmtë, en: well done, pos: phrase, pic: clapping-hands }
     sentences:
-      - id: s41p59eg
+      - id: srbze5vl
         sq: Të lumtë, byreku është i mrekullueshëm!
         en: Well done, the byrek is wonderful!
         also:
           - (Të lumtë|Ju lumtë|Bravo|Të lumshin duart), byreku është (i mrekullueshëm|mrekulli)!
         gap: lumtë / lutem / fala
-      - id: smnlg8lo
+      - id: st181awy
         sq: Më{me} ndihmon të{to} shtrojmë tavolinën?
         en: Will you help me lay the table?
         also:
           - (A) më (ndihmon|ndihmoni) (të|ta) (shtrojmë|shtroj) (tavolinën|tryezën|sofrën)?
           - (A) do të më (ndihmosh|ndihmoni) të (shtrojmë|shtroj) (tavolinën|tryezën)?
-      - id: sfuypfr4
+      - id: stk1wppp
         sq: Le të ngremë një dolli për mysafirët!
         en: Let's raise a toast to the guests!
         also:
           - (Le të|Të|Hajde të) ngremë (një) dolli për (mysafirët|miqtë|të ftuarit)!
         gap: ngremë / ngrenë / ngritëm
-      - id: smkab9bp
+      - id: siyv7ck8
         sq: Dikur gjithë familja hante rreth sofrës.
         en: Once the whole family used to eat around the low table.
         also:
           - Dikur (e) (gjithë|tërë) familja hante (rreth sofrës|përreth sofrës|në sofër).
         gap: sofrës / sofra / sofrën
-      - id: sf1xrtpx
+      - id: sj3hdcud
         sq: Sipas traditës, dollinë e parë e{it} ngre gjyshi.
         en: According to tradition, Grandad raises the first toast.
         also:
           - Sipas traditës, gjyshi (e) ngre dollinë e parë.
-      - id: sten6mr5
+      - id: sddw6slb
         sq: Nuk jam i dehur, jam vetëm i lumtur.
         en: I'm not drunk, I'm just happy.
         also:
           - (Unë) nuk jam i dehur, jam (vetëm|thjesht|veç) i (lumtur|gëzuar).
           - (Unë) nuk jam e dehur, jam (vetëm|thjesht|veç) e (lumtur|gëzuar).
-      - id: sokyfzhe
+      - id: seuqcm10
         sq: Drita{name} shtroi sofrën për tridhjetë veta.
         en: Drita laid the table for thirty people.
         also:
@@ -171,43 +171,43 @@ lessons:
       - { id: w4zfdwcj, sq: pópull, en: people; nation, pos: noun, gender: m, def: pópulli, pl: pópuj }
       - { id: wlumw4kn, sq: bashkóhem, en: I join, pos: verb, past: u bashkóva, part: bashkúar }
     sentences:
-      - id: sspc5kbf
+      - id: s5j5l1b1
         sq: Gëzuar Ditën e{of} Pavarësisë!
         en: Happy Independence Day!
         also:
           - Urime (për) Ditën e Pavarësisë!
           - Gëzuar (festën e Pavarësisë|Pavarësinë)!
         gap: Pavarësisë / Pavarësia / Pavarësinë
-      - id: strdax71
+      - id: sa5gvc11
         sq: Sot është festë kombëtare, nuk punojmë.
         en: Today is a national holiday, we aren't working.
         also:
           - Sot është (një) festë kombëtare, (ne) nuk (po) punojmë.
         gap: kombëtare / kombëtar / kombëtarë
-      - id: s6j5d9gn
+      - id: snm43cgv
         sq: Eja, bashkohu me ne në valle!
         en: Come, join us in the dance!
         also:
           - (Eja|Hajde), (bashkohu me ne|na u bashko) në valle!
           - (Ejani|Hajdeni), bashkohuni me ne në valle!
         gap: bashkohu / bashkohem / bashkohet
-      - id: sjwpi90w
+      - id: sh968jjk
         sq: Era{name} ka veshur{vesh} kostumin kombëtar.
         en: Era is wearing the national costume.
         also:
           - Era (e ka veshur|mban veshur|ka veshur|është veshur me) kostumin (kombëtar|popullor).
-      - id: sgn7451f
+      - id: s3iuq3yv
         sq: Çdo popull ka traditat e tij.
         en: Every nation has its traditions.
         also:
           - (Çdo|Secili) (popull|komb) (i) ka traditat e (tij|veta).
-      - id: st0afb6m
+      - id: str3mihn
         sq: Kosova e{it} feston pavarësinë në shkurt.
         en: Kosovo celebrates its independence in February.
         also:
           - Kosova (e) feston pavarësinë (e saj) në shkurt.
           - Në shkurt Kosova feston pavarësinë (e saj).
-      - id: s8kwdtls
+      - id: sfztg2iy
         sq: Kjo valle duket e lehtë, por nuk është.
         en: This folk dance looks easy, but it isn't.
         also:
@@ -222,41 +222,41 @@ lessons:
       - { id: wmwkbdjc, sq: rrofsh, en: bless you (as thanks), pos: phrase, note: 'Literally "may you live".' }
       - { id: wy4k4ui6, sq: e gëzófsh, en: may you enjoy it, pos: phrase, note: Said to someone who has something new. }
     sentences:
-      - id: sdxzgz3s
+      - id: s8ff7g90
         sq: Gëzuar ditëlindjen, u bëfsh njëqind!
         en: Happy birthday, may you live to be a hundred!
         also:
           - (Gëzuar ditëlindjen|Urime ditëlindjen|Urime për ditëlindjen), (u bëfsh njëqind|u bëfsh njëqind vjeç|u bëfsh njëqind vjeçe|edhe njëqind)!
         gap: bëfsh / bëre / bëhesh
-      - id: svcuu3gz
+      - id: sz6jbzpf
         sq: Paç fat nesër në ndeshje!
         en: Good luck at the match tomorrow!
         also:
           - (Paç fat|Suksese|Paçi fat) (nesër në ndeshje|në ndeshje nesër|në ndeshjen e nesërme)!
-      - id: s417gjcl
+      - id: sslynl3t
         sq: Sa fustan i bukur, e gëzofsh!
         en: What a lovely dress, may you enjoy it!
         also:
           - (Çfarë fustani|Ç'fustan) i bukur, e gëzofsh!
         gap: gëzofsh / qofsh / rrofsh
-      - id: s8sz0h0t
+      - id: s42jok3v
         sq: Rrofsh, bir, më{me} ndihmove shumë.
         en: Bless you, son, you helped me a lot.
         also:
           - Rrofsh, (bir|biri im|djalë), (ti) më (ndihmove|ke ndihmuar) shumë.
         gap: Rrofsh / Qofsh / Paç
-      - id: s2h85dp9
+      - id: sibtva9n
         sq: Qofsh mirë dhe të fala në shtëpi!
         en: Keep well, and regards to those at home!
         also:
           - (Qofsh|Qofshi) mirë (dhe|e) të fala (në shtëpi|familjes|atyre në shtëpi)!
-      - id: sdynq9pr
+      - id: sdaxv36u
         sq: Faleminderit të gjithëve për urimet.
         en: Thank you all for the good wishes.
         also:
           - (Ju) faleminderit të gjithëve për urimet.
           - Ju falënderoj të gjithëve për urimet.
-      - id: s1daf1wh
+      - id: sm95zrhj
         sq: Shqiptarët kanë një urim për çdo rast.
         en: Albanians have a wish for every occasion.
         also:
@@ -272,45 +272,45 @@ lessons:
       - { id: wev3jyl8, sq: ballokúme, en: Summer Day biscuit, pos: noun, gender: f, def: ballokúmja, pl: ballokúme, pic: cookie, note: "A maize-flour biscuit from Elbasan, eaten on 14 March." }
       - { id: wajz4sd8, sq: qóftë, en: may it be, pos: phrase }
     sentences:
-      - id: sftxlhrv
+      - id: s60ckghs
         sq: Qoftë një vit plot gëzim!
         en: May it be a year full of joy!
         also:
           - (Qoftë|Le të jetë|Uroj të jetë) një vit (plot|plot me|i mbushur me) (gëzim|gëzime)!
         gap: Qoftë / Qofsh / Është
-      - id: se4m92en
+      - id: sic5doki
         sq: Të{you} shkoftë mbarë puna e re!
         en: May the new job go well for you!
         also:
           - (Të|Ju) (shkoftë|vaftë|ectë) mbarë puna e re!
           - Puna e re (të|ju) shkoftë mbarë!
         gap: shkoftë / shkoi / shkonte
-      - id: ssb8f2ow
+      - id: sdmi7x8k
         sq: Jam shumë e gëzuar që erdhët.
         en: I am very glad that you came. (plural)
         also:
           - (Unë) jam shumë (i|e) (gëzuar|lumtur) që (ju) (erdhët|keni ardhur).
           - (Gëzohem shumë|Më vjen shumë mirë) që erdhët.
-      - id: s5x603lq
+      - id: szzvbfye
         sq: Vjehrra ime agjëron gjatë Ramazanit.
         en: My mother-in-law fasts during Ramadan.
         also:
           - Gjatë Ramazanit vjehrra (ime) agjëron.
           - Vjehrra (ime) agjëron (gjatë Ramazanit|për Ramazan|në Ramazan).
         gap: agjëron / agjëroj / agjërojnë
-      - id: sa3mx4j7
+      - id: swxdhe5i
         sq: Për Ditën e{of} Verës{summer} hamë ballokume.
         en: On Summer Day we eat ballokume.
         also:
           - (Për|Në) Ditën e Verës (ne) hamë ballokume.
           - (Ne) hamë ballokume (për|në) Ditën e Verës.
-      - id: sm7ndpy3
+      - id: s4tl2ll7
         sq: Ballokumet më{more} të mira i{them} gjen në Elbasan.
         en: You find the best ballokume in Elbasan.
         also:
           - Ballokumet më të mira (i gjeni|gjenden) në Elbasan.
           - Në Elbasan (i) (gjen|gjeni) ballokumet më të mira.
-      - id: sfl5aaqm
+      - id: s1j1lc56
         sq: Faleminderit, nuk ha, sot po{ing} agjëroj.
         en: Thank you, I won't eat, I'm fasting today.
         also:
@@ -341,7 +341,7 @@ story:
       sq: Jo, nuk e{it} preka. Përdora pirunin.
       en: No, I didn't touch it. I used a fork.
     - who: era
-      sq: Fishekzjarrët! Është mesnatë! Gëzuar Vitin e Ri, të gjithë!
+      sq: Fishekzjarrët! Është mesnatë! Gëzuar Vitin e Ri të gjithëve!
       en: The fireworks! It's midnight! Happy New Year, everyone!
     - who: sokol
       sq: Për shumë vjet! Qoftë një vit me shëndet dhe pa{pa} zemërim!
@@ -376,7 +376,7 @@ forms:
   lutem: { lútet: he/she prays }
   shtroj: { shtrójmë: we lay, shtrói: he/she laid }
   tavolinë: { tavolínën: the table (object) }
-  ngre: { ngrémë: we raise }
+  ngre: { ngrémë: we raise, ngre: I raise; you raise; he/she raises }
   sofër: { sófrës: "the low table (of, to, around)", sófrën: the low table; the spread (object) }
   traditë: { tradítës: "the tradition (of, according to)", tradítat: the traditions }
   dolli: { dollínë: the toast (object) }
@@ -394,12 +394,13 @@ forms:
   ballokume: { ballokúmet: the Summer Day biscuits }
   mesnatë: { mesnátës: "midnight (of, before, after)" }
   gjel deti: { gjélin e détit: the turkey (object) }
-  prek: { préke: you touched; touch it! }
+  prek: { préke: you touched; touch it!, prek: I touch; you touch; he/she touches }
   pirun: { pirúnin: the fork (object) }
   fishekzjarr: { fishekzjárrët: the fireworks }
   hajdut: { hajdútët: the thieves }
   i vërtetë: { e vërtéta: the real one (feminine); the truth }
+  fal: { fal: I forgive; forgive! }
 glosses:
-  - { id: w5dvonh8, sq: zemërím, en: anger, pos: noun, gender: m, def: zemërími }
-  - { id: weyjmbyu, sq: për hájër, en: may it be blessed (Kosovo), pos: phrase }
+  - { id: wgqas05q, sq: zemërím, en: anger, pos: noun, gender: m, def: zemërími }
+  - { id: wzbimnxz, sq: për hájër, en: may it be blessed (Kosovo), pos: phrase }
 names: [ Ramazánit, Elbasán ]

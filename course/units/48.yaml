@@ -14,7 +14,7 @@ lessons:
       - { id: wv7pdo0t, sq: sa hérë që, en: every time that, pos: conjunction }
       - { id: wxfw4jdt, sq: së shpéjti, en: soon, pos: adverb, pic: soon-arrow }
     sentences:
-      - id: s348rtls
+      - id: sg9ab9eo
         sq: Ha diçka para se të{to} ikësh.
         en: Eat something before you leave.
         also:
@@ -22,37 +22,37 @@ lessons:
           - Hani diçka (para se|përpara se) të (ikni|niseni|dilni|largoheni).
           - Para se të ikësh, ha diçka.
         gap: ikësh / ikën / ike
-      - id: s35mbfgh
+      - id: sju8kixf
         sq: Do të flasim pasi të{to} mbaroj punën.
         en: We'll talk after I finish work.
         also:
           - (Ne) (do të) flasim (pasi|mbasi) (të|ta) (mbaroj|përfundoj) punën.
           - Pasi (të|ta) mbaroj punën, (do të) flasim.
         gap: pasi / derisa / pas
-      - id: sr3f3sgh
+      - id: sxy6betl
         sq: Do të pres derisa të{to} vish.
         en: I will wait until you come.
         also:
           - (Unë) do (të) pres (derisa|deri kur|gjersa) të (vish|vish ti|vini|vini ju).
           - (Unë) (do të të|të) pres derisa të vish.
         gap: derisa / deri / pasi
-      - id: stoe8g9e
+      - id: ssztvwb4
         sq: Po{ing} mësoj shqip që të flas me gjyshen.
         en: I'm learning Albanian so that I can talk to Grandma.
         also:
           - (Unë) (po) mësoj shqip (që të flas|që të mund të flas|për të folur|që të bisedoj) me gjyshen.
-      - id: s39j2272
+      - id: s4qckau5
         sq: Sa herë që të{you} shoh, buzëqesh.
         en: Every time I see you, I smile.
         also:
           - (Sa herë|Sa herë që|Çdo herë që) (të|ju) (shoh|shikoj), (unë) buzëqesh.
           - (Unë) buzëqesh (sa herë|sa herë që|çdo herë që) (të|ju) (shoh|shikoj).
-      - id: scjknrbt
+      - id: sshcbwjl
         sq: Shpresoj të{to} takohemi së shpejti.
         en: I hope we meet soon.
         also:
           - (Unë) shpresoj (që) të (takohemi|shihemi) (së shpejti|shpejt).
-      - id: s7gcr4yc
+      - id: suhb5skj
         sq: Pasi hëngrëm darkë, dolëm për një xhiro.
         en: After we had dinner, we went out for a stroll.
         also:
@@ -68,19 +68,19 @@ lessons:
       - { id: wldadjqa, sq: i árdhshëm, en: next; coming, pos: adjective, fem: e árdhshme }
       - { id: wwbtnnop, sq: kam ndërménd, en: I intend, pos: phrase }
     sentences:
-      - id: sb1yzxb8
+      - id: ss5io30c
         sq: Çfarë planesh keni për{për} të ardhmen?
         en: What plans do you have for the future? (plural)
         also:
           - (Ju) (çfarë planesh|ç'plane) keni për të ardhmen?
           - Cilat janë planet tuaja për të ardhmen?
-      - id: sg2dbv9j
+      - id: spgqbihr
         sq: Vitin e ardhshëm kam ndërmend të{to} jetoj në Shqipëri.
         en: Next year I intend to live in Albania.
         also:
           - (Vitin e ardhshëm|Vitin tjetër|Vitin që vjen) (unë) (kam ndërmend|kam në plan|planifikoj|mendoj) të jetoj në Shqipëri.
           - (Unë) kam ndërmend të jetoj në Shqipëri vitin (e ardhshëm|tjetër|që vjen).
-      - id: slqh6sez
+      - id: s6ge92e6
         sq: Fol me mua para se të{to} marrësh një vendim.
         en: Talk to me before you make a decision.
         also:
@@ -88,23 +88,23 @@ lessons:
           - Flisni me mua (para|përpara) se të (merrni një vendim|vendosni).
           - Para se të marrësh (një) vendim, fol me mua.
         gap: marrësh / merr / more
-      - id: shol4um2
+      - id: se0qpggd
         sq: Qëllimi im është të{to} flas pa{pa} frikë.
         en: My aim is to speak without fear.
         also:
           - (Qëllimi|Synimi) im është (që) të flas pa frikë.
-      - id: szpiimkg
+      - id: sop31m1k
         sq: Ema planifikon gjithçka që të mos ketë surpriza.
         en: Ema plans everything so that there are no surprises.
         also:
           - Ema (e) planifikon (gjithçka|çdo gjë) (në mënyrë) që të mos ketë (surpriza|të papritura).
         gap: mos / nuk / jo
-      - id: s2u5ijlx
+      - id: sm5p1kqu
         sq: Më fal, nuk e{it} bëra me qëllim.
         en: Sorry, I didn't do it on purpose.
         also:
           - (Më fal|Më falni|Më vjen keq), (unë) nuk e (bëra|kam bërë) (me qëllim|me dashje|qëllimisht).
-      - id: s5bm0ula
+      - id: sqd4bcyo
         sq: Vendimin do ta marrim javën e ardhshme.
         en: We will make the decision next week.
         also:
@@ -122,25 +122,25 @@ lessons:
       - { id: wjvofo0i, sq: guxím, en: courage, pos: noun, gender: m, def: guxími }
       - { id: wvpkpkzj, sq: caktój, en: I set (a date), pos: verb, past: caktóva, part: caktúar }
     sentences:
-      - id: ss6v1qtg
+      - id: s69kutut
         sq: Ëndërroj një shtëpi të vogël pranë detit.
         en: I dream of a small house by the sea.
         also:
           - (Unë) ëndërroj (për) një shtëpi të vogël (pranë|afër|buzë) detit.
-      - id: sgpdcr1e
+      - id: sx4f21u7
         sq: Nuk e{it} imagjinoj dot jetën pa{pa} ty.
         en: I can't imagine life without you.
         also:
           - (Unë) nuk (e imagjinoj dot|mund ta imagjinoj|e mendoj dot|e përfytyroj dot) jetën pa (ty|ju).
           - Jetën pa ty nuk e imagjinoj dot.
-      - id: slc3fo8y
+      - id: sroog2rn
         sq: Duhet guxim që të realizosh një ëndërr.
         en: It takes courage to make a dream come true.
         also:
           - (Duhet|Të duhet|Do|Nevojitet) guxim (që të realizosh|për të realizuar|të realizosh) një ëndërr.
           - (Që të realizosh|Për të realizuar) një ëndërr duhet guxim.
         gap: realizosh / realizon / realizove
-      - id: s19yfsz1
+      - id: st1nqe2j
         sq: Do ta caktojmë datën pasi të{to} flasim me prindërit.
         en: We will set the date after we talk to our parents.
         also:
@@ -148,19 +148,19 @@ lessons:
           - Pasi të flasim me prindërit (tanë), do (ta|të) caktojmë datën.
           - Datën do ta caktojmë pasi të flasim me prindërit.
         gap: pasi / derisa / pas
-      - id: sfa055qk
+      - id: skzoz9we
         sq: Mos e{it} humb shpresën kaq shpejt.
         en: Don't lose hope so quickly.
         also:
           - Mos (e) (humb|humbni|humbisni) shpresën (kaq|aq) shpejt.
           - Mos i (humb|humbni) shpresat kaq shpejt.
-      - id: s3jh8kss
+      - id: srgk9wc5
         sq: Leo nuk u dorëzua derisa e{it} realizoi ëndrrën.
         en: Leo didn't give up until he made his dream come true.
         also:
           - Leo nuk (u dorëzua|hoqi dorë) derisa (e) realizoi ëndrrën (e tij|e vet).
         gap: derisa / sepse / nëse
-      - id: s59bt4gh
+      - id: snas8zjf
         sq: Imagjino sa bukur do të jetë{jam}!
         en: Imagine how lovely it will be!
         also:
@@ -175,7 +175,7 @@ lessons:
       - { id: wmx36s7a, sq: premtím, en: promise, pos: noun, gender: m, def: premtími, pl: premtíme }
       - { id: w5h15pyo, sq: mbaj fjálën, en: I keep my word, pos: verb, past: mbájta fjálën, part: mbájtur fjálën }
     sentences:
-      - id: swlo3n55
+      - id: susu9fq5
         sq: Mendohu mirë para se të{to} përgjigjesh.
         en: Think it over well before you answer.
         also:
@@ -183,38 +183,38 @@ lessons:
           - (Mendohuni|Mendoni) mirë (para|përpara) se të përgjigjeni.
           - Para se të përgjigjesh, mendohu mirë.
         gap: përgjigjesh / përgjigjem / përgjigjet
-      - id: sx62ye28
+      - id: srtbjxlc
         sq: Nuk kam asnjë dyshim për këtë.
         en: I have no doubt about this.
         also:
           - (Unë) nuk kam asnjë dyshim për këtë (gjë).
           - (Unë) nuk kam dyshim për këtë.
           - Për këtë nuk kam (asnjë) dyshim.
-      - id: skmgzj7p
+      - id: s5dfb0tj
         sq: Eja me ne, nuk do të pendohesh.
         en: Come with us, you won't regret it.
         also:
           - (Eja|Hajde) me ne, nuk (do të pendohesh|do pendohesh|ke për t'u penduar).
           - (Ejani|Hajdeni) me ne, nuk do (të) pendoheni.
-      - id: sng75bfr
+      - id: sf2lry5v
         sq: Drita{name} foli derisa na bindi të gjithëve.
         en: Drita talked until she persuaded us all.
         also:
           - Drita foli (derisa|gjersa) na (bindi|mbushi mendjen) të gjithëve.
           - Drita foli derisa na bindi të gjithë.
         gap: derisa / deri / nëse
-      - id: s5f2rnq4
+      - id: sgs2d1vd
         sq: Sa herë që bëj një premtim, e{it} mbaj fjalën.
         en: Every time I make a promise, I keep my word.
         also:
           - (Sa herë|Sa herë që|Çdo herë që) (bëj një premtim|jap një premtim|premtoj), (unë) (e) mbaj fjalën.
-      - id: slh7m2y7
+      - id: sqpws0il
         sq: Më{me} duhet pak kohë që të mendohem.
         en: I need a little time to think it over.
         also:
           - (Më duhet|Dua|Kam nevojë për) (pak|ca) kohë (që të mendohem|të mendohem|për t'u menduar|për të menduar).
         gap: mendohem / mendohet / mendohu
-      - id: swp6beb8
+      - id: su8lm4wf
         sq: Si ta bind babanë që të vijë?
         en: How can I persuade Dad to come?
         also:
@@ -229,44 +229,44 @@ lessons:
       - { id: wvf58xx2, sq: púthje, en: kiss, pos: noun, gender: f, def: púthja, pl: púthje, pic: kiss-mark }
       - { id: wz1f7yv4, sq: i emocionúar, en: excited; moved, pos: adjective, fem: e emocionúar, pic: face-holding-back-tears }
     sentences:
-      - id: ss3m847k
+      - id: ssrpsyml
         sq: U dashurova sapo të{you} pashë.
         en: I fell in love as soon as I saw you.
         also:
           - (Unë) (u dashurova|rashë në dashuri) sapo (të|ju) pashë.
           - Sapo (të|ju) pashë, (u dashurova|rashë në dashuri).
         gap: sapo / derisa / ende
-      - id: sro3km18
+      - id: s2f5h93u
         sq: Bli trëndafila para se t'i propozosh.
         en: Buy roses before you propose to her.
         also:
           - Bli trëndafila (para|përpara) se t'i propozosh (asaj).
           - Para se t'i propozosh, bli trëndafila.
           - Blini trëndafila para se t'i propozoni.
-      - id: sqgjq7zz
+      - id: s7qewt3g
         sq: Ai nuk është romantik, por i{them} lan enët.
         en: He isn't romantic, but he washes the dishes.
         also:
           - (Ai) nuk është romantik, (por|po|ama) (ai) (i) lan enët.
-      - id: s2jkh4jx
+      - id: sjed30ub
         sq: Më{me} jep një puthje para se të{to} flesh.
         en: Give me a kiss before you go to sleep.
         also:
           - (Më jep|Jepmë) një puthje (para|përpara) se të (flesh|shkosh të flesh|biesh të flesh).
           - Para se të flesh, (më jep|jepmë) një puthje.
         gap: flesh / fle / fjete
-      - id: s4jxwh34
+      - id: st07uie0
         sq: Jam aq e emocionuar sa nuk flas dot.
         en: I'm so excited that I can't speak.
         also:
           - (Unë) jam (aq|kaq) (i|e) emocionuar (sa|saqë|që) nuk (flas dot|mund të flas).
-      - id: s6zwprks
+      - id: secyklju
         sq: Pasi i{him} propozoi, qanë të dy.
         en: After he proposed to her, they both cried.
         also:
           - (Pasi|Mbasi) (ai) i propozoi, (qanë të dy|të dy qanë|që të dy qanë).
         gap: Pasi / Derisa / Pas
-      - id: su052as8
+      - id: stg7rdhn
         sq: Kush vjen në Berat, dashurohet me qytetin.
         en: Whoever comes to Berat falls in love with the town.
         also:
@@ -281,43 +281,43 @@ lessons:
       - { id: wp722taz, sq: së báshku, en: together, pos: adverb, also: [ bashkë ] }
       - { id: waf115n4, sq: fejésë, en: engagement, pos: noun, gender: f, def: fejésa, pl: fejésa, pic: ring }
     sentences:
-      - id: se51h681
+      - id: ssjoywm5
         sq: Kjo është e fejuara ime, Ema.
         en: This is my fiancée, Ema.
         also:
           - Kjo është Ema, e fejuara ime.
         gap: fejuara / fejuari / fejesa
-      - id: stqvgj70
+      - id: sog3pjk4
         sq: Dua të{to} jetojmë së bashku përgjithmonë.
         en: I want us to live together for ever.
         also:
           - (Unë) dua (që) (ne) të (jetojmë|rrojmë) (së bashku|bashkë) përgjithmonë.
           - (Unë) dua (që) të jetojmë përgjithmonë (së bashku|bashkë).
-      - id: sldos1rs
+      - id: s3026jgl
         sq: Urime për fejesën, ju uroj shumë lumturi!
         en: Congratulations on the engagement, I wish you much happiness! (plural)
         also:
           - (Urime për|Urime|Gëzuar) fejesën, (unë) ju (uroj|dëshiroj) shumë lumturi!
-      - id: syxyt0lj
+      - id: s56irlmc
         sq: Po{ing} kursejmë që të bëjmë dasmën në verë{summer}.
         en: We are saving so that we can have the wedding in summer.
         also:
           - (Ne) (po) kursejmë (para|lekë) (që të bëjmë|që ta bëjmë|për të bërë|për ta bërë) dasmën në verë.
           - (Ne) (po) kursejmë (që të bëjmë|që ta bëjmë|për të bërë|për ta bërë) dasmën në verë.
         gap: bëjmë / bëmë / bënë
-      - id: samba5ya
+      - id: ss3tamy8
         sq: Jemi të fejuar dhe do të martohemi së shpejti.
         en: We are engaged and will get married soon.
         also:
           - (Ne) jemi (të) fejuar (dhe|e) (do të martohemi së shpejti|së shpejti do të martohemi|do martohemi së shpejti|do të martohemi shpejt).
-      - id: s7fn88uw
+      - id: ssxa6yad
         sq: Në dasmë do të kërcejmë derisa të{to} dalë dielli.
         en: At the wedding we will dance until the sun comes up.
         also:
           - Në dasmë (ne) do (të) (kërcejmë|vallëzojmë) derisa të (dalë|lindë) dielli.
           - (Ne) do (të) kërcejmë në dasmë derisa të (dalë|lindë) dielli.
         gap: dalë / del / doli
-      - id: sdeeclro
+      - id: s9j1tnc6
         sq: Lumturia është të{to} jemi të gjithë së bashku.
         en: Happiness is all of us being together.
         also:
@@ -360,7 +360,7 @@ story:
       sq: Është vendim i madh, duhet të{to} mendohem. Të{you} përgjigjem për pesë minuta.
       en: It's a big decision, I must think it over. I'll answer you in five minutes.
     - who: arben
-      sq: Pesë minuta të tuat apo të miat?
+      sq: Pesë minutat e tua apo të miat?
       en: Your five minutes or mine?
     - who: ema
       sq: Të tuat. Që ta shohësh si është të{to} presësh… Po{yes}! Po{yes}, sigurisht që po{yes}!
@@ -407,6 +407,8 @@ forms:
   zë/voice: { zë́rin: the voice (object) }
   e tu: { të túat: yours (feminine plural) }
   e mi: { të míat: mine (feminine plural) }
+  minutë: { minútat: the minutes }
+  humb: { humb: I lose; lose (after mos) }
 glosses:
-  - { id: wnk33ben, sq: búkur, en: beautifully; lovely, pos: adverb }
-  - { id: wgd54943, sq: xháxhi, en: uncle (as a child says it), pos: noun, gender: m, def: xháxhi }
+  - { id: wqlnkj1x, sq: búkur, en: beautifully; lovely, pos: adverb }
+  - { id: w9zbqu1n, sq: xháxhi, en: uncle (as a child says it), pos: noun, gender: m, def: xháxhi }
