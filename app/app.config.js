@@ -23,6 +23,10 @@ export function describeApp(home) {
     android: {
       package: 'app.fole',
       adaptiveIcon: { ...mainIcon.android, monochromeImage: asset('monochrome.png') },
+      // Each alternate icon is given these filters, and without them would open no fole:// link.
+      intentFilters: [
+        { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: { scheme: 'fole' } },
+      ],
       // Where the phone grants it, a reminder comes on the minute.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     },

@@ -1,6 +1,10 @@
 import { addDays, EMPTY_PROGRESS, weekOf, withRecords, writeProgressFile } from '@fole/core';
 import { expect } from '@playwright/test';
 
+/** A Wednesday, and its local noon, for journeys that set the page's clock. */
+export const TODAY = '2027-05-12';
+export const NOON = new Date(`${TODAY}T12:00`);
+
 const ONBOARDED = { 'choice/placement': { value: 1, at: 1, device: 'earlier' } };
 
 /** The record of what another device earned on a date, such as `{ xp: 10, leke: 3 }`. */

@@ -6,7 +6,7 @@ export const ABOUT_PAGES = [
     'The course':
       'The lessons, stories and guidebooks were written by a language model. No native speaker has reviewed them, so they may hold mistakes. Where an Albanian speaker tells you otherwise, trust them.',
     'The voice':
-      'The voices of the teacher and the characters are synthetic, and may differ from a native speaker’s. All the characters are fictional.',
+      'The voices of the teacher and the characters are synthetic, and may differ from a native speaker’s. They are made with Kokoro, by hexgrad, under the Apache 2.0 licence. All the characters are fictional.',
     'Pictures and type':
       'Pupla, her outfits and the characters were drawn for Fole. Picture cards are Fluent Emoji, © Microsoft Corporation, and icons are Ionicons, © Ionic, both under the MIT licence. The typeface is Montserrat, © The Montserrat Project Authors, under the SIL Open Font License 1.1.',
     Software: 'Fole is built on open-source software, including React Native, Expo and Lottie.',

@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Text } from '../components/Text';
 import { Drawing } from '../drawing/Drawing';
-import { group, times } from '../drawing/shapes';
+import { ink } from '../drawing/palette';
+import { group, soft, star, times } from '../drawing/shapes';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { makeStyles, radius, space } from '../theme';
 import { bolt } from './pupla';
@@ -18,10 +19,15 @@ const BOLT = group({}, bolt);
 const BOLT_BOX = [-28, -28, 56, 56];
 const MIDWAY = 0.5;
 
+const starburst = (color, points) => {
+  const d = star(0, 0, 26, 21, points);
+  return group({}, soft(ink.gold, 3.5, d), soft(color, 1.2, d));
+};
+
 const STRIKES = {
-  5: { size: 110, sparks: 5, reach: 120, duration: 1200 },
-  10: { size: 150, sparks: 10, reach: 160, duration: 1400 },
-  15: { size: 190, sparks: 15, reach: 205, duration: 1700 },
+  5: { blast: starburst(ink.tealDeep, 10), size: 96, sparks: 5, reach: 130, duration: 1200 },
+  10: { blast: starburst(ink.navy, 12), size: 122, sparks: 10, reach: 162, duration: 1400 },
+  15: { blast: starburst(ink.plum, 15), size: 150, sparks: 15, reach: 196, duration: 1700 },
 };
 
 function Spark({ progress, angle, reach, size }) {
@@ -42,7 +48,7 @@ function Spark({ progress, angle, reach, size }) {
 /** One strike over the screen for 5, 10 or 15 right answers in a row. Taps pass through it. */
 export function LightningStrike({ combo, onDone }) {
   const styles = useStyles();
-  const { size, sparks, reach, duration } = STRIKES[combo];
+  const { blast, size, sparks, reach, duration } = STRIKES[combo];
   const reducedMotion = useReducedMotion();
   const progress = useSharedValue(reducedMotion ? MIDWAY : 0);
   const finish = useEffectEvent(() => onDone?.());
@@ -71,7 +77,7 @@ export function LightningStrike({ combo, onDone }) {
       accessible
       role="img"
       aria-label={`Lightning: ${combo} in a row`}
-      style={[StyleSheet.absoluteFill, styles.overlay, fade]}
+      style={[StyleSheet.absoluteFill, styles.centre, styles.overlay, fade]}
     >
       <View style={styles.centre}>
         {times(sparks, (index) => (
@@ -83,7 +89,9 @@ export function LightningStrike({ combo, onDone }) {
             size={size * (index % 2 ? 0.24 : 0.32)}
           />
         ))}
-        <Animated.View style={[styles.glow, { width: size * 1.25, height: size * 1.25 }, burst]} />
+        <Animated.View style={burst}>
+          <Drawing drawing={blast} box={BOLT_BOX} size={size * 1.6} />
+        </Animated.View>
         <Animated.View style={[styles.piece, strike]}>
           <Drawing drawing={BOLT} box={BOLT_BOX} size={size} />
         </Animated.View>
@@ -97,24 +105,17 @@ export function LightningStrike({ combo, onDone }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => {
-  const gilded = {
-    backgroundColor: colors.goldTint,
-    borderColor: colors.gold,
+const useStyles = makeStyles(({ colors }) => ({
+  overlay: { pointerEvents: 'none', overflow: 'hidden', paddingBottom: space.xl },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  piece: { position: 'absolute' },
+  count: {
+    marginTop: -space.lg,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 3,
+    borderColor: colors.gold,
     borderRadius: radius.pill,
-  };
-  const centre = { alignItems: 'center', justifyContent: 'center' };
-  return {
-    overlay: { ...centre, pointerEvents: 'none', overflow: 'hidden', paddingBottom: 4 * space.xl },
-    centre,
-    piece: { position: 'absolute' },
-    glow: gilded,
-    count: {
-      ...gilded,
-      marginTop: -space.md,
-      paddingHorizontal: space.md,
-      paddingVertical: space.xs,
-    },
-  };
-});
+    backgroundColor: colors.goldTint,
+  },
+}));

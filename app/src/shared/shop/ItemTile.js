@@ -8,15 +8,20 @@ import { Text } from '../components/Text';
 import { Drawing } from '../drawing/Drawing';
 import { firstFrame } from '../drawing/shapes';
 import { moods } from '../mascot/moods';
+import { badges } from '../mascot/outfits/badges';
 import { pupla } from '../mascot/pupla';
 import { useItemState } from './useItemState';
 
-const CLOSE_UPS = { head: [30, -4, 180, 180], neck: [60, 96, 124, 124], icon: [68, 167, 48, 48] };
+const CLOSE_UPS = { head: [30, -4, 180, 180], neck: [44, 64, 154, 154], icon: [70, 169, 44, 44] };
 
-/** A shop item on Pupla, with its price or that it is owned or worn. */
+// A badge is too small to make out on Pupla, so it is shown alone.
+const pictureOf = ({ id, slot }) =>
+  slot === 'icon' ? badges[id].shapes : firstFrame(pupla([id]), moods.rest);
+
+/** A shop item, with its price or that it is owned or worn. */
 export function ItemTile({ item, onPress, style }) {
   const state = useItemState(item);
-  const drawing = useMemo(() => firstFrame(pupla([item.id]), moods.rest), [item.id]);
+  const drawing = useMemo(() => pictureOf(item), [item]);
   const tag = {
     forSale: { icon: 'ellipse', tint: 'gold', ink: 'goldText', text: `${item.priceLeke} lekë` },
     owned: { icon: 'shirt-outline', tint: 'quiet', ink: 'quiet', text: 'Owned' },

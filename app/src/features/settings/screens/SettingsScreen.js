@@ -12,6 +12,7 @@ import { AppIconPicture } from '../components/AppIconPicture';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { ProgressFileSettings } from '../components/ProgressFileSettings';
 import { ReminderSettings } from '../components/ReminderSettings';
+import { VoiceSample } from '../components/VoiceSample';
 import { useSetting } from '../hooks/useSetting';
 
 const GOALS = DAILY_GOALS.map((xp) => ({ value: xp, label: `${xp} XP` }));
@@ -77,10 +78,10 @@ export function SettingsScreen() {
         <ChoiceRow
           icon="play-forward"
           title="Speed"
-          value={speed.value}
           subtitle={`${speed.value}× at natural pitch`}
+          right={<VoiceSample />}
           options={SPEEDS}
-          onChange={speed.onChange}
+          {...speed}
         />
       </ListGroup>
 
@@ -107,11 +108,11 @@ export function SettingsScreen() {
             icon="person"
             title="Sign in"
             subtitle="To sync, subscribe and add friends"
-            to="/account"
+            to="/sign-in"
           />
         )}
         <LinkRow icon="refresh" title="Restore purchases" to="/account" />
-        <LinkRow icon="school" title="I’m a student" to="/account" />
+        <LinkRow icon="school" title="I’m a student" to="/student" />
       </ListGroup>
 
       <ProgressFileSettings />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
@@ -14,7 +14,9 @@ export function StreakHero({ streak, mood }) {
   return (
     <Stack align="center" gap="xs">
       <Row gap={0} align="flex-end">
-        <Mascot size={116} mood={mood} />
+        <View style={styles.level}>
+          <Mascot size={116} mood={mood} />
+        </View>
         <MovingDrawing
           drawing={flame}
           motion={burning}
@@ -38,4 +40,7 @@ export function StreakHero({ streak, mood }) {
   );
 }
 
-const styles = StyleSheet.create({ count: { fontSize: 64, lineHeight: 70 } });
+const styles = StyleSheet.create({
+  level: { marginBottom: 9 },
+  count: { fontSize: 64, lineHeight: 70 },
+});

@@ -4,9 +4,6 @@ import { neckwear } from './neck.js';
 
 const slots = { head: hats, neck: neckwear, icon: badges };
 
-/** Each shop item's drawing by its id: its `shapes`, and the `box` that frames it alone. */
-export const outfits = { ...hats, ...neckwear, ...badges };
-
 /** What is worn in each slot. An id that this release cannot draw is passed over. */
 export const outfitsBySlot = (ids) =>
   Object.fromEntries(
