@@ -16,7 +16,8 @@ const NEW_WORDS_IN_PAIRS = 3;
 const NEW_FORM_EFFORT = 2;
 const TYPED_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number', 'adverb'];
 
-const overlap = (one, other) => one.wordIds.some((id) => other.wordIds.includes(id));
+const overlap = (one, other) =>
+  one.promptText === other.promptText || one.wordIds.some((id) => other.wordIds.includes(id));
 
 /** Adds a stage's items in the order that keeps neighbours most unlike. */
 function appendVaried(items, stage) {
