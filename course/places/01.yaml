@@ -15,7 +15,7 @@ turns:
     answer: { sq: "Një kafe{coffee}, ju lutem.", en: "A coffee, please." }
   - teacher: { sq: "Me sheqer?", en: "With sugar?" }
     cue: Say no, without sugar.
-    answer: { sq: "Jo, pa sheqer.", en: "No, without sugar." }
+    answer: { sq: "Jo, pa{pa} sheqer.", en: "No, without sugar." }
   - teacher: { sq: "Doni edhe ujë?", en: "Do you want water too?" }
     cue: Say "Yes, please."
     answer: { sq: "Po{yes}, ju lutem.", en: "Yes, please." }
@@ -41,7 +41,7 @@ quiz:
     wrong: ["Without sugar?", "With water?"]
   - id: qwrq37yj
     ask: complete
-    sq: Jo, pa sheqer.
+    sq: Jo, pa{pa} sheqer.
     en: No, without sugar.
     gap: pa / me / edhe
   - id: qedty8na
