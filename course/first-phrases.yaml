@@ -283,6 +283,8 @@ other:
       en: Goodbye, see you tomorrow!
       gap: nesër / sonte / atje
 forms:
+  lind: { líndur: born }
+  dëgjoj: { dëgjúar: heard }
   ftesë: { ftésën: the invitation (object) }
   shëndet: { shëndétin: the health (object) }
   juaj: { túaj: "your (polite or plural, object)" }

@@ -264,11 +264,12 @@ lateA1:
   - id: qj06lb90
     ask: build
     sq: Dje harrova çantën time në zyrë.
-    en: Yesterday I forgot my bag at the office.
+    en: Yesterday I left my bag behind at the office.
     also:
       - Dje (unë) (e) harrova çantën (time) në zyrë.
       - (E) harrova çantën (time) (në zyrë dje|dje në zyrë).
       - Dje (e) harrova në zyrë çantën (time).
+      - Dje (unë) (e) lashë çantën (time) në zyrë.
 a2:
   - id: qt50f7yi
     ask: listen
@@ -429,7 +430,8 @@ a2:
     also:
       - Pjesa më e vjetër e qytetit është kjo.
 forms:
-  mësoj: { mësójmë: we learn; we study }
+  qesh: { qéshur: laughed; laughing (after duke) }
+  mësoj: { mësójmë: we learn; we study, mësúar: learnt; learn (after për të) }
   mjek: { mjékun: the doctor (object) }
   pëlqej: { pëlqén: it pleases; you like; he/she likes, pëlqéjnë: they please; they like }
   vij: { vish: you come (after të), érdhën: they came }

@@ -171,7 +171,7 @@ lessons:
         en: This coat is very smart.
         also:
           - Është shumë elegante kjo pallto.
-        gap: elegante / elegant / elegantë
+        gap: elegante / elegant / modern
       - id: segge5uu
         sq: Mbaj syze vetëm kur lexoj.
         en: I only wear glasses when I read.
@@ -188,7 +188,7 @@ lessons:
         en: These are modern trousers, Grandma!
         also:
           - Gjyshe, këto janë pantallona moderne!
-        gap: moderne / modern / modernë
+        gap: moderne / modern / elegant
       - id: swnnq72d
         sq: Sa elegant dukesh sot, Goni!
         en: How smart you look today, Goni!
@@ -265,6 +265,7 @@ story:
 glosses:
   - { id: wxcxuof0, sq: tésha, en: clothes (Kosovo), pos: noun, gender: f, def: téshat }
 forms:
+  orë: { óre: time; hour (after çfarë) }
   vesh: { vesh: you put on; he/she puts on }
   këmishë: { këmíshën: the shirt (object), këmíshat: the shirts }
   laj: { lan: you wash; he/she washes }

@@ -65,8 +65,8 @@ lessons:
     words:
       - { id: w65us9b8, sq: dyqán, en: shop, pos: noun, gender: m, def: dyqáni, pl: dyqáne, pic: convenience-store }
       - { id: w7ufsp67, sq: bánkë, en: bank, pos: noun, gender: f, def: bánka, pl: bánka, pic: bank }
-      - { id: w9r0qsbs, sq: fúrrë, en: bakery; oven, pos: noun, gender: f, def: fúrra, pl: fúrra, pic: baguette-bread }
-      - { id: wsy17iue, sq: kafené, en: café, pos: noun, gender: f, def: kafenéja, pl: kafené, pic: hot-beverage }
+      - { id: w9r0qsbs, sq: fúrrë, en: bakery; oven, pos: noun, gender: f, def: fúrra, pl: fúrra }
+      - { id: wsy17iue, sq: kafené, en: café, pos: noun, gender: f, def: kafenéja, pl: kafené }
       - { id: wtgla4hl, sq: póstë, en: post office; post, pos: noun, gender: f, def: pósta, pl: pósta, pic: post-office }
       - { id: wwjgvw1w, sq: i hápur, en: open, pos: adjective, fem: e hápur, pic: unlocked }
       - { id: w84ye1jt, sq: i mbýllur, en: closed, pos: adjective, fem: e mbýllur, pic: locked }

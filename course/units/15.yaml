@@ -165,7 +165,7 @@ lessons:
     sentences:
       - id: sc9a7wkj
         sq: Posta është këtu pranë.
-        en: The post office is close by here.
+        en: The post office is close by.
         also:
           - Posta është (këtu) (pranë|afër).
       - id: s6w3uwns

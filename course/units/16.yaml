@@ -60,7 +60,7 @@ lessons:
     words:
       - { id: wk57nlih, sq: aló, en: hello (on the phone), pos: interjection, pic: telephone-receiver }
       - { id: whyows4c, sq: momént, en: moment, pos: noun, gender: m, def: moménti, pl: moménte }
-      - { id: wppcfmws, sq: nxitój, en: I hurry, pos: verb, past: nxitóva, part: nxitúar, pic: person-running }
+      - { id: wppcfmws, sq: nxitój, en: I hurry, pos: verb, past: nxitóva, part: nxitúar }
       - { id: wa4tj45o, sq: lëvíz, en: I move, pos: verb, past: lëvíza, part: lëvízur }
       - { id: whjgbfss, sq: endé, en: still; yet, pos: adverb }
       - { id: wwao3pkf, sq: prápë, en: again (informal); still, pos: adverb, pic: repeat-button, also: [ përsëri ] }
@@ -106,9 +106,9 @@ lessons:
   - id: ls28bdzh
     title: "Come in, sit down"
     words:
-      - { id: w645c7rb, sq: hyj, en: I go in; I enter, pos: verb, past: hýra, part: hýrë, pic: door }
+      - { id: w645c7rb, sq: hyj, en: I go in; I enter, pos: verb, past: hýra, part: hýrë }
       - { id: woteczhq, sq: zbres, en: I go down; I get off, pos: verb, past: zbríta, part: zbrítur, pic: down-arrow }
-      - { id: wk043zcc, sq: úlem, en: I sit down, pos: verb, past: u úla, part: úlur, pic: chair }
+      - { id: wk043zcc, sq: úlem, en: I sit down, pos: verb, past: u úla, part: úlur }
       - { id: w16ktnj4, sq: lë, en: I leave (something); I let, pos: verb, past: láshë, part: lë́në }
       - { id: w80xl94y, sq: vë, en: I put, pos: verb, past: vúra, part: vë́në }
       - { id: w6w12f9q, sq: fut, en: I put in, pos: verb, past: fúta, part: fútur, pic: inbox-tray, also: [ fus ] }
@@ -206,7 +206,7 @@ lessons:
       - { id: waey38vr, sq: bisedój, en: I chat; I talk, pos: verb, past: bisedóva, part: bisedúar, pic: speech-balloon }
       - { id: whpyiqvz, sq: rregullój, en: I fix; I tidy, pos: verb, past: rregullóva, part: rregullúar, pic: hammer-and-wrench }
       - { id: w9yxqfer, sq: kompjúter, en: computer, pos: noun, gender: m, def: kompjúteri, pl: kompjúterë, pic: laptop }
-      - { id: wfpubjp6, sq: lajm, en: piece of news, pos: noun, gender: m, def: lájmi, pl: lájme, pic: newspaper }
+      - { id: wfpubjp6, sq: lajm, en: piece of news, pos: noun, gender: m, def: lájmi, pl: lájme }
       - { id: wcjs6npa, sq: hej, en: hey, pos: interjection }
       - { id: wsjfqf9b, sq: o, en: oh; hey (calling someone), pos: interjection, note: 'Put before a name to call out: "O Goni!"' }
       - { id: w5dztnrd, sq: ashtú, en: like that; so, pos: adverb, note: '"Ashtu?" is "Is that so?"' }

@@ -58,7 +58,7 @@ lessons:
     title: Winning and losing
     words:
       - { id: wcfpnzr8, sq: lúaj, en: I play, pos: verb, past: lúajta, part: lúajtur }
-      - { id: wnhcbe5f, sq: futbóll, en: football (the game), pos: noun, gender: m, def: futbólli, pic: goal-net }
+      - { id: wnhcbe5f, sq: futbóll, en: football (the game), pos: noun, gender: m, def: futbólli }
       - { id: wqkz6xdi, sq: top, en: ball, pos: noun, gender: m, def: tópi, pl: tópa, pic: soccer-ball }
       - { id: wkooj7r0, sq: lójë, en: game, pos: noun, gender: f, def: lója, pl: lójëra, pic: game-die }
       - { id: wq2c0pak, sq: fitój, en: I win; I earn, pos: verb, past: fitóva, part: fitúar, pic: trophy }
@@ -180,10 +180,10 @@ lessons:
           - (Unë) (notoj|bëj not) (tri|tre) herë në javë.
         gap: herë / kohë / orë
       - id: sjp8tcaa
-        sq: Dalim rrallë, sidomos të hënën.
-        en: We rarely go out, especially on Monday.
+        sq: Dalim rrallë, sidomos në mbrëmje.
+        en: We rarely go out, especially in the evening.
         also:
-          - (Ne) (dalim rrallë|rrallë dalim), (sidomos|veçanërisht) (të hënën|të hënave).
+          - (Ne) (dalim rrallë|rrallë dalim), (sidomos|veçanërisht) (në mbrëmje|në darkë|mbrëmjeve).
         gap: rrallë / shpesh / gjithmonë
       - id: s935cv29
         sq: Gjyshi nuk humb asnjëherë.
@@ -207,8 +207,8 @@ lessons:
   - id: ll81799h
     title: Free time
     words:
-      - { id: w6ti5w96, sq: i preferúar, en: favourite, pos: adjective, fem: e preferúar, pic: star-struck }
-      - { id: wyegwoxm, sq: interesánt, en: interesting, pos: adjective, fem: interesánte, pic: face-with-monocle }
+      - { id: w6ti5w96, sq: i preferúar, en: favourite, pos: adjective, fem: e preferúar }
+      - { id: wyegwoxm, sq: interesánt, en: interesting, pos: adjective, fem: interesánte }
       - { id: wsjb2epz, sq: i mërzítshëm, en: boring; annoying, pos: adjective, fem: e mërzítshme, pic: yawning-face }
       - { id: wnxuyx6f, sq: urréj, en: I hate, pos: verb, past: urréva, part: urrýer, pic: angry-face }
       - { id: wrv1b2b6, sq: kitárë, en: guitar, pos: noun, gender: f, def: kitára, pl: kitára, pic: guitar }
@@ -273,6 +273,7 @@ story:
 glosses:
   - { id: wjecvpg2, sq: dominó, en: dominoes, pos: noun, gender: f, def: dominója }
 forms:
+  qaj: { qaj: cry (command) }
   humb: { humb: you lose; he/she loses }
   pëlqej: { pëlqén: it pleases; you like; he/she likes, pëlqéjnë: they please; they like }
   shqiptar: { shqiptáre: Albanian (feminine) }

@@ -256,6 +256,8 @@ story:
     - { who: ema, sq: "Kam ujë në këpucë dhe nuk shoh asgjë! Tamam si në shtëpi!", en: "I've got water in my shoes and I can't see a thing! Just like home!" }
     - { who: drita, sq: "Arben, vajza nuk është mirë. Po{ing} bëj një supë.", en: "Arben, the girl isn't well. I'm making some soup." }
 forms:
+  bëj: { bën: it makes; it is (weather) }
+  qaj: { qaj: cry (command) }
   ha: { ha: you eat; he/she eats }
   dritare: { dritáren: the window (object), dritáret: the windows }
   pallto: { pállton: the coat (object) }

@@ -209,7 +209,7 @@ lessons:
       - { id: wod6d168, sq: detýrë, en: task; homework; duty, pos: noun, gender: f, def: detýra, pl: detýra, pic: memo }
       - { id: werb1cqx, sq: përgjígje, en: answer, pos: noun, gender: f, def: përgjígjja, pl: përgjígje }
       - { id: wu6cuohe, sq: përsërít, en: I repeat, pos: verb, past: përsëríta, part: përsërítur, pic: repeat-button, also: [ përsëris ] }
-      - { id: wraz42da, sq: shpjegój, en: I explain, pos: verb, past: shpjegóva, part: shpjegúar, pic: teacher }
+      - { id: wraz42da, sq: shpjegój, en: I explain, pos: verb, past: shpjegóva, part: shpjegúar }
     sentences:
       - id: s8t7jb2m
         sq: Mund të{to} përsëritni, ju lutem?
@@ -266,6 +266,7 @@ story:
     - { who: era, sq: "Atëherë çmimi ndryshon. Një akullore për çdo gabim.", en: "Then the price changes. One ice cream for each mistake." }
     - { who: goni, sq: "Gabime si Leo? Më fal, Era{name}, nuk kam aq shumë akullore.", en: "Mistakes like Leo's? Sorry, Era, I haven't got that much ice cream." }
 forms:
+  gabim: { gabíme: mistakes }
   vij: { vish: you come (after të), víjë: he/she/it comes (after të) }
   shkoj: { shkosh: you go (after të), shkójë: he/she goes (after të) }
   flas: { flásësh: you speak (after të), flásë: he/she speaks (after të) }

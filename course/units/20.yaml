@@ -189,7 +189,7 @@ lessons:
         sq: Avioni do të ketë një orë vonesë.
         en: The plane will have a one-hour delay.
         also:
-          - Avioni do (të) (ketë|jetë) një orë vonesë.
+          - Avioni do (të) (ketë një orë|jetë një orë me) vonesë.
           - Avioni do (të) ketë (vonesë një orë|një vonesë prej një ore).
           - Avioni do (të) vonohet një orë.
         gap: ketë / ka / kenë
@@ -201,10 +201,10 @@ lessons:
   - id: livzt11v
     title: Safe journey
     words:
-      - { id: wp1cvfl5, sq: udhëtím, en: journey; trip, pos: noun, gender: m, def: udhëtími, pl: udhëtíme, pic: world-map }
+      - { id: wp1cvfl5, sq: udhëtím, en: journey; trip, pos: noun, gender: m, def: udhëtími, pl: udhëtíme }
       - { id: wy4g0iv4, sq: rrúgë të mbárë, en: have a good journey, pos: phrase, pic: waving-hand }
       - { id: wzdrin7w, sq: qëndrój, en: I stay; I stop; I stand, pos: verb, past: qëndróva, part: qëndrúar }
-      - { id: wysbn6se, sq: fshat, en: village; countryside, pos: noun, gender: m, def: fsháti, pl: fshátra, pic: houses }
+      - { id: wysbn6se, sq: fshat, en: village; countryside, pos: noun, gender: m, def: fsháti, pl: fshátra }
       - { id: w6zajpnk, sq: çoj, en: I take (somewhere); I send, pos: verb, past: çóva, part: çúar }
       - { id: wbuijzvp, sq: hip, en: I get on; I climb, pos: verb, past: hípa, part: hípur, also: [ hipi ] }
     sentences:
@@ -223,7 +223,7 @@ lessons:
         sq: Goni do të më{me} çojë në fshat.
         en: Goni will take me to the village.
         also:
-          - Goni do (të) më (çojë|shpjerë|dërgojë) në fshat.
+          - Goni do (të) më (çojë|shpjerë) në fshat.
         gap: çojë / çon / çosh
       - id: s8iotc3t
         sq: Hipni, po{ing} nisemi!
@@ -243,6 +243,7 @@ lessons:
           - Fëmijët do (të) (qëndrojnë|rrinë) (te|tek) gjyshja.
         gap: qëndrojnë / qëndrojmë / qëndrojë
 forms:
+  hyj: { hyn: you go in; he/she/it goes in; it fits }
   udhëtoj: { udhëtójmë: we travel }
   blej: { bléjë: he/she buys (after të) }
   biletë: { bilétat: the tickets, biléta: tickets; the ticket }

@@ -200,12 +200,12 @@ lessons:
   - id: l27l5lxf
     title: A room with a view
     words:
-      - { id: wq31kxcj, sq: i ngróhtë, en: warm, pos: adjective, fem: e ngróhtë, pic: hot-springs }
+      - { id: wq31kxcj, sq: i ngróhtë, en: warm, pos: adjective, fem: e ngróhtë }
       - { id: wnjsxlip, sq: i ftóhtë, en: cold, pos: adjective, fem: e ftóhtë, pic: ice }
       - { id: wbhigb03, sq: pámje, en: view; appearance, pos: noun, gender: f, def: pámja, pl: pámje, pic: sunrise-over-mountains }
       - { id: wemsls7i, sq: internét, en: internet, pos: noun, gender: m, def: internéti, pic: wireless }
       - { id: wzltys4s, sq: fjalëkalím, en: password, pos: noun, gender: m, def: fjalëkalími, pl: fjalëkalíme, pic: locked-with-key }
-      - { id: w246ghcr, sq: i mrekullúeshëm, en: wonderful, pos: adjective, fem: e mrekullúeshme, pic: star-struck }
+      - { id: w246ghcr, sq: i mrekullúeshëm, en: wonderful, pos: adjective, fem: e mrekullúeshme }
       - { id: w9na2owl, sq: s'ka gjë, en: never mind; you're welcome, pos: phrase }
     sentences:
       - id: s3mvaotb
@@ -218,7 +218,7 @@ lessons:
         sq: Sa pamje e mrekullueshme!
         en: What a wonderful view!
         also:
-          - (Çfarë pamjeje|Ç'pamje|Çfarë pamje) e mrekullueshme!
+          - (Çfarë pamjeje|Ç'pamje) e mrekullueshme!
       - id: s2pxj4vn
         sq: A ka internet në dhomë?
         en: Is there internet in the room?
@@ -263,6 +263,7 @@ story:
 glosses:
   - { id: wc7x9wcs, sq: "t'", en: to; you (short for të), pos: particle }
 forms:
+  punoj: { punón: you work; he/she/it works }
   fle: { fle: you sleep; he/she sleeps }
   pasaportë: { pasapórtën: the passport (object), pasapórtat: the passports }
   valixhe: { valíxhet: the suitcases }

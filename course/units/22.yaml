@@ -153,7 +153,7 @@ lessons:
       - { id: wp1orkkx, sq: iláç, en: medicine, pos: noun, gender: m, def: iláçi, pl: iláçe, pic: pill }
       - { id: wmffcic9, sq: kam nevójë për, en: I need, pos: phrase, note: 'Literally "I have need for".' }
       - { id: wyeplele, sq: doktór, en: doctor (as you address one), pos: noun, gender: m, def: doktóri, pl: doktórë, pic: health-worker }
-      - { id: w48v05du, sq: recétë, en: prescription; recipe, pos: noun, gender: f, def: recéta, pl: recéta, pic: memo }
+      - { id: w48v05du, sq: recétë, en: prescription; recipe, pos: noun, gender: f, def: recéta, pl: recéta }
       - { id: w3xic0do, sq: alergjí, en: allergy, pos: noun, gender: f, def: alergjía, pl: alergjí }
     sentences:
       - id: sxb7452y
@@ -197,7 +197,7 @@ lessons:
     title: Get well soon
     words:
       - { id: w2gmj9sz, sq: shëndét, en: "health; bless you!", pos: noun, gender: m, def: shëndéti }
-      - { id: w9l7y7sk, sq: të shkúara, en: get well soon, pos: phrase, pic: bouquet, note: 'Literally "may they be things past".' }
+      - { id: w9l7y7sk, sq: të shkúara, en: get well soon, pos: phrase, note: 'Literally "may they be things past".' }
       - { id: wd6sk97m, sq: gjak, en: blood, pos: noun, gender: m, def: gjáku, pic: drop-of-blood }
       - { id: wqdwkl7n, sq: frýmë, en: breath, pos: noun, gender: f, def: frýma, pic: face-exhaling, note: '"Marr frymë" is "I breathe".' }
       - { id: wj9jhcay, sq: prek, en: I touch, pos: verb, past: préka, part: prékur }
@@ -219,7 +219,7 @@ lessons:
         sq: Ju dhemb kur ju prek këtu?
         en: Does it hurt when I touch you here? (polite)
         also:
-          - (A) (ju) dhemb kur (ju) prek këtu?
+          - (A) ju dhemb kur (ju) prek këtu?
         gap: dhemb / dhembin / dhimbje
       - id: s1h90m17
         sq: Më{me} del gjak nga hunda.
@@ -267,6 +267,9 @@ glosses:
   - { id: wvvud937, sq: barnatóre, en: chemist's (Kosovo), pos: noun, gender: f, def: barnatórja }
   - { id: w75ldcqc, sq: bárna, en: medicines (Kosovo), pos: noun, gender: f, def: bárnat }
 forms:
+  dua: { do: you want; he/she wants; it needs }
+  dal: { del: you go out; he/she goes out; it comes out }
+  pi: { píni: you drink; drink! (polite or plural) }
   fle: { fle: you sleep; he/she sleeps }
   ha: { ha: you eat; he/she eats }
   dhemb: { dhémbin: they hurt }

@@ -10,7 +10,7 @@ lessons:
       - { id: wuqnxkhj, sq: mírë se víni, en: welcome, pos: phrase, pic: hugging-face, also: [ mirë se erdhët, mirë se erdhe, mirë se vjen ] }
       - { id: wcogpm81, sq: mírë se ju gjéta, en: glad to be here (reply to a welcome), pos: phrase, note: 'Literally "well that I found you".' }
       - { id: w5awq43z, sq: mysafír, en: guest, pos: noun, gender: m, def: mysafíri, pl: mysafírë }
-      - { id: w5oynazj, sq: ftoj, en: I invite, pos: verb, past: ftóva, part: ftúar, pic: love-letter }
+      - { id: w5oynazj, sq: ftoj, en: I invite, pos: verb, past: ftóva, part: ftúar }
       - { id: wp8dsrpz, sq: heq, en: I take off; I remove, pos: verb, past: hóqa, part: héqur }
       - { id: wmrdwy7g, sq: shápka, en: slippers, pos: noun, gender: f, def: shápkat, pic: thong-sandal }
     sentences:
@@ -247,7 +247,7 @@ story:
   title: No means more
   scene: The whole family has gathered at Sokol's table in Berat. Era has appointed herself Ema's teacher of manners.
   lines:
-    - { who: era, sq: "Dëgjo, Ema. Një mysafir i mirë thotë tri herë jo. Pastaj thotë po{yes}.", en: "Listen, Ema. A good guest says no three times. Then she says yes." }
+    - { who: era, sq: "Dëgjo, Ema. Një mysafir i mirë thotë tri herë jo. Pastaj thotë po{yes}.", en: "Listen, Ema. A good guest says no three times, and then says yes." }
     - { who: ema, sq: "Për çdo pyetje? Në rregull.", en: "To every question? All right." }
     - { who: drita, sq: "Ema, shpirt, do{dua} pak ëmbëlsirë?", en: "Ema, darling, would you like a little dessert?" }
     - { who: ema, sq: "Jo, faleminderit. Jo, vërtet. Jo, jo. Po{yes}, me kënaqësi!", en: "No, thank you. No, really. No, no. Yes, with pleasure!" }
@@ -264,6 +264,8 @@ glosses:
   - { id: wovkwn53, sq: áxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: áxha }
   - { id: w6dzdmdq, sq: míxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: míxha }
 forms:
+  vetë: { vétë: himself; herself; themselves }
+  ha: { ha: you eat; he/she eats; eat! }
   im: { tim: my (masculine object), tíme: my (feminine object) }
   yt: { tënd: your (masculine object), të́nde: your (feminine object) }
   ynë: { jónë: our (feminine), tónë: our (object) }

@@ -8,7 +8,7 @@ lessons:
     title: "Where were you?"
     words:
       - { id: wporbdw9, sq: dje, en: yesterday, pos: adverb }
-      - { id: w92axn5l, sq: mbrë́më, en: last night, pos: adverb, pic: night-with-stars }
+      - { id: w92axn5l, sq: mbrë́më, en: last night, pos: adverb }
       - { id: w3sr6xyo, sq: pardjé, en: the day before yesterday, pos: adverb }
       - { id: w5nyxv7z, sq: më párë, en: earlier; ago; first, pos: phrase }
       - { id: wieihg7o, sq: i kalúar, en: last; past, pos: adjective, fem: e kalúar }
@@ -58,7 +58,7 @@ lessons:
     words:
       - { id: w2mtwjx8, sq: në fillím, en: at first, pos: phrase }
       - { id: wuelwe9z, sq: më në fund, en: at last; finally, pos: phrase, pic: chequered-flag }
-      - { id: wa8acv2e, sq: paprítur, en: suddenly, pos: adverb, pic: high-voltage }
+      - { id: wa8acv2e, sq: paprítur, en: suddenly, pos: adverb }
       - { id: wgn71b7g, sq: në fakt, en: in fact; actually, pos: phrase }
       - { id: w5qgcii5, sq: historí, en: story; history, pos: noun, gender: f, def: historía, pl: historí, pic: scroll }
       - { id: wlfuiikq, sq: i çudítshëm, en: strange, pos: adjective, fem: e çudítshme, pic: face-with-raised-eyebrow }
@@ -214,7 +214,7 @@ lessons:
         gap: mungove / mungova / mungoi
       - id: s2hfi9tv
         sq: Premtova se do ta kthej librin.
-        en: I promised that I will give the book back.
+        en: I promised that I would give the book back.
         also:
           - (Unë) premtova (se|që) do (ta|të) (kthej|ktheja) librin.
           - (Unë) premtova (ta|të) kthej librin.
@@ -270,11 +270,17 @@ story:
     - { who: leo, sq: "Mua do të më{me} duhet fat në Prizren. Premtova se do ta gjej shtëpinë ku jetoi gjyshja.", en: "I'm going to need luck in Prizren. I promised that I would find the house where my grandmother lived." }
     - { who: goni, sq: "Në Prizren? Pse nuk më{me} tregove më parë? Kam një kushëri atje!", en: "In Prizren? Why didn't you tell me earlier? I have a cousin there!" }
 forms:
+  kap: { kápa: I caught }
+  premtoj: { premtóva: I promised }
+  kërkoj: { kërkóva: I looked for; I asked for }
+  kuptoj: { kuptóva: I understood }
+  punoj: { punóva: I worked }
+  di: { di: you know; he/she knows }
   jam: { ísha: I was, íshe: you were, íshte: he/she/it was, íshim: we were, íshit: you were (polite or plural), íshin: they were }
   kam: { kísha: I had, kíshe: you had, kíshte: he/she/it had; there was, kíshim: we had, kíshit: you had (polite or plural), kíshin: they had }
-  shkoj: { shkóve: you went, shkói: he/she went, shkúam: we went, shkúat: you went (polite or plural), shkúan: they went }
-  bëj: { bë́re: you did; you made, bë́ri: he/she did; made, bë́më: we did; we made, bë́të: you did; you made (polite or plural), bë́në: they did; they made }
-  ha: { hë́ngre: you ate, hë́ngri: he/she ate, hë́ngrëm: we ate, hë́ngrët: you ate (polite or plural), hë́ngrën: they ate }
+  shkoj: { shkóve: you went, shkói: he/she went, shkúam: we went, shkúat: you went (polite or plural), shkúan: they went, shkóva: I went }
+  bëj: { bë́re: you did; you made, bë́ri: he/she did; made, bë́më: we did; we made, bë́të: you did; you made (polite or plural), bë́në: they did; they made, bë́ra: I did; I made }
+  ha: { hë́ngre: you ate, hë́ngri: he/she ate, hë́ngrëm: we ate, hë́ngrët: you ate (polite or plural), hë́ngrën: they ate, hë́ngra: I ate }
   javë: { jávën: the week (object) }
   telefonoj: { telefonói: he/she phoned, telefonúan: they phoned }
   filloj: { fillói: he/she/it started }
@@ -296,8 +302,8 @@ forms:
   hedh: { hidh: throw!; pour! }
   biletë: { bilétën: the ticket (object) }
   dëgjoj: { dëgjói: he/she heard }
-  harroj: { harrói: he/she forgot }
-  vrapoj: { vrapói: he/she ran }
+  harroj: { harrói: he/she forgot, harróva: I forgot }
+  vrapoj: { vrapói: he/she ran, vrapóva: I ran }
   ndihmoj: { ndihmói: he/she helped }
   ftoj: { ftói: he/she invited }
   mendoj: { mendúam: we thought }

@@ -274,7 +274,7 @@ lessons:
       - { id: wzr6bt49, sq: rádio, en: radio, pos: noun, gender: f, def: rádioja, pl: rádio, pic: radio }
       - { id: wnsyyaib, sq: dembél, en: lazy, pos: adjective, fem: dembéle }
       - { id: w377bunu, sq: i zakónshëm, en: ordinary; usual, pos: adjective, fem: e zakónshme }
-      - { id: wl0wwtph, sq: kúrse, en: whereas; while, pos: conjunction }
+      - { id: wl0wwtph, sq: kursé, en: whereas; while, pos: conjunction }
       - { id: wmtbx3fr, sq: gjithsesí, en: anyway, pos: adverb }
     sentences:
       - id: scclxtuz
@@ -364,14 +364,17 @@ story:
       sq: Në bankë, të{to} pushoj pak në radhë. Atje ka karrige dhe nuk ka asnjë qershi.
       en: To the bank, for a little rest in the queue. They have chairs there, and not one cherry.
 forms:
+  ndryshoj: { ndryshóva: I changed }
+  vendos: { vendósa: I decided; I placed }
+  pastroj: { pastróva: I cleaned }
   punoj: { punóve: you worked, punói: he/she worked, punúam: we worked, punúat: you worked (polite or plural), punúan: they worked }
-  laj: { láve: you washed, láu: he/she washed, lámë: we washed, látë: you washed (polite or plural), lánë: they washed }
+  laj: { láve: you washed, láu: he/she washed, lámë: we washed, látë: you washed (polite or plural), lánë: they washed, láva: I washed }
   lë: { lámë: we left }
-  hap: { hápe: you opened; open it, hápi: he/she opened; open them, hápëm: we opened, hápët: you opened (polite or plural), hápën: they opened }
+  hap: { hápe: you opened; open it, hápi: he/she opened; open them, hápëm: we opened, hápët: you opened (polite or plural), hápën: they opened, hápa: I opened }
   blej: { bléu: he/she bought, bléve: you bought, blémë: we bought }
   fshij: { fshíu: he/she wiped; he/she swept }
-  kërcej: { kërcýem: we danced, kërcýen: they danced }
-  lyej: { lýem: we painted }
+  kërcej: { kërcýem: we danced, kërcýen: they danced, kërcéva: I danced; I jumped }
+  lyej: { lýem: we painted, léva: I painted }
   vizitoj: { vizitúam: we visited }
   bëj: { bë́re: you did; you made, bë́ri: he/she did; he/she made, bë́më: we did; we made, bë́të: you did; you made (polite or plural) }
   kaloj: { kalóve: you spent; you passed, kalúam: we spent; we passed, kalúat: you spent; you passed (polite or plural) }
@@ -394,14 +397,14 @@ forms:
   ftoj: { ftúat: you invited (polite or plural), fton: you invite; he/she invites, ftói: he/she invited }
   iki: { íke: you left }
   ujis: { ujíti: he/she watered, ujítëm: we watered }
-  mbush: { mbúshëm: we filled }
+  mbush: { mbúshëm: we filled, mbúsha: I filled }
   ha: { hë́ngri: he/she ate }
   pushoj: { pushúam: we rested, pushói: he/she rested, pushójmë: we rest }
   dërgoj: { dërgói: he/she sent }
   dëgjoj: { dëgjói: he/she heard; he/she listened, dëgjúat: you heard; you listened (polite or plural) }
   bisedoj: { bisedúan: they chatted }
   zgjoj: { zgjói: he/she woke (someone) }
-  lexoj: { lexói: he/she read }
+  lexoj: { lexói: he/she read, lexóva: I read (in the past) }
   shkruaj: { shkrói: he/she wrote }
   pi: { píve: you drank, pímë: we drank; we drink }
   makinë: { makínën: the car (object) }

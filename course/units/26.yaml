@@ -114,7 +114,7 @@ lessons:
     title: Missing the bus
     words:
       - { id: wptd8c41, sq: zë, sense: catch, en: I catch; I take up (a place), pos: verb, past: zúra, part: zë́në, note: '"Më zuri shiu" is "I got caught in the rain".' }
-      - { id: we21y6jt, sq: mézi, en: barely; with difficulty, pos: adverb, note: '"Mezi pres" is "I can''t wait".' }
+      - { id: we21y6jt, sq: mezí, en: barely; with difficulty, pos: adverb, note: '"Mezi pres" is "I can''t wait".' }
       - { id: wds3iwph, sq: kot, en: for nothing; in vain, pos: adverb }
       - { id: w9cbfm62, sq: shkállë, en: stair; ladder, pos: noun, gender: f, def: shkálla, pl: shkállë, pic: ladder }
       - { id: wwok4pkz, sq: përpára, en: ahead; in front, pos: adverb }
@@ -152,7 +152,7 @@ lessons:
         gap: rashë / ra / ramë
       - id: swfc90e9
         sq: Ata zunë dy vende përpara.
-        en: They took two seats in front.
+        en: They took two seats at the front.
         also:
           - (Ata|Ato) (zunë|morën) dy vende (përpara|para).
           - (Zunë|Morën) dy vende (përpara|para).
@@ -218,7 +218,7 @@ lessons:
     words:
       - { id: w6yv2hgt, sq: prish, en: I spoil; I break (a machine), pos: verb, past: prísha, part: príshur }
       - { id: wpk8z3k7, sq: frigorifér, en: fridge, pos: noun, gender: m, def: frigoriféri, pl: frigoriférë }
-      - { id: wfx2kbyt, sq: mjéshtër, en: craftsman; master, pos: noun, gender: m, def: mjéshtri, pl: mjéshtër, pic: construction-worker }
+      - { id: wfx2kbyt, sq: mjéshtër, en: repairman; craftsman; master, pos: noun, gender: m, def: mjéshtri, pl: mjéshtër, pic: construction-worker }
       - { id: wjpc460y, sq: vrímë, en: hole, pos: noun, gender: f, def: vríma, pl: vríma, pic: hole }
       - { id: wfprysw2, sq: i tmérrshëm, en: terrible, pos: adjective, fem: e tmérrshme }
       - { id: wnnk65ki, sq: shkatërrój, en: I destroy; I ruin, pos: verb, past: shkatërróva, part: shkatërrúar }
@@ -231,13 +231,13 @@ lessons:
           - Kush e ka prishur frigoriferin?
       - id: slq2zxk0
         sq: Thirrëm një mjeshtër, por ai nuk erdhi.
-        en: We called a craftsman, but he didn't come.
+        en: We called a repairman, but he didn't come.
         also:
           - (Ne) thirrëm një (mjeshtër|usta), (por|po) (ai) nuk erdhi.
         gap: erdhi / erdha / erdhe
       - id: smer5l5v
         sq: Mjeshtri hapi një vrimë në dysheme.
-        en: The craftsman made a hole in the floor.
+        en: The repairman made a hole in the floor.
         also:
           - (Mjeshtri|Ustai) (hapi|bëri) një vrimë në dysheme.
       - id: swtib1jf
@@ -254,7 +254,7 @@ lessons:
           - Qeni shkatërroi divanin e ri.
       - id: s8oknn84
         sq: A fole{flas} me mjeshtrin për frigoriferin?
-        en: Did you speak to the craftsman about the fridge?
+        en: Did you speak to the repairman about the fridge?
         also:
           - (A) (fole|folët) me (mjeshtrin|ustain) për frigoriferin?
           - Ti fole me mjeshtrin për frigoriferin?
@@ -346,7 +346,7 @@ story:
       en: But I…
     - who: leo
       sq: Nuk kisha{kam} para{money} për biletën dhe më{me} nxorën jashtë. Erdha në këmbë nga aeroporti!
-      en: I had no money for the ticket and they put me off. I came on foot from the airport!
+      en: I had no money for the ticket and they threw me off. I came on foot from the airport!
     - who: goni
       sq: Leo! Ja portofoli. E{it} le këtu në orën tetë.
       en: Leo! Here's your wallet. You left it here at eight o'clock.
@@ -368,25 +368,29 @@ glosses:
   - { id: wyzudmki, sq: májstor, en: repairman (Kosovo), pos: noun, gender: m, def: májstori }
   - { id: wuq46aef, sq: ustá, en: craftsman; repairman, pos: noun, gender: m, def: ustái }
 forms:
+  humb: { húmba: I lost; I missed }
+  ngatërroj: { ngatërróva: I mixed up }
+  nxitoj: { nxitóva: I hurried }
+  sjell: { sólla: I brought }
   lë: { le: you left, láshë: I left }
   pres: { prit: wait (command) }
   kam: { páti: he/she had, pátëm: we had, kísha: I had, páta: I had }
   qesh: { qéshën: they laughed }
-  dëgjoj: { dëgjúam: we heard; we listened, dëgjó: listen (command) }
-  marr: { móre: you took, móri: he/she took, mórëm: we took, mórët: you took (polite or plural), mórën: they took, móra: I took; I got }
+  dëgjoj: { dëgjúam: we heard; we listened, dëgjó: listen (command), dëgjóva: I heard; I listened }
+  marr: { móre: you took; you phoned, móri: he/she took, mórëm: we took, mórët: you took (polite or plural), mórën: they took, móra: I took; I got; I phoned }
   dal: { dóli: he/she went out; it turned out, dólëm: we went out; we came out, dóla: I went out; I came out }
-  flas: { fóle: you spoke, fóli: he/she spoke, fólëm: we spoke }
+  flas: { fóle: you spoke, fóli: he/she spoke, fólëm: we spoke, fóla: I spoke }
   vij: { érdhi: he/she came, érdhëm: we came, érdhën: they came, érdha: I came }
-  gjej: { gjéte: you found, gjéti: he/she found, gjétëm: we found }
+  gjej: { gjéte: you found, gjéti: he/she found, gjétëm: we found, gjéta: I found }
   vë: { vúre: you put, vúri: he/she put, vúmë: we put }
   them: { the: you said; you told, tha: he/she said; he/she told, thámë: we said; we told, thátë: you said; you told (polite or plural), thánë: they said; they told, tháshë: I said; I told }
   jap: { dhánë: they gave, dháshë: I gave }
   shoh: { pa: he/she saw, páshë: I saw }
   bie: { ra: he/she/it fell; it rang; it struck, ráshë: I fell }
   zë/catch: { zúri: he/she/it caught, zúnë: they caught; they took (a place), zúra: I caught; I took (a place) }
-  nxjerr: { nxóri: he/she took out, nxórën: they took out; they put out }
-  thyej: { théu: he/she broke }
-  derdh: { dérdhi: he/she spilt }
+  nxjerr: { nxóri: he/she took out, nxórën: they took out; they put out, nxóra: I took out }
+  thyej: { théu: he/she broke, théva: I broke }
+  derdh: { dérdhi: he/she spilt, dérdha: I spilt; I poured }
   prish: { príshi: he/she broke; he/she spoilt }
   thërras: { thírrëm: we called }
   shkatërroj: { shkatërrói: he/she destroyed }
@@ -405,7 +409,7 @@ forms:
   rrugë: { rrúgën: the road; the street (object) }
   frigorifer: { frigoriférin: the fridge (object) }
   divan: { divánin: the sofa (object) }
-  mjeshtër: { mjéshtrin: the craftsman (object) }
+  mjeshtër: { mjéshtrin: the repairman (object) }
   pasaportë: { pasapórtat: the passports }
   natë: { nátën: at night; the night (object) }
   rri: { ndénja: I stayed; I sat }

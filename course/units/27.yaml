@@ -55,7 +55,7 @@ lessons:
         sq: Mamaja e{of} Arbenit e{it} njeh pronarin.
         en: Arben's mum knows the owner.
         also:
-          - (Mamaja|Mami|Nëna|E ëma) e Arbenit (e) njeh (pronarin|pronaren).
+          - (Mamaja e|Mami i|Mami e|Nëna e|E ëma e) Arbenit (e) njeh (pronarin|pronaren).
   - id: l3n1m491
     title: The corner of the street
     words:
@@ -121,7 +121,7 @@ lessons:
         en: The neighbour's dog has a long tail.
         also:
           - Qeni i (fqinjit|komshiut|fqinjës) ka (një) bisht të gjatë.
-          - Qeni i (fqinjit|komshiut) e ka bishtin e gjatë.
+          - Qeni i (fqinjit|komshiut) e ka bishtin të gjatë.
         gap: fqinjit / fqinji / fqinjin
       - id: spx7csub
         sq: Foleja e{of} zogut është mbi dritare.
@@ -259,7 +259,7 @@ lessons:
     title: The title of the book
     words:
       - { id: wscge1e6, sq: títull, en: title, pos: noun, gender: m, def: títulli, pl: títuj }
-      - { id: wras1f6o, sq: autór, en: author, pos: noun, gender: m, def: autóri, pl: autórë, pic: writing-hand }
+      - { id: wras1f6o, sq: autór, en: author, pos: noun, gender: m, def: autóri, pl: autórë }
       - { id: wl0xvr4b, sq: fáqe, en: page; cheek, pos: noun, gender: f, def: fáqja, pl: fáqe, pic: page-facing-up }
       - { id: wqkw2w9a, sq: kuptím, en: meaning; sense, pos: noun, gender: m, def: kuptími, pl: kuptíme }
       - { id: wg5vcy9y, sq: shénjë, en: sign; mark, pos: noun, gender: f, def: shénja, pl: shénja }
@@ -353,6 +353,9 @@ story:
       sq: Ja edhe fotografia e{of} Sulltanit. Është macja e{of} fqinjit.
       en: And here's Sultan's photograph. He's the neighbour's cat.
 forms:
+  takoj: { takóva: I met }
+  di: { di: you know; he/she knows }
+  lloj: { llóji: the kind; kind (after çfarë) }
   pëlqej: { pëlqén: it pleases (someone likes it) }
   zgjoj: { zgjon: you wake; he/she wakes (someone) }
   lexoj: { lexó: read (command) }

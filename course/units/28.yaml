@@ -196,9 +196,9 @@ lessons:
         en: Leo blew up fifty balloons.
       - id: s55cy9mx
         sq: Era{name} mendoi një dëshirë dhe u{them} fryu qirinjve.
-        en: Era thought of a wish and blew on the candles.
+        en: Era thought of a wish and blew out the candles.
         also:
-          - Era mendoi një dëshirë (dhe|e) (u fryu qirinjve|i fryu qirinjtë|fryu qirinjtë).
+          - Era mendoi një dëshirë (dhe|e) (u fryu qirinjve|(i) (fryu|fiku) qirinjtë).
         gap: qirinjve / qiriri / qiririn
       - id: sl2lhkli
         sq: I{him} dhashë djalit një tullumbace të kuqe.
@@ -226,10 +226,10 @@ lessons:
     words:
       - { id: wy7estn0, sq: qerás, en: I treat (to a drink or a sweet), pos: verb, past: qerása, part: qerásur }
       - { id: wa6iaxg8, sq: ofrój, en: I offer, pos: verb, past: ofróva, part: ofrúar }
-      - { id: wxflnsxu, sq: cópë, en: piece, pos: noun, gender: f, def: cópa, pl: cópa, pic: shortcake }
+      - { id: wxflnsxu, sq: cópë, en: piece, pos: noun, gender: f, def: cópa, pl: cópa }
       - { id: w7z1ivhl, sq: ndaj, en: I share; I divide, pos: verb, past: ndáva, part: ndárë }
       - { id: w9atj54g, sq: karaméle, en: sweet (in a wrapper), pos: noun, gender: f, def: karamélja, pl: karaméle, pic: candy }
-      - { id: wt3xcd5t, sq: secíli, en: each one, pos: pronoun, note: 'The feminine is "secila".' }
+      - { id: wt3xcd5t, sq: secíli, en: each one, pos: pronoun, note: 'The feminine is "secila". "Nga një" means "one each".' }
     sentences:
       - id: sxn6bxkt
         sq: Sot ju qeras unë!
@@ -377,6 +377,12 @@ glosses:
   - { id: wz7j9jow, sq: balónë, en: kite; balloon (Kosovo), pos: noun, gender: f, def: balóna }
   - { id: w9onws3b, sq: pícë, en: pizza, pos: noun, gender: f, def: píca, pl: píca }
 forms:
+  porosit: { porosíta: I ordered }
+  tregoj: { tregóva: I told; I showed }
+  fut: { fúta: I put in (in the past) }
+  shkruaj: { shkróva: I wrote }
+  orë: { óre: time; hour (after çfarë) }
+  di: { di: you know; he/she knows }
   pëlqej: { pëlqéjnë: they please (someone likes them) }
   dërgoj: { dërgúam: we sent }
   vij: { víjnë: they come }
@@ -426,6 +432,6 @@ forms:
   baba: { babáit: "(of, to) Dad" }
   kushëri: { kushërínjve: "(of, to) the cousins" }
   tullumbace: { tullumbácet: the balloons }
-  dhuroj: { dhurúam: we gave (as a gift) }
+  dhuroj: { dhurúam: we gave (as a gift), dhuróva: I gave (as a gift) }
   dritë: { drítën: the light (object) }
 names: [ Drítën ]

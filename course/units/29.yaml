@@ -301,10 +301,10 @@ lessons:
         gap: nesh / ne / na
       - id: smhvf6jj
         sq: Sipas teje, a janë të mira kushtet?
-        en: According to you, are the conditions good?
+        en: In your opinion, are the conditions good?
         also:
-          - Sipas (teje|jush), (a) janë të mira kushtet?
-          - Sipas (teje|jush), (kushtet janë|a janë kushtet) të mira?
+          - Sipas (teje|jush|mendimit tënd|mendimit tuaj), (a) janë të mira kushtet?
+          - Sipas (teje|jush|mendimit tënd|mendimit tuaj), (kushtet janë|a janë kushtet) të mira?
         gap: teje / ti / ty
       - id: sde5q98h
         sq: Kontratën do ta marrim prej agjencisë.
@@ -365,9 +365,9 @@ forms:
   rregulloj: { rregullójë: (that) he/she fixes }
   kërkoj: { kërkójmë: we look for }
   zgjedh: { zgjódhi: he/she chose }
-  përdor: { përdórni: you use (polite or plural) }
+  përdor: { përdórni: you use; use! (polite or plural) }
   përfshij: { përfshín: it includes; you include }
-  rri: { rríjë: (that) he/she stays }
+  rri: { rríjë: (that) he/she stays, rri: you stay; he/she stays; stay! }
   javë: { jávës: "(of, to) the week" }
   dhomë: { dhómës: "(of, to) the room" }
   pemë: { pémëve: "(of, to) the trees" }

@@ -7,7 +7,7 @@ lessons:
   - id: l5yz914h
     title: Waking up
     words:
-      - { id: wtagpe0d, sq: zgjóhem, en: I wake up, pos: verb, past: u zgjóva, part: zgjúar, pic: yawning-face }
+      - { id: wtagpe0d, sq: zgjóhem, en: I wake up, pos: verb, past: u zgjóva, part: zgjúar }
       - { id: wxqqzi3x, sq: ngríhem, en: I get up, pos: verb, past: u ngríta, part: ngrítur, also: [ çohem ] }
       - { id: wau4q90r, sq: çóhem, en: I stand up; I get out of bed, pos: verb, past: u çóva, part: çúar, also: [ ngrihem ] }
       - { id: wp0qj7ro, sq: zíle, en: bell; alarm, pos: noun, gender: f, def: zílja, pl: zíle, pic: bell }
@@ -368,6 +368,8 @@ story:
 glosses:
   - { id: w24v1s71, sq: diskutím, en: discussion, pos: noun, gender: m, def: diskutími, pl: diskutíme }
 forms:
+  bie: { bíe: it falls; it rings }
+  orë: { óre: of an hour; time (after çfarë) }
   zgjohem: { zgjóhesh: you wake up, zgjóhet: he/she wakes up, zgjóhemi: we wake up, zgjóheni: you wake up (polite or plural), zgjóhen: they wake up, zgjóhu: wake up (command) }
   vishem: { víshesh: you get dressed, víshet: he/she gets dressed, víshemi: we get dressed, vísheni: you get dressed (polite or plural), víshen: they get dressed }
   takohem: { takóhemi: we meet }
