@@ -55,7 +55,7 @@ lessons:
     title: "Are you Albanian?"
     words:
       - { id: wvk7z931, sq: nuk, en: not, pos: particle, note: It stands straight before the verb. }
-      - { id: wnsg7p30, sq: a, en: "(opens a yes-or-no question); or", pos: particle, pic: red-question-mark, note: "It can be left out: your voice then asks the question." }
+      - { id: wnsg7p30, sq: a, en: "(opens a yes-or-no question); or", pos: particle, note: "It can be left out: your voice then asks the question." }
       - { id: wx2vfia9, sq: shqiptár, en: Albanian, pos: adjective, fem: shqiptáre, note: 'For people and things. The language is "shqip".' }
       - { id: wuxhychm, sq: angléz, en: English, pos: adjective, fem: angléze }
       - { id: w5uf3l5z, sq: amerikán, en: American, pos: adjective, fem: amerikáne }
@@ -281,6 +281,7 @@ story:
       sq: Ti? Turist? Ti je mik! Hajde!
       en: You? A tourist? You're a friend! Come on in!
 forms:
+  nga: { nga: from; where from; by; towards }
   jam: { ë́shtë: he/she/it is, jémi: we are, jéni: you are (polite or plural), jánë: they are }
   shqiptar: { shqiptárë: Albanians; Albanian (masculine plural) }
 names: [ Vlóra, Tiránë, Tirána, Brónksi, Míra, Béni, Tóni ]

@@ -66,12 +66,12 @@ lessons:
       - { id: wz5t0iub, sq: të lútem, en: please (informal), pos: phrase }
     sentences:
       - id: suclgw9t
-        sq: Me sheqer apo pa sheqer?
+        sq: Me sheqer apo pa{pa} sheqer?
         en: With sugar or without sugar?
         also:
           - Me apo pa sheqer?
       - id: s2gp0qxv
-        sq: Pa qumësht, të lutem.
+        sq: Pa{pa} qumësht, të lutem.
         en: Without milk, please. (informal)
         also:
           - Të lutem, pa qumësht.
@@ -127,7 +127,7 @@ lessons:
           - (Ne) jemi katër (veta|vetë), jo pesë.
           - Ne jemi katër, jo pesë.
       - id: sxi4m49e
-        sq: Ja, dy kafe{coffee} pa sheqer.
+        sq: Ja, dy kafe{coffee} pa{pa} sheqer.
         en: Here you are, two coffees without sugar.
         also:
           - (Urdhëro|Urdhëroni), dy kafe pa sheqer.
@@ -263,7 +263,7 @@ story:
       sq: Shumë mirë! Por çfarë është?
       en: Very good! But what is it?
     - who: goni
-      sq: Çaj me qumësht, pa çaj. Me kafe{coffee}.
+      sq: Çaj me qumësht, pa{pa} çaj. Me kafe{coffee}.
       en: Tea with milk, without the tea. With coffee.
     - who: ema
       sq: Goni! Edhe një, të lutem.

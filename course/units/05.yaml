@@ -204,7 +204,8 @@ lessons:
         sq: Edhe njëqind!
         en: A hundred more! (the birthday wish)
         also:
-          - (U bëfsh) (edhe) njëqind vjeç!
+          - U bëfsh (edhe) njëqind (vjeç)!
+          - Edhe njëqind (vjeç|vjet)!
       - id: s7he3we4
         sq: Gjyshi është tetëdhjetë e{and} dy vjeç.
         en: Grandpa is eighty-two years old.

@@ -73,8 +73,6 @@ lessons:
       - id: sggho7go
         sq: Arbeni është arkitekt.
         en: Arben is an architect.
-        also:
-          - Arbeni është një arkitekt.
       - id: s92oq816
         sq: Je student apo mjek?
         en: Are you a student or a doctor? (informal)
@@ -252,10 +250,10 @@ story:
       sq: Po{yes}, faleminderit.
       en: Yes, thank you.
     - who: goni
-      sq: Mendoj se nuk kupton asgjë. A punon pa para{money}?
+      sq: Mendoj se nuk kupton asgjë. A punon pa{pa} para{money}?
       en: I don't think you understand anything. Will you work for no money?
     - who: leo
-      sq: Pa para{money}? Jo, zotëri! Kush punon pa para{money}? Unë jo!
+      sq: Pa{pa} para{money}? Jo, zotëri! Kush punon pa{pa} para{money}? Unë jo!
       en: For no money? No, sir! Who works for no money? Not me!
     - who: goni
       sq: Ja, tani flet shqip!

@@ -269,6 +269,7 @@ story:
       sq: Si? Unë nuk kam çelës.
       en: How? I don't have a key.
 forms:
+  punoj: { punón: you work; he/she/it works }
   dhomë: { dhóma: the room; rooms }
   dritë: { dríta: the light; lights; electricity }
   njeri: { njérëz: people }

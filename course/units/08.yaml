@@ -56,7 +56,7 @@ lessons:
   - id: lkqwupz6
     title: Half a kilo
     words:
-      - { id: wpw5o89a, sq: kilográm, en: kilo; kilogram, pos: noun, gender: m, def: kilográmi, pl: kilográmë, pic: balance-scale, note: 'At the stall most people say "kile".', also: [ kile ] }
+      - { id: wpw5o89a, sq: kilográm, en: kilo; kilogram, pos: noun, gender: m, def: kilográmi, pl: kilográmë, note: 'At the stall most people say "kile".', also: [ kile ] }
       - { id: w7a96nh1, sq: gjýsmë, en: half, pos: noun, gender: f, def: gjýsma, pl: gjýsma }
       - { id: wgjwzfa4, sq: djáthë, en: cheese, pos: noun, gender: m, def: djáthi, pl: djáthëra, pic: cheese-wedge }
       - { id: wm6ufs9x, sq: búkë, en: bread; loaf, pos: noun, gender: f, def: búka, pl: búkë, pic: bread, note: 'Also a meal of any kind: "ha bukë" is "I have a meal".' }
@@ -279,6 +279,7 @@ story:
       sq: Dakord. Por vetëm për sot.
       en: Agreed. But just for today.
 forms:
+  ulli: { ullínj: olives; olive trees }
   kilogram: { kíle: kilo; kilos (informal), kilográmi: the kilo; per kilo; of a kilo }
   kushtoj: { kushtón: it costs, kushtójnë: they cost }
   shes: { shet: you sell; he/she sells, shísni: you sell (polite or plural) }

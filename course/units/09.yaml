@@ -39,7 +39,7 @@ lessons:
           - Kur (do të) (shihemi|takohemi) (përsëri|prapë|sërish)?
         gap: Kur / Ku / Kush
       - id: shkn5euq
-        sq: Gjashtë pa një çerek? Shumë herët!
+        sq: Gjashtë pa{pa} një çerek? Shumë herët!
         en: A quarter to six? Too early!
         also:
           - Gjashtë pa (një) çerek? (Shumë|Tepër) herët!
@@ -203,7 +203,7 @@ lessons:
       - { id: w7ygqf7u, sq: déri, en: until; as far as, pos: preposition }
       - { id: wcu060b4, sq: kóhë, en: time; weather, pos: noun, gender: f, def: kóha, pl: kóhë, pic: hourglass-not-done }
       - { id: w91ql1z9, sq: film, en: film, pos: noun, gender: m, def: fílmi, pl: fílma, pic: clapper-board }
-      - { id: we0q7dd5, sq: mësím, en: lesson, pos: noun, gender: m, def: mësími, pl: mësíme, pic: teacher }
+      - { id: we0q7dd5, sq: mësím, en: lesson, pos: noun, gender: m, def: mësími, pl: mësíme }
     sentences:
       - id: sd11e6hd
         sq: Kur fillon filmi?
@@ -273,7 +273,7 @@ story:
       sq: "Një pyetje: a dini sa është ora?"
       en: "One question: do you know what time it is?"
     - who: ema
-      sq: Shtatë pa dhjetë. Pse?
+      sq: Shtatë pa{pa} dhjetë. Pse?
       en: Ten to seven. Why?
     - who: goni
       sq: Sepse keni dy orë këtu. Janë gjashtë kafe{coffee}.
@@ -285,6 +285,7 @@ story:
       sq: Po{yes}, Leo. Këtu.
       en: Yes, Leo. Here.
 forms:
+  shihemi: { shíhemi: see you; we see each other }
   orë: { órën: the hour; o'clock (object), óre: of an hour }
   ditë: { díte: (of a) day }
   e hënë: { të hë́nën: on Monday }

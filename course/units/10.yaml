@@ -188,7 +188,7 @@ lessons:
         also:
           - (Unë) mësoj dhjetë fjalë, (dhe) harroj nëntë.
       - id: ste70wg9
-        sq: Era{name} shkruan pa gabime.
+        sq: Era{name} shkruan pa{pa} gabime.
         en: Era writes without mistakes.
         gap: shkruan / shkruaj / shkruani
   - id: llq4dmaz
@@ -285,12 +285,12 @@ story:
       en: I understand perfectly. Sometimes, in the evening, I drink a tea.
 forms:
   ha: { hámë: we eat, háni: you eat (polite or plural), hánë: they eat }
-  pi: { pímë: we drink, píni: you drink (polite or plural), pínë: they drink }
+  pi: { pi: I drink; you drink; he/she drinks, pímë: we drink, píni: you drink (polite or plural), pínë: they drink }
   bëj: { bën: you do; he/she/it does (also makes), bë́jmë: we do; we make, bë́ni: you do; you make (polite or plural), bë́jnë: they do; they make }
   fle: { flémë: we sleep, flíni: you sleep (polite or plural), flénë: they sleep }
   iki: { íkën: you leave; he/she leaves; they left, íkim: we leave; let's go }
   eci: { écën: you walk; he/she walks, écim: we walk }
-  hap: { hápim: we open, hápni: you open; open! (polite or plural), hápin: they open }
+  hap: { hap: I open; you open; he/she opens; open!, hápim: we open, hápni: you open; open! (polite or plural), hápin: they open }
   mbyll: { mbýllim: we close, mbýllni: you close; close! (polite or plural) }
   gatuaj: { gatúan: you cook; he/she cooks }
   pastroj: { pastrón: you clean; he/she cleans, pastrójmë: we clean }

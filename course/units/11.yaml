@@ -11,7 +11,7 @@ lessons:
       - { id: wnbnpxfk, sq: kameriér, en: waiter, pos: noun, gender: m, def: kameriéri, pl: kameriérë }
       - { id: wwny47zl, sq: mený, en: menu, pos: noun, gender: f, def: menýja, pl: mený, also: [ menu ] }
       - { id: wllhlgnz, sq: marr, en: I take; I get, pos: verb, past: móra, part: márrë, note: 'For ordering, like "I''ll have". Also "I phone".' }
-      - { id: wazso3vq, sq: më fálni, en: excuse me; sorry (polite), pos: phrase, pic: person-raising-hand }
+      - { id: wazso3vq, sq: më fálni, en: excuse me; sorry (polite), pos: phrase }
       - { id: wcuxjcck, sq: dëshirój, en: I would like; I wish, pos: verb, past: dëshiróva, part: dëshirúar }
     sentences:
       - id: sgk1vh6h
@@ -96,11 +96,12 @@ lessons:
         also:
           - (Unë) nuk ha mish, (por|po) (ha peshk|peshk ha).
       - id: stjnxzg4
-        sq: Kush do{dua} supën?
-        en: Who wants the soup?
+        sq: Doni supën apo sallatën?
+        en: Do you want the soup or the salad? (polite)
         also:
-          - Kush e do supën?
-          - Supën kush e do?
+          - (Ju|A) (doni|dëshironi) supën apo sallatën?
+          - Dëshironi supën apo sallatën?
+          - Supën (doni|dëshironi) apo sallatën?
   - id: lse63vxv
     title: I'm starving
     words:
@@ -233,10 +234,11 @@ lessons:
           - (Ne) (e) (porosisim|porositim) ushqimin (dhe|e) paguajmë menjëherë.
         gap: ushqimin / ushqimi / ushqimit
       - id: sv0ep07s
-        sq: Kush paguan faturën, ti apo unë?
-        en: Who's paying the bill, you or me? (informal)
+        sq: Leo kërkon faturën, por paguan Arbeni.
+        en: Leo asks for the bill, but Arben pays.
         also:
-          - Kush (e) paguan (faturën|llogarinë), (ti apo unë|unë apo ti)?
+          - Leo (e) kërkon (faturën|llogarinë), (por|po) (e) paguan Arbeni.
+          - Leo (e) kërkon (faturën|llogarinë), (por|po) Arbeni (e) paguan.
         gap: faturën / fatura / faturës
 story:
   title: The bill
@@ -279,6 +281,7 @@ story:
       sq: Ju bëftë mirë. Përsëri.
       en: Enjoy your meal. Again.
 forms:
+  sjell: { sjell: I bring; you bring; he/she brings }
   dëshiroj: { dëshiróni: you would like (polite or plural) }
   meny: { menýnë: the menu (object) }
   kamerier: { kameriérin: the waiter (object) }
@@ -287,7 +290,7 @@ forms:
   mish: { míshin: the meat (object) }
   supë: { súpën: the soup (object) }
   sallatë: { sallátën: the salad (object) }
-  porosit: { porosísim: we order }
+  porosit: { porosít: I order; you order; he/she orders, porosísim: we order }
   pulë: { púlën: the chicken (object) }
   mace: { mácen: the cat (object) }
   bukë: { búkën: the bread (object) }

@@ -57,7 +57,7 @@ lessons:
     title: "Do you know him?"
     words:
       - { id: w9cvs4m8, sq: i ri, en: young; new, pos: adjective, fem: e re }
-      - { id: wcju07yd, sq: i vjétër, en: old (not new), pos: adjective, fem: e vjétër, pic: amphora, note: For things and old friends. It is rude about a person's age. }
+      - { id: wcju07yd, sq: i vjétër, en: old (not new), pos: adjective, fem: e vjétër, note: For things and old friends. It is rude about a person's age. }
       - { id: wirdsfo5, sq: i gjátë, en: tall; long, pos: adjective, fem: e gjátë, pic: giraffe }
       - { id: w3ufjk02, sq: i shkúrtër, en: short, pos: adjective, fem: e shkúrtër }
       - { id: wv1yckqu, sq: dúkem, en: I look; I seem, pos: verb, past: u dúka, part: dúkur }
@@ -120,7 +120,7 @@ lessons:
         sq: Gjyshja ka flokë të bardhë.
         en: Grandma has white hair.
         also:
-          - Gjyshja i ka flokët (e|të) bardhë.
+          - Gjyshja i ka flokët të bardhë.
           - Gjyshja ka flokë të bardha.
         gap: të / i / së
       - id: sfs63yku
@@ -128,7 +128,7 @@ lessons:
         en: Arben has a black beard.
         also:
           - Arbeni ka një mjekër të zezë.
-          - Arbeni e ka mjekrën (e|të) zezë.
+          - Arbeni e ka mjekrën të zezë.
         gap: zezë / zi / zinj
       - id: smxaau85
         sq: Nuk harroj kurrë një fytyrë.
@@ -146,7 +146,7 @@ lessons:
         sq: Vlora ka flokë të gjatë.
         en: Vlora has long hair.
         also:
-          - Vlora i ka flokët (e|të) gjatë.
+          - Vlora i ka flokët të gjatë.
           - Vlora ka flokë të gjata.
   - id: l9hr6m41
     title: Tired but happy
@@ -260,7 +260,7 @@ story:
       sq: Vërtet? Si është ai?
       en: Really? What is he like?
     - who: vlora
-      sq: I bukur, i qetë, pa flokë fare. Ja fotoja.
+      sq: I bukur, i qetë, pa{pa} flokë fare. Ja fotoja.
       en: Handsome, quiet, with no hair at all. Here's the photo.
     - who: leo
       sq: Kjo foto është shumë e vjetër. Ky jam unë!
