@@ -1,10 +1,7 @@
 // What a learner types, declared once for the app's forms and the server.
 // Not exported from the index, which keeps zod out of the app's first load.
 import * as z from 'zod/mini';
-
-export const SIGN_IN_CODE_LENGTH = 6;
-export const INVITE_CODE_LENGTH = 8;
-export const DISPLAY_NAME_MAX_LENGTH = 30;
+import { DISPLAY_NAME_MAX_LENGTH, INVITE_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from './lengths.js';
 
 const BAD_EMAIL = 'Enter an e-mail address like ana@example.com.';
 const BAD_CODE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`;

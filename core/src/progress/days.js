@@ -8,8 +8,11 @@ export const QUEST_LEKE = 10;
 
 export function lekeForMark(mark) {
   if (mark === 'plan') return PLAN_LEKE;
-  return QUEST_MARKS.includes(mark) ? QUEST_LEKE : 0;
+  return mark === 'friendQuest' || QUEST_MARKS.includes(mark) ? QUEST_LEKE : 0;
 }
+
+/** The changes that pay for a week's friend quest: a mark on its Monday, so it is paid once. */
+export const friendQuestReward = (week) => ({ [`day/${week}`]: ['friendQuest'] });
 
 /** One month's totals. `leke` is what was earned, less what was spent on freezes. */
 export const monthSummary = remembered((bucket) => {

@@ -5,7 +5,7 @@ export const DAILY_GOALS = [10, 20, 30, 50];
 export const SLOTS = ['head', 'neck', 'icon'];
 
 export const QUEST_MARKS = ['quest1', 'quest2', 'quest3'];
-export const DAY_MARKS = ['frozen', 'met', 'plan', ...QUEST_MARKS];
+export const DAY_MARKS = ['friendQuest', 'frozen', 'met', 'plan', ...QUEST_MARKS];
 
 /** What an `earned` record counts. */
 export const TALLIES = [

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { INVITE_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@fole/core/src/account/inputs.js';
+import { INVITE_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@fole/core';
 
 // No 0, 1 or L, which are misread, and no vowels, which spell words.
 const INVITE_ALPHABET = 'BCDFGHJKMNPQRSTVWXZ23456789';
