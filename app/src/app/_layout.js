@@ -2,7 +2,9 @@ import { AppIconKeeper } from '../features/settings/components/AppIconKeeper';
 import { AppFrame } from '../features/shell/components/AppFrame';
 import { RootStack } from '../features/shell/components/RootStack';
 import { AppCrashScreen, CrashScreen } from '../features/shell/screens/CrashScreen';
+import { CourseKeeper } from '../shared/course/CourseKeeper';
 import { ReminderKeeper } from '../shared/reminders/ReminderKeeper';
+import { SyncKeeper } from '../shared/sync/SyncKeeper';
 import { WordSheetProvider } from '../shared/words/WordSheetProvider';
 
 export const ErrorBoundary = AppCrashScreen;
@@ -15,6 +17,8 @@ export default function RootLayout() {
         <RootStack />
       </WordSheetProvider>
       <ReminderKeeper />
+      <SyncKeeper />
+      <CourseKeeper />
       <AppIconKeeper />
     </AppFrame>
   );

@@ -1,10 +1,7 @@
-import { HOUR, MINUTE } from '@fole/core';
+import { timeLeft } from './timeLeft';
 
 /** When the next heart comes, as a sentence. */
 export function describeRefill({ count, max, nextAt }, now) {
   if (count >= max) return 'Your hearts are full.';
-  const wait = Math.max(1, Math.ceil((nextAt - now) / MINUTE)) * MINUTE;
-  const [hours, minutes] = [Math.floor(wait / HOUR), (wait % HOUR) / MINUTE];
-  const time = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
-  return `Your next heart comes in ${time}.`;
+  return `Your next heart comes in ${timeLeft(nextAt - now)}.`;
 }

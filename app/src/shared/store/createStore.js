@@ -1,10 +1,18 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { courseSlice } from '../course/courseSlice';
+import { syncSlice } from '../sync/syncSlice';
 import { slicesLoaded } from './actions';
 import { DEVICE_SLICES } from './deviceSlices';
 import { progressReducer } from './slices/progress';
 import { runtimeSlice } from './slices/runtime';
 
-const slices = combineSlices(runtimeSlice, { progress: progressReducer }, ...DEVICE_SLICES);
+const slices = combineSlices(
+  runtimeSlice,
+  syncSlice,
+  courseSlice,
+  { progress: progressReducer },
+  ...DEVICE_SLICES,
+);
 
 const reducer = (state, action) =>
   slicesLoaded.match(action) ? { ...state, ...action.payload } : slices(state, action);

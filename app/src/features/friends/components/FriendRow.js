@@ -1,0 +1,78 @@
+import { utcDate } from '@fole/core';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../shared/components/Button';
+import { Icon } from '../../../shared/components/Icon';
+import { Row } from '../../../shared/components/Row';
+import { Stack } from '../../../shared/components/Stack';
+import { Tappable } from '../../../shared/components/Tappable';
+import { Text } from '../../../shared/components/Text';
+import { haptics } from '../../../shared/haptics';
+import { useNow } from '../../../shared/store';
+import { queueFriendAction } from '../../../shared/sync/friendsSlice';
+import { radius, space } from '../../../shared/theme';
+import { dayCount } from '../services/timeWords';
+import { Avatar } from './Avatar';
+
+const Figure = ({ icon, color, children }) => (
+  <Row gap={3}>
+    <Icon name={icon} color={color} size={14} />
+    <Text variant="small">{children}</Text>
+  </Row>
+);
+
+export function FriendRow({ friend, onOpen }) {
+  const dispatch = useDispatch();
+  const { userId, displayName: name, streak, sharedStreak } = friend;
+  const isCheered = friend.cheeredOn === utcDate(useNow());
+
+  function cheer() {
+    haptics.right();
+    dispatch(queueFriendAction({ kind: 'bravo', userId, name }));
+  }
+
+  return (
+    <Row>
+      <Tappable
+        once
+        aria-label={`${name}, streak ${dayCount(streak)}, ${sharedStreak} together`}
+        onPress={onOpen}
+        style={styles.person}
+      >
+        <Avatar person={friend} />
+        <Stack grow gap={0}>
+          <Text variant="subheading" numberOfLines={1}>
+            {name}
+          </Text>
+          <Row wrap style={styles.figures}>
+            <Figure icon="flame" color={streak > 0 ? 'flame' : 'outline'}>
+              {dayCount(streak)}
+            </Figure>
+            {sharedStreak > 0 && <Figure icon="people">{sharedStreak} together</Figure>}
+          </Row>
+        </Stack>
+      </Tappable>
+      <Button
+        compact
+        title={isCheered ? 'Sent' : 'Bravo!'}
+        aria-label={isCheered ? `Bravo sent to ${name}` : `Send a Bravo to ${name}`}
+        disabled={isCheered}
+        onPress={cheer}
+        style={styles.bravo}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+  },
+  figures: { rowGap: 0 },
+  bravo: { minWidth: 80 },
+});

@@ -1,0 +1,58 @@
+import { QUEST_LEKE } from '@fole/core';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Row } from '../../../shared/components/Row';
+import { Text } from '../../../shared/components/Text';
+import { queueFriendAction } from '../../../shared/sync/friendsSlice';
+import { CardTitle } from './CardTitle';
+
+function noteOn({ joined, completed }, hasCompany) {
+  if (completed) return `Done! You earned ${QUEST_LEKE} lekë.`;
+  if (joined && !hasCompany) return 'You’re in. Now a friend needs to join.';
+  return `Pool this week’s XP for ${QUEST_LEKE} lekë.`;
+}
+
+export function QuestCard({ quest, userId }) {
+  const dispatch = useDispatch();
+  const { joined, completed, members, progressXp, targetXp } = quest;
+  const others = members
+    .filter((member) => member.userId !== userId)
+    .map(({ displayName }) => displayName);
+  const team = joined ? ['You', ...others] : others;
+
+  return (
+    <Card gap={12}>
+      <CardTitle
+        icon={completed ? 'checkmark-done' : 'compass'}
+        title="Friend quest"
+        note={noteOn(quest, others.length > 0)}
+      />
+      {team.length > 0 && (
+        <>
+          <ProgressBar
+            value={progressXp / targetXp}
+            label="Friend quest"
+            color={completed ? 'gold' : 'progress'}
+          />
+          <Row align="flex-start">
+            <Text variant="small" style={{ flex: 1 }}>
+              {team.join(', ')}
+            </Text>
+            <Text variant="label">
+              {progressXp} of {targetXp} XP
+            </Text>
+          </Row>
+        </>
+      )}
+      {!joined && (
+        <Button
+          compact
+          title="Join the quest"
+          onPress={() => dispatch(queueFriendAction({ kind: 'joinQuest' }))}
+        />
+      )}
+    </Card>
+  );
+}

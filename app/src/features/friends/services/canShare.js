@@ -1,0 +1,2 @@
+/** Every phone has a share sheet. */
+export const canShare = true;
