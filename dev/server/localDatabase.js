@@ -45,5 +45,13 @@ export async function devDatabaseUrl() {
 export async function createScratchDatabase() {
   const name = `fole_test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
-  return { url: addressOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    url: addressOf(name),
+    async drop() {
+      // WITH (FORCE) would also try to end autovacuum, which an ordinary user may not do.
+      await administer(`select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = '${name}' and usename = current_user`);
+      await administer(`drop database ${name}`);
+    },
+  };
 }

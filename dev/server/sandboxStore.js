@@ -6,8 +6,8 @@ const GRACE_DAYS = 16;
 const DAYS_IN = { month: 30, year: 365 };
 
 const PLANS = [
-  { id: 'yearly', period: 'year', price: '$59.99', pricePerMonth: '$5.00', freeDays: FREE_DAYS },
-  { id: 'monthly', period: 'month', price: '$9.99', freeDays: FREE_DAYS },
+  { id: 'yearly', period: 'year', price: '$59.99', pricePerMonth: '$5.00', freeWeek: true },
+  { id: 'monthly', period: 'month', price: '$9.99', freeWeek: true },
 ];
 
 function standing(state, planId, now) {

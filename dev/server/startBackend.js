@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { createLogger } from '@fole/server/src/config/logger.js';
 import { readSettings } from '@fole/server/src/config/settings.js';
 import { startServer } from '@fole/server/src/startServer.js';
@@ -8,6 +9,12 @@ import { openSandboxStore } from './sandboxStore.js';
 import { createStoreApp } from './storeApp.js';
 
 const LOOPBACK = '127.0.0.1';
+
+// The bundler serves the app, and asks this server for the paid files of the packs it bundled.
+const FOLDERS = {
+  websiteDir: null,
+  packsDir: path.resolve(import.meta.dirname, '../../app/packs'),
+};
 
 /**
  * The server's dev entry: the real server, handed a mail catcher and the sandbox store.
@@ -45,7 +52,14 @@ export async function startBackend({
     };
     const server = await open(
       startServer({
-        settings: { ...readSettings(env), host, port: ports.api, allowedOrigins: '*', ...settings },
+        settings: {
+          ...readSettings(env),
+          ...FOLDERS,
+          host,
+          port: ports.api,
+          allowedOrigins: '*',
+          ...settings,
+        },
         purchaseVerifier: store,
         logger,
         clock,
