@@ -59,12 +59,12 @@ lessons:
   - id: lxrxclxn
     title: Thicker and softer
     words:
-      - { id: wen8dy41, sq: i rë́ndë, en: heavy, pos: adjective, fem: e rë́ndë, pic: person-lifting-weights, note: 'Of an illness, "serious".' }
+      - { id: wen8dy41, sq: i rë́ndë, en: heavy, pos: adjective, fem: e rë́ndë, note: 'Of an illness, "serious".' }
       - { id: w29u8pgk, sq: i gjérë, en: wide, pos: adjective, fem: e gjérë }
       - { id: wj3rial6, sq: i hóllë, en: thin (of things), pos: adjective, fem: e hóllë }
       - { id: wu02ijwm, sq: i tráshë, en: thick, pos: adjective, fem: e tráshë }
       - { id: wfkbj797, sq: i bútë, en: soft; mild, pos: adjective, fem: e bútë }
-      - { id: wyhxwiz1, sq: páksa, en: slightly, pos: adverb, also: [ pak ] }
+      - { id: wyhxwiz1, sq: paksá, en: slightly, pos: adverb, also: [ pak ] }
     sentences:
       - id: sz0vka3p
         sq: Kjo valixhe është më{more} e rëndë se ajo.
@@ -90,6 +90,7 @@ lessons:
         also:
           - Për (verën|verë) (unë) dua diçka më të hollë.
           - (Unë) dua diçka më të hollë për (verën|verë).
+          - Për (verën|verë) dua një gjë më të hollë.
       - id: si3yni98
         sq: Divani është më{more} i gjerë se dera!
         en: The sofa is wider than the door!
@@ -110,9 +111,9 @@ lessons:
     title: In the sales
     words:
       - { id: wnqfzkud, sq: úlje, en: discount, pos: noun, gender: f, def: úlja, pl: úlje, also: [ zbritje ] }
-      - { id: w9ybpgam, sq: ofértë, en: offer, pos: noun, gender: f, def: oférta, pl: oférta, pic: label }
+      - { id: w9ybpgam, sq: ofértë, en: offer, pos: noun, gender: f, def: oférta, pl: oférta }
       - { id: w68cf4o9, sq: fálas, en: free of charge, pos: adverb }
-      - { id: w5him0ui, sq: kurséj, en: I save (money or time), pos: verb, past: kurséva, part: kursýer, pic: money-bag }
+      - { id: w5him0ui, sq: kurséj, en: I save (money or time), pos: verb, past: kurséva, part: kursýer }
       - { id: w3pf9rqw, sq: shpenzój, en: I spend (money), pos: verb, past: shpenzóva, part: shpenzúar, pic: money-with-wings }
       - { id: whgq3cfd, sq: dollár, en: dollar, pos: noun, gender: m, def: dollári, pl: dollárë, pic: dollar-banknote }
     sentences:
@@ -356,6 +357,10 @@ story:
 glosses:
   - { id: wgcpv6wf, sq: dominó, en: dominoes, pos: noun, gender: f, def: dominója }
 forms:
+  edhe: { edhé: "even" }
+  tepër: { tépër: "more (after më)" }
+  pak: { pak: "less (after më)" }
+  sa: { sa: "as (in comparisons)" }
   lë: { líni: you leave; you let; leave (polite or plural) }
   luaj: { lúash: (that) you play }
   paguaj: { pagúash: (that) you pay }

@@ -121,7 +121,7 @@ lessons:
       - { id: wxucxzlf, sq: húdhër, en: garlic, pos: noun, gender: f, def: húdhra, pl: húdhra, pic: garlic }
       - { id: wm8zrzf7, sq: spec, en: pepper (vegetable), pos: noun, gender: m, def: spéci, pl: spéca, pic: bell-pepper }
       - { id: w266b0yn, sq: qërój, en: I peel, pos: verb, past: qëróva, part: qërúar }
-      - { id: wcksz1sl, sq: grij, en: I chop; I mince, pos: verb, past: gríva, part: grírë, pic: kitchen-knife }
+      - { id: wcksz1sl, sq: grij, en: I chop; I mince, pos: verb, past: gríva, part: grírë }
       - { id: wym3g1cn, sq: fasúle, en: bean, pos: noun, gender: f, def: fasúlja, pl: fasúle, pic: beans }
     sentences:
       - id: szhcpkn2
@@ -284,7 +284,7 @@ lessons:
         sq: Provoje gjellën dhe më{me} thuaj si është.
         en: Taste the stew and tell me how it is.
         also:
-          - (Provoje|Provo) gjellën (dhe|e) (më thuaj|thuajmë|më trego) si është.
+          - (Provoje|Provo) gjellën (dhe|e) (më thuaj|thuamë|thuajmë|më trego) si është.
           - (Provojeni|Provoni) gjellën (dhe|e) më (thoni|tregoni) si është.
         gap: Provoje / Provoji / Provova
       - id: s3e3ld3y

@@ -61,7 +61,7 @@ lessons:
     words:
       - { id: wq79p0nr, sq: i húaj, en: foreign, pos: adjective, fem: e húaj, note: 'Also a noun: "a foreigner" or "a stranger".' }
       - { id: wffc9mtj, sq: shtet, en: state; country, pos: noun, gender: m, def: shtéti, pl: shtéte }
-      - { id: ws3lyvqs, sq: jáshtë shtétit, en: abroad, pos: phrase, pic: passport-control }
+      - { id: ws3lyvqs, sq: jáshtë shtétit, en: abroad, pos: phrase }
       - { id: wu9d01og, sq: fluturój, en: I fly, pos: verb, past: fluturóva, part: fluturúar, pic: airplane-departure }
       - { id: w1mmcba0, sq: kultúrë, en: culture, pos: noun, gender: f, def: kultúra, pl: kultúra }
       - { id: w29j5en2, sq: milión, en: million, pos: number }
@@ -113,7 +113,7 @@ lessons:
     title: Sights to see
     words:
       - { id: wb7ozvjw, sq: i fámshëm, en: famous, pos: adjective, fem: e fámshme }
-      - { id: wodozr7d, sq: i láshtë, en: ancient, pos: adjective, fem: e láshtë, pic: amphora }
+      - { id: wodozr7d, sq: i láshtë, en: ancient, pos: adjective, fem: e láshtë }
       - { id: w5y77ncj, sq: shpéllë, en: cave, pos: noun, gender: f, def: shpélla, pl: shpélla }
       - { id: witeseez, sq: bunkér, en: bunker, pos: noun, gender: m, def: bunkéri, pl: bunkérë }
       - { id: wgf6ar1o, sq: mrekullí, en: wonder; miracle, pos: noun, gender: f, def: mrekullía, pl: mrekullí, note: 'On its own, "Wonderful!"' }
@@ -151,7 +151,7 @@ lessons:
         gap: ngrënë / hëngrëm / hamë
       - id: sv089y56
         sq: Në shpellë kanë gjetur enë të lashta.
-        en: They have found ancient dishes in the cave.
+        en: They have found ancient pots in the cave.
         also:
           - (Ata|Ato) kanë gjetur enë të lashta në shpellë.
           - Kanë gjetur enë të lashta në shpellë.
@@ -160,6 +160,7 @@ lessons:
         en: Why are the bunkers so famous?
         also:
           - (Pse|Përse) (bunkerët janë|janë bunkerët) kaq të famshëm?
+          - Përse janë kaq të famshëm bunkerët?
   - id: leblds1y
     title: On the farm
     words:
@@ -308,7 +309,7 @@ lessons:
           - Aktorët i kanë (filluar|nisur) provat.
           - Aktorët kanë nisur provat.
       - id: slhjdl6u
-        sq: Kemi pritur nja dy orë për këngëtarin.
+        sq: E{it} kemi pritur këngëtarin nja dy orë.
         en: We have waited about two hours for the singer.
         also:
           - (Ne) kemi pritur (nja|rreth) dy orë për (këngëtarin|këngëtaren).
@@ -366,6 +367,9 @@ glosses:
   - { id: wsyk2cs7, sq: fërgésë, en: "baked peppers, tomatoes and curd cheese", pos: noun, gender: f, def: fërgésa }
   - { id: w3l6q8v2, sq: pickój, en: I sting; I pinch, pos: verb, past: pickóva, part: pickúar }
 forms:
+  dal: { dálë: "gone out; appeared" }
+  pres: { prítur: "waited; waiting (participle)" }
+  prej: { prej: "for; since (of time)" }
   punoj: { punú: worked; working (Kosovo) }
   shkoj: { shku: gone (Kosovo) }
   shoh: { sheh: you see; he/she sees, párë: seen }

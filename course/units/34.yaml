@@ -9,7 +9,7 @@ lessons:
     words:
       - { id: wlc70t67, sq: fëmijërí, en: childhood, pos: noun, gender: f, def: fëmijëría }
       - { id: wqw3tcyj, sq: dikúr, en: once; long ago, pos: adverb }
-      - { id: wp28a7yg, sq: rrítem, en: I grow up, pos: verb, past: u rríta, part: rrítur, pic: seedling }
+      - { id: wp28a7yg, sq: rrítem, en: I grow up, pos: verb, past: u rríta, part: rrítur }
       - { id: w82l1hpo, sq: lind, en: I am born, pos: verb, past: línda, part: líndur, note: 'Also "I give birth" and, of the sun, "it rises".' }
       - { id: w4hnurcx, sq: móshë, en: age, pos: noun, gender: f, def: mósha, pl: mósha }
       - { id: wl1bpzny, sq: vogëlúsh, en: little one, pos: noun, gender: m, def: vogëlúshi, pl: vogëlúshë, pic: child }
@@ -60,7 +60,7 @@ lessons:
     title: Games in the yard
     words:
       - { id: wa8gc1af, sq: kúkull, en: doll, pos: noun, gender: f, def: kúkulla, pl: kúkulla, pic: nesting-dolls }
-      - { id: wttn50f7, sq: vizatój, en: I draw, pos: verb, past: vizatóva, part: vizatúar, pic: crayon }
+      - { id: wttn50f7, sq: vizatój, en: I draw, pos: verb, past: vizatóva, part: vizatúar }
       - { id: w9ok4wi6, sq: ngjítem, en: I climb, pos: verb, past: u ngjíta, part: ngjítur, pic: person-climbing }
       - { id: w4d62064, sq: fshíhem, en: I hide (myself), pos: verb, past: u fshéha, part: fshéhur, pic: face-with-peeking-eye }
       - { id: wjy53y0f, sq: obórr, en: yard, pos: noun, gender: m, def: obórri, pl: obórre }
@@ -209,7 +209,7 @@ lessons:
   - id: lgoa7efv
     title: Bedtime stories
     words:
-      - { id: wylem6u3, sq: përrállë, en: fairy tale, pos: noun, gender: f, def: përrálla, pl: përrálla, pic: woman-fairy }
+      - { id: wylem6u3, sq: përrállë, en: fairy tale, pos: noun, gender: f, def: përrálla, pl: përrálla }
       - { id: w84dipcn, sq: përbíndësh, en: monster, pos: noun, gender: m, def: përbíndëshi, pl: përbíndësha, pic: ogre }
       - { id: wsp3f56c, sq: heró, en: hero, pos: noun, gender: m, def: herói, pl: herónj, pic: man-superhero }
       - { id: wnepv9b9, sq: errësírë, en: darkness, pos: noun, gender: f, def: errësíra }
@@ -355,6 +355,7 @@ story:
       sq: Jo, faleminderit. Sot dua të{to} rri në shtëpi. Vazhdo, gjysh!
       en: No, thank you. Today I want to stay at home. Go on, Grandad!
 forms:
+  sa: { sa: "as (in comparisons)" }
   punoj: { punója: I used to work; I was working, punóje: you used to work; you were working, punónte: he/she used to work; he/she was working, punónim: we used to work; we were working, punónit: you used to work; you were working (polite or plural), punónin: they used to work; they were working, punójsha: I used to work (Kosovo) }
   hap: { hápja: I used to open; I was opening, hápje: you used to open; you were opening, hápte: he/she used to open; he/she was opening, hápnim: we used to open; we were opening, hápnit: you used to open; you were opening (polite or plural), hápnin: they used to open; they were opening }
   bëj: { bë́nte: he/she was doing; he/she used to make }

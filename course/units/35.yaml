@@ -29,7 +29,7 @@ lessons:
         gap: ra / rashë / ranë
       - id: sjij128w
         sq: Mos u tremb, jam unë!
-        en: Don't get a fright, it's me!
+        en: Don't be scared, it's me!
         also:
           - Mos (u tremb|u trembni|ki frikë|kini frikë), (jam unë|unë jam)!
       - id: svvxuqyz
@@ -61,7 +61,7 @@ lessons:
       - { id: wxkfflbg, sq: përplás, en: I crash (something); I slam, pos: verb, past: përplása, part: përplásur }
       - { id: wg8rovky, sq: godás, en: I hit, pos: verb, past: godíta, part: godítur, pic: oncoming-fist, also: [ godit ] }
       - { id: w9sgypby, sq: motór, en: motorbike; engine, pos: noun, gender: m, def: motóri, pl: motórë, pic: motorcycle }
-      - { id: wa62utu1, sq: xham, en: glass; window pane, pos: noun, gender: m, def: xhámi, pl: xháme }
+      - { id: wa62utu1, sq: xham, en: glass; window pane, pos: noun, gender: m, def: xhámi, pl: xháma }
       - { id: wid8kycp, sq: djalósh, en: young man; lad, pos: noun, gender: m, def: djalóshi, pl: djalósha }
     sentences:
       - id: soz36sp2
@@ -91,10 +91,10 @@ lessons:
           - Shoferi (po) (shikonte|shihte) (telefonin|celularin) dhe e përplasi makinën.
         gap: shikonte / shikoi / shikoja
       - id: s7v1iyu4
-        sq: Era{erë} e{it} përplasi derën dhe theu xhamin.
-        en: The wind slammed the door and broke the glass.
+        sq: Era{erë} e fortë përplasi derën dhe theu xhamin.
+        en: The strong wind slammed the door and broke the glass.
         also:
-          - Era (e) përplasi derën dhe (e) theu xhamin.
+          - Era e fortë (e) përplasi derën dhe (e) theu xhamin.
       - id: sy4vqacz
         sq: Motori goditi një pemë, por djaloshi është mirë.
         en: The motorbike hit a tree, but the lad is fine.
@@ -165,7 +165,7 @@ lessons:
       - { id: w3xgw8fa, sq: zjarrfíkës, en: firefighter, pos: noun, gender: m, def: zjarrfíkësi, pl: zjarrfíkës, pic: firefighter }
       - { id: ws4ebzlc, sq: çatí, en: roof, pos: noun, gender: f, def: çatía, pl: çatí }
       - { id: w7w36aq2, sq: bërtás, en: I shout, pos: verb, past: bërtíta, part: bërtítur, pic: speaking-head }
-      - { id: wifqst3a, sq: shpëtój, en: I rescue; I escape, pos: verb, past: shpëtóva, part: shpëtúar, pic: ring-buoy }
+      - { id: wifqst3a, sq: shpëtój, en: I rescue; I escape, pos: verb, past: shpëtóva, part: shpëtúar }
       - { id: wxt5zqgf, sq: i gjállë, en: alive, pos: adjective, fem: e gjállë }
     sentences:
       - id: so18rk43
@@ -174,7 +174,6 @@ lessons:
         also:
           - (Po) dilte tym nga çatia.
           - Nga çatia dilte tym.
-          - Tymi po dilte nga çatia.
         gap: dilte / doli / dilja
       - id: s6mvq3ss
         sq: Pse po{ing} bërtiste fqinji mbrëmë?
@@ -229,10 +228,10 @@ lessons:
           - Ti ku ishe kur (ra|ndodhi) tërmeti?
         gap: ra / bie / rashë
       - id: sgp1nu0k
-        sq: Xhamet dridheshin dhe llamba lëvizte.
+        sq: Xhamat dridheshin dhe llamba lëvizte.
         en: The window panes were shaking and the lamp was moving.
         also:
-          - Xhamet (po) dridheshin (dhe|e) llamba (po) lëvizte.
+          - (Xhamat|Xhamet) (po) dridheshin (dhe|e) llamba (po) lëvizte.
         gap: dridheshin / dridhej / dridhen
       - id: skr0cyrp
         sq: Isha e frikësuar dhe nuk dija çfarë të{to} bëja.
@@ -399,7 +398,7 @@ forms:
   i vërtetë: { të vërtétën: the truth (object) }
   gotë: { gótat: the glasses }
   dritë: { drítat: the lights; the electricity }
-  xham: { xhámin: the window pane (object), xhámet: the window panes }
+  xham: { xhámin: the window pane (object), xhámat: the window panes }
   biçikletë: { biçiklétën: the bicycle (object) }
   gjurmë: { gjúrmët: the footprints }
   hajdut: { hajdútit: "(of, to) the thief" }

@@ -113,7 +113,7 @@ lessons:
   - id: lr5dk5nu
     title: The examination
     words:
-      - { id: w8yxw3ae, sq: kontrollój, en: I check; I examine, pos: verb, past: kontrollóva, part: kontrollúar, pic: stethoscope }
+      - { id: w8yxw3ae, sq: kontrollój, en: I check; I examine, pos: verb, past: kontrollóva, part: kontrollúar }
       - { id: w6x3dq7c, sq: mas, en: I measure, pos: verb, past: máta, part: mátur, pic: straight-ruler, also: [ mat ] }
       - { id: wqsgdwe3, sq: tensión, en: blood pressure; tension, pos: noun, gender: m, def: tensióni, pl: tensióne }
       - { id: wxqwlqpw, sq: analízë, en: medical test; analysis, pos: noun, gender: f, def: analíza, pl: analíza, pic: test-tube }
@@ -167,7 +167,7 @@ lessons:
       - { id: wnclnhrl, sq: urgjéncë, en: emergency; casualty department, pos: noun, gender: f, def: urgjénca, pl: urgjénca }
       - { id: wyvbm80w, sq: ambuláncë, en: ambulance, pos: noun, gender: f, def: ambulánca, pl: ambulánca, pic: ambulance, note: Also a local clinic. }
       - { id: w5q6ii17, sq: infermiére, en: nurse, pos: noun, gender: f, def: infermiérja, pl: infermiére, pic: woman-health-worker, also: [ infermier ], note: 'A male nurse is "infermier".' }
-      - { id: wpzpl4in, sq: plágë, en: wound, pos: noun, gender: f, def: plága, pl: plágë, pic: adhesive-bandage }
+      - { id: wpzpl4in, sq: plágë, en: wound, pos: noun, gender: f, def: plága, pl: plágë }
       - { id: wsp0wx2t, sq: kóckë, en: bone, pos: noun, gender: f, def: kócka, pl: kócka, pic: bone }
       - { id: weq1tyz9, sq: gjilpë́rë, en: needle; injection, pos: noun, gender: f, def: gjilpë́ra, pl: gjilpë́ra, pic: syringe }
     sentences:
@@ -363,7 +363,7 @@ story:
 glosses:
   - { id: w6pr56zw, sq: shtýpje, en: pressure, pos: noun, gender: f, def: shtýpja }
 forms:
-  lë: { la: he/she left }
+  lë: { la: he/she left; he/she gave up }
   luaj: { lúanit: you used to play; you were playing (polite or plural), lúanin: they used to play; they were playing }
   shkoj: { shkói: he/she went }
   dal: { dólën: they went out; they came out }
@@ -374,7 +374,7 @@ forms:
   zgjohem: { u zgjóve: you woke up, u zgjúa: he/she woke up, u zgjúam: we woke up, u zgjúat: you woke up (polite or plural), u zgjúan: they woke up }
   ulem: { u ul: he/she sat down; sit down (after mos) }
   lodhem: { u lódhe: you got tired, u lodh: he/she got tired, u lódhëm: we got tired, u lódhët: you got tired (polite or plural), u lódhën: they got tired }
-  ngrihem: { u ngrit: he/she got up }
+  ngrihem: { ngrítur: "got up; risen (participle)", u ngrit: he/she got up }
   bëhem: { u bë: he/she/it became; it was done, u bë́re: you became; you got }
   nisem: { u nísëm: we set off }
   kthehem: { u kthýe: he/she came back }

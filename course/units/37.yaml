@@ -55,6 +55,7 @@ lessons:
         en: Ema speaks English with her mother.
         also:
           - Ema flet anglisht me (nënën|mamanë|mamin) (e saj|e vet).
+          - Ema flet anglisht me (nënën|mamanë|mamin).
           - Me të ëmën Ema flet anglisht.
           - Ema flet me të ëmën (në) anglisht.
   - id: l32id8ui
@@ -228,6 +229,7 @@ lessons:
         en: The boy looks like his father.
         also:
           - Djali i ngjan (babait|babit) (të tij|të vet).
+          - Djali i ngjan (babait|babit).
           - Djali ngjan me (të atin|babanë|babain|babin).
         gap: atit / ati / atin
       - id: sc3zbe2e
@@ -300,7 +302,7 @@ lessons:
         sq: I ati vdiq kur ajo ishte e vogël.
         en: Her father died when she was little.
         also:
-          - (I ati|Babai i saj|Babai) (i) (vdiq|ka vdekur) kur (ajo) ishte e vogël.
+          - (I ati (i)|Babai i saj|Babai (i)) (vdiq|ka vdekur) kur (ajo) ishte e vogël.
           - Kur (ajo) ishte e vogël, (i) vdiq (i ati|babai).
       - id: sl0v86t8
         sq: Pas vdekjes së gjyshit, e{it} shitëm tokën.
@@ -361,6 +363,8 @@ story:
       sq: Unë i{him} thashë. Epo, tani është njeriu ynë. E{it} presim të dielën!
       en: That was me. Well, he's one of us now. We'll expect him on Sunday!
 forms:
+  pres: { présim: "we expect; we wait" }
+  ha: { ha: "eat (command)" }
   i ati: { të átin: his/her father (object), të átit: to or of his/her father }
   i biri: { të bírin: his/her son (object), të bírit: to or of his/her son }
   e ëma: { të ë́mën: his/her mother (object), së ë́mës: to or of his/her mother }
@@ -369,7 +373,7 @@ forms:
   e mi: { e mía: my (feminine plural) }
   e tu: { e túa: your (feminine plural) }
   tanë: { tóna: our (feminine plural) }
-  juaj: { túaja: your (polite or plural; feminine plural) }
+  juaj: { túaj: "your (polite or plural; masculine plural)", túaja: your (polite or plural; feminine plural) }
   të dy: { të dýja: both (feminine) }
   im: { tim: "my (masculine; object, to or of)" }
   prind: { príndërit: the parents }

@@ -116,7 +116,7 @@ lessons:
       - { id: wn8hdi7o, sq: iá, en: it to him/her; them to him/her, pos: pronoun }
       - { id: wcwyux26, sq: nis, en: I send off; I start, pos: verb, past: nísa, part: nísur }
       - { id: wlv261uo, sq: të fála, en: regards; best wishes, pos: phrase }
-      - { id: wn2l2wwu, sq: lajmërój, en: I let (someone) know, pos: verb, past: lajmëróva, part: lajmërúar, pic: megaphone }
+      - { id: wn2l2wwu, sq: lajmërój, en: I let (someone) know, pos: verb, past: lajmëróva, part: lajmërúar }
       - { id: wtvwkezs, sq: gabimísht, en: by mistake, pos: adverb }
       - { id: wt30mypd, sq: kontákt, en: contact, pos: noun, gender: m, def: kontákti, pl: kontákte }
     sentences:
@@ -217,7 +217,8 @@ lessons:
         sq: Drita{name} i{them} ruan videot dhe ua tregon shoqeve.
         en: Drita saves the videos and shows them to her friends.
         also:
-          - Drita (i) ruan videot (dhe|e) ua tregon (shoqeve|miqve|mikeve) (të saj|të veta).
+          - Drita (i) ruan videot (dhe|e) ua tregon (shoqeve|miqve|mikeve) (të saj).
+          - Drita (i) ruan videot (dhe|e) ua tregon ((shoqeve|mikeve) të veta|miqve të vet).
   - id: lm5rhocv
     title: Press this button
     words:
@@ -322,10 +323,11 @@ lessons:
         en: I managed it, I spoke Albanian on the phone!
         also:
           - (Unë) ia (dola|arrita), fola në telefon (në) shqip!
+          - Ia (dola|arrita), fola (në) shqip në telefon!
           - Unë ia dola, fola shqip në telefon!
 story:
   title: The wrong group
-  scene: Leo is on the phone to Vlora about the old photo of the gate. Era is doing her homework at the next table.
+  scene: Leo is on the phone to Vlora about the old photo of the door. Era is doing her homework at the next table.
   lines:
     - who: leo
       sq: Alo, Vlora? Ta nisa foton e{of} derës. E{it} more?
@@ -367,6 +369,8 @@ story:
       sq: "Jo. Thotë: “Adresën jua jep vajza e{of} fqinjit. Është mësuese dhe beqare.”"
       en: No. She says, "The neighbour's daughter will give you the address. She's a teacher, and single."
 forms:
+  fshij: { fshij: "I delete" }
+  marr vesh: { móre vesh: "you found out; you understood" }
   dërgoj: { dërgó: send! }
   përgjigjem: { përgjígjesh: you answer, u përgjígj: he/she answered }
   teze: { tézen: the aunt (mother's sister; object) }

@@ -64,7 +64,7 @@ lessons:
       - { id: wxd2c12u, sq: híje, en: shade; shadow, pos: noun, gender: f, def: híja, pl: híje }
       - { id: w72w4b7p, sq: rróba bánje, en: swimming costume, pos: phrase, pic: one-piece-swimsuit }
       - { id: wwlz6dtq, sq: krem, en: cream; lotion, pos: noun, gender: m, def: krémi, pl: krémra, pic: lotion-bottle }
-      - { id: wm22xgra, sq: dígjem, en: I get burnt, pos: verb, past: u dógja, part: djégur, pic: hot-face }
+      - { id: wm22xgra, sq: dígjem, en: I get burnt, pos: verb, past: u dógja, part: djégur }
       - { id: wh2ycand, sq: nxíhem, en: I get a tan, pos: verb, past: u nxíva, part: nxírë }
     sentences:
       - id: s6864fqy
@@ -111,11 +111,11 @@ lessons:
   - id: l735ttwz
     title: In the water
     words:
-      - { id: waqhoqt0, sq: zhýtem, en: I dive, pos: verb, past: u zhýta, part: zhýtur, pic: diving-mask }
+      - { id: waqhoqt0, sq: zhýtem, en: I dive, pos: verb, past: u zhýta, part: zhýtur }
       - { id: w9ncg4ok, sq: i théllë, en: deep, pos: adjective, fem: e théllë }
       - { id: wbnlsxcc, sq: i cékët, en: shallow, pos: adjective, fem: e cékët }
       - { id: wzezcotf, sq: mbýtem, en: I drown; I choke, pos: verb, past: u mbýta, part: mbýtur }
-      - { id: wnllqt62, sq: i krípur, en: salty, pos: adjective, fem: e krípur, pic: salt }
+      - { id: wnllqt62, sq: i krípur, en: salty, pos: adjective, fem: e krípur }
       - { id: wriu4kkt, sq: lágem, en: I get wet, pos: verb, past: u lága, part: lágur, pic: sweat-droplets }
     sentences:
       - id: s46fx068
@@ -166,8 +166,8 @@ lessons:
       - { id: wef0l6yj, sq: për të, en: in order to; for (doing), pos: particle }
       - { id: wkmew3y1, sq: aníje, en: ship, pos: noun, gender: f, def: aníja, pl: aníje, pic: ship }
       - { id: wfpnc6mr, sq: íshull, en: island, pos: noun, gender: m, def: íshulli, pl: íshuj, pic: desert-island }
-      - { id: w45cm23d, sq: port, en: port; harbour, pos: noun, gender: m, def: pórti, pl: pórte, pic: anchor }
-      - { id: wosj13sh, sq: peshkatár, en: fisherman, pos: noun, gender: m, def: peshkatári, pl: peshkatárë, pic: fishing-pole }
+      - { id: w45cm23d, sq: port, en: port; harbour, pos: noun, gender: m, def: pórti, pl: pórte }
+      - { id: wosj13sh, sq: peshkatár, en: fisherman, pos: noun, gender: m, def: peshkatári, pl: peshkatárë }
       - { id: wz6zh9bi, sq: i káltër, en: sky blue, pos: adjective, fem: e káltër }
     sentences:
       - id: smblzc12
@@ -187,7 +187,7 @@ lessons:
         sq: Morëm një varkë për të shkuar në ishull.
         en: We took a boat to go to the island.
         also:
-          - (Ne) morëm një varkë (për të shkuar|që të shkonim|që të shkojmë) (në ishull|tek ishulli).
+          - (Ne) morëm një varkë (për të shkuar|që të shkonim|të shkonim) (në ishull|tek ishulli).
           - Për të shkuar në ishull, morëm një varkë.
         gap: shkuar / shkojmë / shkuam
       - id: sv5mj150
@@ -214,7 +214,7 @@ lessons:
   - id: lhd0xq4l
     title: Fresh from the grill
     words:
-      - { id: wli5my92, sq: mídhje, en: mussel, pos: noun, gender: f, def: mídhja, pl: mídhje, pic: oyster }
+      - { id: wli5my92, sq: mídhje, en: mussel, pos: noun, gender: f, def: mídhja, pl: mídhje }
       - { id: wwvgjj9v, sq: karkaléc, en: prawn, pos: noun, gender: m, def: karkaléci, pl: karkaléca, pic: shrimp, note: 'In full "karkalec deti". On land it is a grasshopper.' }
       - { id: wh099gt3, sq: oktapód, en: octopus, pos: noun, gender: m, def: oktapódi, pl: oktapódë, pic: octopus }
       - { id: wq1hg2nx, sq: zgárë, en: grill, pos: noun, gender: f, def: zgára, pl: zgára, also: [ skarë ] }
@@ -277,7 +277,7 @@ lessons:
         en: Tonight the sky is full of stars.
         also:
           - Sonte qielli është (plot|i mbushur me) yje.
-          - Qielli (sonte) është plot (me) yje.
+          - Qielli sonte është plot (me) yje.
           - Qielli është plot (me) yje sonte.
       - id: s9ryurfb
         sq: Dolëm në ballkon për të parë perëndimin.
@@ -354,12 +354,17 @@ story:
       sq: Shikoni atë breg përballë. Rërë, hije dhe asnjë njeri. Është i mahnitshëm!
       en: Look at that shore opposite. Sand, shade and not one person. It's stunning!
     - who: arben
-      sq: Ema, ai është plazhi ynë. Nga atje erdhëm.
+      sq: Ema, ai është plazhi ynë. Prej andej erdhëm.
       en: Ema, that's our beach. That's where we came from.
     - who: goni
       sq: Doni të{to} shkoni? Kam një kushëri tjetër. Por është sekret!
       en: Do you want to go? I have another cousin. But it's a secret!
 forms:
+  dal: { dálë: "go out; coming out; gone out (participle)" }
+  ha: { ngrë́në: "eat; eating; eaten (participle)", ha: "eat (command)" }
+  shoh: { párë: "see; seeing; seen (participle)" }
+  dëgjoj: { dëgjúar: "heard; listening (participle)" }
+  edhe: { edhé: "even" }
   nxihem: { nxíhet: he/she gets a tan }
   zhytem: { u zhyt: dive (after mos); he/she dived }
   gur: { gúrët: the stones }

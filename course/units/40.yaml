@@ -7,7 +7,7 @@ lessons:
   - id: ls3a5ys3
     title: To the top
     words:
-      - { id: wbxrofu5, sq: në́se, en: if; whether, pos: conjunction }
+      - { id: wbxrofu5, sq: nësé, en: if; whether, pos: conjunction }
       - { id: wjqgtqk5, sq: májë, en: peak; tip, pos: noun, gender: f, def: mája, pl: mája, pic: snow-capped-mountain }
       - { id: w1b0zwmd, sq: shteg, en: path; trail, pos: noun, gender: m, def: shtégu, pl: shtígje }
       - { id: whd4y9nr, sq: lugínë, en: valley, pos: noun, gender: f, def: lugína, pl: lugína }
@@ -33,6 +33,7 @@ lessons:
         en: This path goes down into the valley.
         also:
           - Ky shteg (zbret|të çon|shkon) poshtë në luginë.
+          - Ky shteg të zbret në luginë.
       - id: scj05sh4
         sq: Nëse nisemi tani, arrijmë në majë në drekë.
         en: If we set off now, we'll reach the peak at lunchtime.
@@ -101,11 +102,12 @@ lessons:
         also:
           - (Po të duash|Nëse do|Po deshe), (do të) të jap xhaketën time.
           - (Po të doni|Nëse doni), (ju|do t'ju) jap xhaketën time.
+          - (Po të duash|Nëse do|Po deshe), ta jap xhaketën time.
           - (Të|Ta) jap xhaketën time, (po të duash|nëse do|po deshe).
         gap: duash / do / dua
       - id: sledt94v
         sq: Po të vijë stuhia, do të mbetemi në mal.
-        en: If the storm comes, we will be left on the mountain.
+        en: If the storm comes, we will be stuck on the mountain.
         also:
           - (Po të vijë|Nëse vjen|Po erdhi) stuhia, (ne) do (të) (mbetemi|ngelemi) në mal.
           - Do të mbetemi në mal (po të vijë|nëse vjen) stuhia.
@@ -118,7 +120,7 @@ lessons:
   - id: l1vlpm49
     title: Through the forest
     words:
-      - { id: wsx1mlph, sq: pyll, en: forest, pos: noun, gender: m, def: pýlli, pl: pýje, pic: evergreen-tree }
+      - { id: wsx1mlph, sq: pyll, en: forest, pos: noun, gender: m, def: pýlli, pl: pýje }
       - { id: wo6dofuq, sq: burím, en: spring (of water); source, pos: noun, gender: m, def: burími, pl: buríme }
       - { id: w935asbw, sq: ujëvárë, en: waterfall, pos: noun, gender: f, def: ujëvára, pl: ujëvára }
       - { id: wpvb9aud, sq: shkëmb, en: rock; cliff, pos: noun, gender: m, def: shkë́mbi, pl: shkëmbínj, pic: rock }
@@ -225,7 +227,7 @@ lessons:
   - id: l359gzle
     title: "North or south?"
     words:
-      - { id: w4hddx7k, sq: verí, en: north, pos: noun, gender: m, def: veríu, pic: compass }
+      - { id: w4hddx7k, sq: verí, en: north, pos: noun, gender: m, def: veríu }
       - { id: wqszpqxm, sq: jug, en: south, pos: noun, gender: m, def: júgu }
       - { id: wd51xmhn, sq: líndje, en: east; sunrise; birth, pos: noun, gender: f, def: líndja, pl: líndje, pic: sunrise-over-mountains }
       - { id: w3wj2pt5, sq: tútje, en: further on; away, pos: adverb }
@@ -276,7 +278,7 @@ lessons:
   - id: ljmzhkpl
     title: The guesthouse
     words:
-      - { id: w3lq9p6x, sq: bujtínë, en: guesthouse, pos: noun, gender: f, def: bujtína, pl: bujtína, pic: house-with-garden }
+      - { id: w3lq9p6x, sq: bujtínë, en: guesthouse, pos: noun, gender: f, def: bujtína, pl: bujtína }
       - { id: w2dbqs7e, sq: kúllë, en: tower; stone tower house, pos: noun, gender: f, def: kúlla, pl: kúlla }
       - { id: wz740501, sq: ájër, en: air, pos: noun, gender: m, def: ájri }
       - { id: wpewndwb, sq: litár, en: rope, pos: noun, gender: m, def: litári, pl: litárë, pic: knot }
@@ -374,6 +376,8 @@ story:
       sq: E{it} shihni? Më{more} pak se pesë minuta.
       en: You see? Less than five minutes.
 forms:
+  orë: { óre: "hour (after para, pas or prej)" }
+  mal: { máli: "the mountain; (of) a mountain" }
   dua: { dúash: you want (after të) }
   ndez: { ndézim: we light; we switch on }
   mbetem: { mbétemi: we remain; we are left, mbétëm: we were left }

@@ -11,7 +11,7 @@ lessons:
       - { id: w2drlqg8, sq: shef, en: boss, pos: noun, gender: m, def: shéfi, pl: shéfa }
       - { id: wsivsykl, sq: kolég, en: colleague, pos: noun, gender: m, def: kolégu, pl: kolégë, pic: office-worker }
       - { id: wcl3pvrs, sq: drejtór, en: director; manager, pos: noun, gender: m, def: drejtóri, pl: drejtórë }
-      - { id: wym6gzji, sq: rrógë, en: salary, pos: noun, gender: f, def: rróga, pl: rróga, pic: money-bag, also: [ pagë ] }
+      - { id: wym6gzji, sq: rrógë, en: salary, pos: noun, gender: f, def: rróga, pl: rróga, also: [ pagë ] }
       - { id: wjtuhp4a, sq: drejtój, en: I manage; I lead, pos: verb, past: drejtóva, part: drejtúar }
     sentences:
       - id: s1qpxzhr
@@ -116,7 +116,7 @@ lessons:
       - { id: wgrctdke, sq: përgjégjës, en: responsible, pos: adjective, fem: përgjégjëse }
       - { id: wzalmqik, sq: i gátshëm, en: willing; ready, pos: adjective, fem: e gátshme }
       - { id: wpsnle6a, sq: i sáktë, en: accurate; correct, pos: adjective, fem: e sáktë, pic: bullseye }
-      - { id: w5xjwz2m, sq: i shkëlqýer, en: excellent, pos: adjective, fem: e shkëlqýer, pic: glowing-star }
+      - { id: w5xjwz2m, sq: i shkëlqýer, en: excellent, pos: adjective, fem: e shkëlqýer }
       - { id: w80gke0u, sq: vlerësój, en: I appreciate; I assess, pos: verb, past: vlerësóva, part: vlerësúar }
     sentences:
       - id: scagitna
@@ -161,7 +161,7 @@ lessons:
   - id: l6nr5sul
     title: Solving a problem
     words:
-      - { id: w42rrzu8, sq: zgjidh, en: I solve; I untie, pos: verb, past: zgjídha, part: zgjídhur, pic: puzzle-piece }
+      - { id: w42rrzu8, sq: zgjidh, en: I solve; I untie, pos: verb, past: zgjídha, part: zgjídhur }
       - { id: wg9azt68, sq: zgjídhje, en: solution, pos: noun, gender: f, def: zgjídhja, pl: zgjídhje }
       - { id: wvjdt7xm, sq: shémbull, en: example, pos: noun, gender: m, def: shémbulli, pl: shémbuj }
       - { id: wo234x1t, sq: mendím, en: opinion; thought, pos: noun, gender: m, def: mendími, pl: mendíme, pic: thought-balloon }
@@ -178,7 +178,8 @@ lessons:
         sq: Ky është problemi kryesor që duhet të{to} zgjidhim.
         en: This is the main problem that we have to solve.
         also:
-          - Ky është problemi kryesor (që|të cilin) (ne) duhet (të|ta) zgjidhim.
+          - Ky është problemi kryesor që (ne) duhet (të|ta) zgjidhim.
+          - Ky është problemi kryesor të cilin (ne) duhet ta zgjidhim.
         gap: kryesor / kryesore / kryesorë
       - id: sxrytrib
         sq: Zgjidhja që gjetëm është shumë e thjeshtë.
@@ -259,7 +260,7 @@ lessons:
   - id: lafpiz5x
     title: A business that works
     words:
-      - { id: wwgreujn, sq: biznés, en: business, pos: noun, gender: m, def: biznési, pl: biznése, pic: briefcase }
+      - { id: wwgreujn, sq: biznés, en: business, pos: noun, gender: m, def: biznési, pl: biznése }
       - { id: wx17lm21, sq: suksés, en: success, pos: noun, gender: m, def: suksési, pl: suksése, pic: chart-increasing, note: '"Suksese!" wishes someone good luck.' }
       - { id: wsxokt5k, sq: interesón, en: it interests, pos: verb, past: interesói, part: interesúar }
       - { id: wjzvzglz, sq: nevojítet, en: it is needed, pos: verb, past: u nevojít, part: nevojítur }

@@ -48,6 +48,7 @@ lessons:
         en: I owe him a thousand lekë.
         also:
           - (Unë|Atij) i kam (borxh një mijë lekë|një mijë lekë borxh).
+          - I kam (borxh një mijë lekë|një mijë lekë borxh).
           - (Unë) i kam (borxh atij një mijë lekë|një mijë lekë borxh atij).
       - id: snk74n40
         sq: Bankomati është përballë atij dyqani.
@@ -61,7 +62,7 @@ lessons:
       - { id: wvqvh9ls, sq: páko, en: parcel; packet, pos: noun, gender: f, def: pákoja, pl: páko, pic: package }
       - { id: wixaw1rx, sq: púllë, en: postage stamp, pos: noun, gender: f, def: púlla, pl: púlla }
       - { id: wj80qdbs, sq: postiér, en: postman, pos: noun, gender: m, def: postiéri, pl: postiérë }
-      - { id: w8sg39fz, sq: dorëzój, en: I hand in; I deliver, pos: verb, past: dorëzóva, part: dorëzúar, pic: delivery-truck }
+      - { id: w8sg39fz, sq: dorëzój, en: I hand in; I deliver, pos: verb, past: dorëzóva, part: dorëzúar }
       - { id: wgava4rk, sq: peshój, en: I weigh, pos: verb, past: peshóva, part: peshúar, pic: balance-scale }
       - { id: wslhv9zy, sq: lístë, en: list, pos: noun, gender: f, def: lísta, pl: lísta, pic: spiral-notepad }
     sentences:
@@ -144,7 +145,7 @@ lessons:
           - Shkruani emrin (tuaj të|e) plotë këtu.
           - (Shkruani këtu|Këtu shkruani) emrin (tuaj të|e) plotë.
       - id: slok1yr4
-        sq: Nuk e{it} firmos atë pa{pa} e{it} lexuar.
+        sq: Atë nuk e{it} firmos pa{pa} e{it} lexuar.
         en: I won't sign that without reading it.
         also:
           - (Unë) nuk (e|do ta) (firmos|nënshkruaj) (atë) pa e lexuar.
@@ -221,7 +222,7 @@ lessons:
       - { id: wtcnhaga, sq: nëpúnës, en: clerk; official, pos: noun, gender: m, def: nëpúnësi, pl: nëpúnës, pic: man-office-worker }
       - { id: wbhs2nwf, sq: información, en: information, pos: noun, gender: m, def: informacióni, pl: informacióne, pic: information }
       - { id: wnygejl5, sq: durím, en: patience, pos: noun, gender: m, def: durími }
-      - { id: wp1db9sw, sq: fotokópje, en: photocopy, pos: noun, gender: f, def: fotokópja, pl: fotokópje, pic: printer }
+      - { id: wp1db9sw, sq: fotokópje, en: photocopy, pos: noun, gender: f, def: fotokópja, pl: fotokópje }
       - { id: wlcnruse, sq: i péstë, en: fifth, pos: adjective, fem: e péstë }
     sentences:
       - id: s7hm3agn
@@ -368,6 +369,12 @@ story:
       sq: Një byrek më{more} i fortë se gjithë fisi im!
       en: A byrek more powerful than my whole clan!
 forms:
+  djalë: { djáli: "the boy; the son; (of, to) a boy" }
+  byrek: { byréku: "the byrek; (of, to) a byrek" }
+  kompjuter: { kompjúteri: "the computer; (of, to) a computer" }
+  nëpunës: { nëpúnësi: "the clerk; (of, to) a clerk" }
+  sportel: { sportéli: "the counter; (of, to) a counter" }
+  dyqan: { dyqáni: "the shop; (of, to) a shop" }
   ky: { këtíj: "this (masculine; of, to, from)" }
   këta: { këtýre: "these (of, to, from)" }
   ndërtesë: { ndërtése: "building (of, to, behind)" }
@@ -384,7 +391,7 @@ forms:
   plotësoj: { plotësóni: fill in! (polite or plural); you fill in }
   firmos: { firmósni: sign! (polite or plural); you sign }
   faqe: { fáqeje: "page (of, to, from)" }
-  dokument: { dokuméntet: the documents, dokuménteve: of the documents }
+  dokument: { dokuménti: "the document; (of, to) a document", dokuméntet: the documents, dokuménteve: of the documents }
   vlen: { vléjnë: they are valid; they are worth }
   certifikatë: { certifikáte: "certificate (of, to, from)" }
   lindje: { líndjes: of birth; of the east }

@@ -170,7 +170,7 @@ lessons:
       - { id: w5a878d0, sq: xhelóz, en: jealous, pos: adjective, fem: xhelóze }
       - { id: wll5vvkb, sq: nervóz, en: irritable; on edge, pos: adjective, fem: nervóze, pic: face-with-steam-from-nose }
       - { id: wlfb8bok, sq: tállem, en: I tease; I make fun, pos: verb, past: u tálla, part: tállur, pic: winking-face-with-tongue }
-      - { id: wpkj72jj, sq: budallá, en: fool, pos: noun, gender: m, def: budallái, pl: budallénj, pic: clown-face }
+      - { id: wpkj72jj, sq: budallá, en: fool, pos: noun, gender: m, def: budallái, pl: budallénj }
       - { id: w9gc6147, sq: lëndój, en: I hurt (someone), pos: verb, past: lëndóva, part: lëndúar, pic: broken-heart }
     sentences:
       - id: sa0u7if7
@@ -245,7 +245,7 @@ lessons:
           - (Unë) nuk (të|ju) kam thënë (asnjë|as edhe një) gënjeshtër.
         gap: asnjë / asgjë / askush
       - id: sy5wu08j
-        sq: Çfarëdo që të bësh, nëna të{you} fal.
+        sq: Çfarëdo që{që} të{to} bësh, nëna të{you} fal.
         en: Whatever you do, your mother forgives you.
         also:
           - Çfarëdo (që) të bësh, (nëna|mamaja) (jote) të fal.
@@ -275,7 +275,7 @@ lessons:
       - { id: wmm4w3te, sq: dashurí, en: love, pos: noun, gender: f, def: dashuría, pl: dashurí, pic: red-heart }
       - { id: w6rxk9y0, sq: kurdó, en: whenever; at any time, pos: adverb }
       - { id: wf279q53, sq: ndokúsh, en: anybody (in questions), pos: pronoun }
-      - { id: w5meql75, sq: i ménçur, en: wise, pos: adjective, fem: e ménçur, pic: owl }
+      - { id: w5meql75, sq: i ménçur, en: wise, pos: adjective, fem: e ménçur }
       - { id: wsxxvicb, sq: amá, en: but; mind you, pos: conjunction }
     sentences:
       - id: suiho07b
@@ -285,7 +285,7 @@ lessons:
           - Vlora është (shoqja|mikesha) ime më e (mirë|ngushtë).
           - (Mikja|Shoqja) ime më e mirë është Vlora.
       - id: s4o2xnf1
-        sq: Më{me} telefono kurdo që të duash.
+        sq: Më{me} telefono kurdo që{që} të{to} duash.
         en: Phone me whenever you want.
         also:
           - (Më telefono|Më merr|Më merr në telefon|Telefonomë) (kurdo që|kurdo|kur|sa herë) të duash.
@@ -314,14 +314,15 @@ lessons:
         sq: Drita{name} gatuan çdo gjë me dashuri.
         en: Drita cooks everything with love.
         also:
-          - Drita (e) gatuan (çdo gjë|gjithçka) me dashuri.
+          - Drita gatuan (çdo gjë|gjithçka) me dashuri.
+          - Drita (çdo gjë|gjithçka) e gatuan me dashuri.
       - id: sedpxan9
         sq: Kam një mike të mençur që më{me} jep këshilla.
         en: I have a wise friend who gives me advice. (a woman)
         also:
           - (Unë) kam një (mike|shoqe|mikeshë) të (mençur|zgjuar) (që|e cila) më (jep këshilla|këshillon).
 story:
-  title: Nobody remembered
+  title: Nobody has time
   scene: Leo is homesick. At the café, his friends are behaving oddly.
   lines:
     - who: leo
@@ -367,12 +368,13 @@ story:
       sq: Jo. Askush nuk më{me} ka bërë{bëj} kurrë një picë më{more} të mirë.
       en: No. Nobody has ever made me a better pizza.
 forms:
+  kërkoj: { kërkójmë: "we ask for; we look for" }
   dikush: { dikë́: someone (object), dikújt: to someone; someone's }
   askush: { askë́nd: nobody; anyone (object) }
   ndokush: { ndokë́nd: anybody (object) }
   lot: { lótët: the tears }
   ndjenjë: { ndjénjat: the feelings }
-  buzëqesh: { buzëqéshi: he/she smiled }
+  buzëqesh: { buzëqésh: "you smile; he/she smiles", buzëqéshi: he/she smiled }
   mbështes: { mbështét: you support; he/she supports }
   miqësi: { miqësínë: the friendship (object) }
   tallem: { tállesh: you tease; you make fun }

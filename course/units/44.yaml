@@ -42,6 +42,7 @@ lessons:
         also:
           - (Ti) me (cilën skuadër|cilin ekip) je (tifoz|tifoze)?
           - Me (cilën skuadër|cilin ekip) jeni?
+          - (Ti) me (cilën skuadër|cilin ekip) je?
           - (Cilën skuadër|Cilin ekip) (mbështet|mbështetni)?
       - id: sf797qn7
         sq: Jam tifoz i{of} kësaj skuadre prej dhjetë vjetësh.
@@ -68,7 +69,7 @@ lessons:
       - { id: w37hqbrr, sq: gjúaj, en: I shoot; I kick; I hunt, pos: verb, past: gjúajta, part: gjúajtur }
       - { id: wotesj42, sq: portiér, en: goalkeeper, pos: noun, gender: m, def: portiéri, pl: portiérë }
       - { id: wc2py619, sq: fort, en: hard; loudly, pos: adverb }
-      - { id: wy18oxso, sq: saktësísht, en: exactly, pos: adverb, pic: bullseye, also: [ pikërisht, tamam ] }
+      - { id: wy18oxso, sq: saktësísht, en: exactly, pos: adverb, also: [ pikërisht, tamam ] }
     sentences:
       - id: s2kzstxk
         sq: Kush e{it} shënoi golin e parë?
@@ -110,7 +111,7 @@ lessons:
         sq: Sapo dola nga dhoma, ata bënë gol.
         en: As soon as I left the room, they scored a goal.
         also:
-          - Sapo (unë) dola nga dhoma, (ata) (bënë|shënuan) (një) gol.
+          - Sapo dola (unë) nga dhoma, (ata) (bënë|shënuan) (një) gol.
   - id: lsvfj92o
     title: "What's the score?"
     words:
@@ -221,7 +222,7 @@ lessons:
   - id: llx3fq6k
     title: Never give up
     words:
-      - { id: wpwbao1s, sq: luftój, en: I fight, pos: verb, past: luftóva, part: luftúar, pic: boxing-glove }
+      - { id: wpwbao1s, sq: luftój, en: I fight, pos: verb, past: luftóva, part: luftúar }
       - { id: wdbcibqp, sq: dorëzóhem, en: I give up, pos: verb, past: u dorëzóva, part: dorëzúar, pic: white-flag }
       - { id: wyw43jtr, sq: sulm, en: attack, pos: noun, gender: m, def: súlmi, pl: súlme }
       - { id: wqphsy6f, sq: mbrójtje, en: defence; protection, pos: noun, gender: f, def: mbrójtja, pl: mbrójtje, pic: shield }
@@ -344,7 +345,7 @@ story:
       sq: Prapë? Mjaft, tani nuk lëviz më{more} nga kjo karrige.
       en: Again? That's it, I'm not moving from this chair now.
     - who: ema
-      sq: Interesante. Që nga fillimi, shënojmë saktësisht kur Arbeni është jashtë.
+      sq: Interesante. Që nga fillimi, shënojmë pikërisht kur Arbeni është jashtë.
       en: Interesting. Since the start, we've scored exactly when Arben is outside.
     - who: goni
       sq: Arben, vëlla, sapo më{me} mbaruan limonët. Shko të{to} blesh ca.
@@ -368,6 +369,8 @@ story:
       sq: Lojtari më{more} i mirë i{of} ndeshjes! Të martën luajmë me Italinë. Ti shkon në Berat.
       en: Man of the match! On Tuesday we play Italy. You're going to Berat.
 forms:
+  orë: { órën: "the watch; the time (object)", óre: "hour (after para, pas or prej)" }
+  prej: { prej: "for; since (of time)" }
   vrapoj: { vrapón: you run; he/she runs }
   gjuaj: { gjúan: you shoot; he/she shoots, gjúajti: he/she shot, gjúaj: I shoot; shoot! }
   muaj: { múajsh: "months (after prej, pas or para)" }
