@@ -33,11 +33,12 @@ forms:
 names: [Éma]
 `;
 
-function load(unit, guidebook = '') {
+function load(unit, guidebook = '', otherFiles = {}) {
   const dir = mkdtempSync(join(tmpdir(), 'fole-course-'));
   mkdirSync(join(dir, 'units'));
   writeFileSync(join(dir, 'units/01.yaml'), unit);
   writeFileSync(join(dir, 'units/01.md'), guidebook);
+  for (const [file, text] of Object.entries(otherFiles)) writeFileSync(join(dir, file), text);
   const course = loadCourse(dir);
   rmSync(dir, { recursive: true });
   return course;
@@ -120,6 +121,15 @@ test("a guidebook's Albanian is resolved, and its endings and mistakes are left 
     ['dúa vérë.'],
   );
   assert.ok(rows(course).some((row) => row.startsWith('units/01.md:3: "pi" has no meaning')));
+});
+
+test("a unit's own wording of a form holds in its guidebook", () => {
+  const { units } = load(UNIT, '*do*', {
+    'units/02.yaml': '{ title: You, titleSq: Ti, pic: house, forms: { dua: { do: you want } } }',
+    'units/02.md': '*do*',
+  });
+  const meanings = units.map((unit) => unit.guidebook.phrases[0].spans[0].meaning);
+  assert.deepEqual(meanings, ['he/she wants', 'you want']);
 });
 
 test('stamping adds only the missing ids', () => {

@@ -5,7 +5,8 @@ const LONGEST_ENTRY = 9;
 
 /** The file's own wording of a form, else another file's, else what the word's entry implies. */
 function meaningOf({ word, written, implied, isHeadword }, file) {
-  const wording = written.get(file) ?? written.values().next().value ?? implied;
+  const unitFile = file.replace(/\.md$/, '.yaml');
+  const wording = written.get(unitFile) ?? written.values().next().value ?? implied;
   const senses = isHeadword ? `${word.entry.en}; ${wording}` : wording;
   return [...new Set(senses.split(/;\s*(?![^(]*\))/))].join('; ');
 }
