@@ -9,7 +9,7 @@ lessons:
     words:
       - { id: w7j3w8y3, sq: kufí, en: border; limit, pos: noun, gender: m, def: kufíri, pl: kufíj, pic: passport-control }
       - { id: w9med1lp, sq: éuro, en: euro, pos: noun, gender: f, def: éuroja, pl: éuro, pic: euro-banknote }
-      - { id: w26ulb57, sq: cent, en: cent, pos: noun, gender: m, def: cénti, pl: céntë, pic: coin }
+      - { id: w26ulb57, sq: cent, en: cent, pos: noun, gender: m, def: cénti, pl: céntë }
       - { id: wwgz6idv, sq: dogánë, en: customs, pos: noun, gender: f, def: dogána, pl: dogána, pic: customs }
       - { id: wt5u4u2f, sq: autostrádë, en: motorway, pos: noun, gender: f, def: autostráda, pl: autostráda, pic: motorway }
       - { id: wyc7w7zi, sq: ndódhem, en: I am situated; I find myself, pos: verb, past: u ndódha, part: ndódhur }
@@ -50,6 +50,7 @@ lessons:
         also:
           - (Ne) (e) kaluam kufirin (për|në) dhjetë minuta.
           - Kufirin e kaluam (për|në) dhjetë minuta.
+          - (Ne) (e) kaluam kufirin brenda dhjetë minutash.
       - id: s7bwquhe
         sq: Tani ndodhemi në autostradë, pranë Kukësit.
         en: We are now on the motorway, near Kukës.
@@ -218,9 +219,9 @@ lessons:
       - { id: w81d1ego, sq: rrugícë, en: lane; alley, pos: noun, gender: f, def: rrugíca, pl: rrugíca }
       - { id: w8v1g6rz, sq: mbrápa, en: at the back; behind, pos: adverb, also: [ prapa ] }
       - { id: wpi5uns2, sq: banór, en: resident, pos: noun, gender: m, def: banóri, pl: banórë }
-      - { id: w89oyblk, sq: pórtë, en: gate, pos: noun, gender: f, def: pórta, pl: pórta, pic: door, note: "In football, the goal." }
+      - { id: w89oyblk, sq: pórtë, en: gate, pos: noun, gender: f, def: pórta, pl: pórta, note: "In football, the goal." }
       - { id: w1qiqqrj, sq: rrótull, en: around; round and round, pos: adverb }
-      - { id: ww4mbtzf, sq: i panjóhur, en: unknown, pos: adjective, fem: e panjóhur, pic: bust-in-silhouette, note: 'Also a noun: "a stranger".' }
+      - { id: ww4mbtzf, sq: i panjóhur, en: unknown, pos: adjective, fem: e panjóhur, note: 'Also a noun: "a stranger".' }
     sentences:
       - id: stdhhwsg
         sq: Po{ing} kërkoj një portë të vjetër prej druri.
@@ -386,6 +387,9 @@ forms:
   ruaj: { rúajti: he/she kept; he/she saved }
   lidh: { lidh: I tie; it links }
   nxjerr: { nxjerr: I take out; it brings out }
+  im: { tim: "my (masculine; object, to or of)" }
+  tunel: { tunéli: the tunnel; a tunnel (after përmes një) }
+  shkoj: { shku: gone; go (after me; Kosovo) }
 glosses:
   - { id: w9sqa3o7, sq: lyp, en: I look for; I ask for (Kosovo), pos: verb }
   - { id: wv44t5wy, sq: kóvë, en: bucket, pos: noun, gender: f, def: kóva, pl: kóva }

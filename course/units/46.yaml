@@ -33,7 +33,7 @@ lessons:
         sq: Ku mund të{to} parkoj këtu afër?
         en: Where can I park near here?
         also:
-          - Ku mund (të parkoj|ta parkoj makinën) (këtu afër|këtu pranë|këtu rrotull|afër këtu)?
+          - Ku mund (të parkoj|ta parkoj makinën) (këtu afër|këtu pranë|këtu rrotull)?
           - Këtu afër ku mund të parkoj?
       - id: sp23l9e8
         sq: Mbaje timonin me të dyja duart.
@@ -63,7 +63,7 @@ lessons:
   - id: l9ebipjc
     title: "Is it allowed?"
     words:
-      - { id: w4erf7e3, sq: lejóhet, en: it is allowed, pos: verb, past: u lejúa, part: lejúar, pic: check-mark }
+      - { id: w4erf7e3, sq: lejóhet, en: it is allowed, pos: verb, past: u lejúa, part: lejúar }
       - { id: wczx3ijf, sq: ndalóhet, en: it is forbidden, pos: verb, past: u ndalúa, part: ndalúar, pic: prohibited }
       - { id: wegb3fxl, sq: rrégull, en: rule; order, pos: noun, gender: m, def: rrégulli, pl: rrégulla }
       - { id: w5wn1jo0, sq: gjóbë, en: fine (penalty), pos: noun, gender: f, def: gjóba, pl: gjóba }
@@ -158,10 +158,11 @@ lessons:
           - Sa kilometra larg është Berati?
       - id: sy5qtg4n
         sq: Ndal pak pas kthesës, të lutem.
-        en: Stop for a moment after the bend, please.
+        en: Stop just after the bend, please.
         also:
-          - (Ndalo|Ndal|Ndalu) (pak|një moment|një çast) (pas|mbas) kthesës, të lutem.
-          - (Ndalni|Ndaloni) (pak|një moment|një çast) (pas|mbas) kthesës, ju lutem.
+          - (Ndalo|Ndal|Ndalu) (pak|menjëherë|fill) (pas|mbas) kthesës, të lutem.
+          - (Ndalni|Ndaloni) (pak|menjëherë|fill) (pas|mbas) kthesës, ju lutem.
+          - Të lutem, (ndalo|ndal) (pak|menjëherë|fill) (pas|mbas) kthesës.
         gap: kthesës / kthesa / kthesën
       - id: sfzbvv6u
         sq: Kjo rrugë është vetëm për këmbësorë.
@@ -216,7 +217,7 @@ lessons:
         en: Diesel is cheaper in Kosovo.
         also:
           - Në Kosovë nafta (është më e lirë|kushton më lirë|kushton më pak).
-          - Nafta (kushton më lirë|kushton më pak|është më lirë) në Kosovë.
+          - Nafta (kushton më lirë|kushton më pak) në Kosovë.
       - id: smocsj0a
         sq: Dua të{to} sigurohem që frenat punojnë.
         en: I want to make sure that the brakes work.
@@ -228,7 +229,7 @@ lessons:
       - { id: wtogspxi, sq: le të, en: let; let's, pos: particle }
       - { id: wfex8hvd, sq: shtyj, en: I push; I postpone, pos: verb, past: shtýva, part: shtýrë, pic: rightwards-pushing-hand }
       - { id: wkeozxbb, sq: ngec, en: I get stuck, pos: verb, past: ngéca, part: ngécur }
-      - { id: wfnw5ory, sq: bllokój, en: I block, pos: verb, past: bllokóva, part: bllokúar, pic: construction }
+      - { id: wfnw5ory, sq: bllokój, en: I block, pos: verb, past: bllokóva, part: bllokúar }
       - { id: w608wo9i, sq: kamión, en: lorry, pos: noun, gender: m, def: kamióni, pl: kamiónë, pic: articulated-lorry }
       - { id: wph92lcn, sq: lëshój, en: I let go; I release, pos: verb, past: lëshóva, part: lëshúar }
     sentences:
@@ -277,10 +278,10 @@ lessons:
   - id: l8nvpp75
     title: Safety first
     words:
-      - { id: w1qhtle4, sq: sigurí, en: safety; certainty, pos: noun, gender: f, def: siguría, pic: safety-vest, note: '"Me siguri" is "for sure".' }
+      - { id: w1qhtle4, sq: sigurí, en: safety; certainty, pos: noun, gender: f, def: siguría, note: '"Me siguri" is "for sure".' }
       - { id: wlo5htsq, sq: vëméndje, en: attention, pos: noun, gender: f, def: vëméndja }
       - { id: wy1yew81, sq: kam parasýsh, en: I bear in mind, pos: phrase }
-      - { id: wcy01y33, sq: ul, en: I lower, pos: verb, past: úla, part: úlur, pic: down-arrow }
+      - { id: wcy01y33, sq: ul, en: I lower, pos: verb, past: úla, part: úlur }
       - { id: ww7gpn2y, sq: sidoqóftë, en: in any case, pos: adverb, also: [ gjithsesi ] }
       - { id: wveuyurk, sq: i detyrúar, en: obliged; forced, pos: adjective, fem: e detyrúar }
     sentences:

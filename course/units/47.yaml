@@ -216,7 +216,7 @@ lessons:
     title: A wish for everything
     words:
       - { id: wq7ujzik, sq: urím, en: good wish, pos: noun, gender: m, def: urími }
-      - { id: w1kcxtc9, sq: u bëfsh njëqínd, en: may you live to be a hundred, pos: phrase, pic: birthday-cake }
+      - { id: w1kcxtc9, sq: u bëfsh njëqínd, en: may you live to be a hundred, pos: phrase }
       - { id: wc9ozn3y, sq: paç fat, en: good luck, pos: phrase, pic: crossed-fingers }
       - { id: wpno5jgq, sq: qofsh mírë, en: keep well, pos: phrase }
       - { id: wmwkbdjc, sq: rrofsh, en: bless you (as thanks), pos: phrase, note: 'Literally "may you live".' }
@@ -400,6 +400,7 @@ forms:
   hajdut: { hajdútët: the thieves }
   i vërtetë: { e vërtéta: the real one (feminine); the truth }
   fal: { fal: I forgive; forgive! }
+  pi: { pi: I drink; drink! }
 glosses:
   - { id: wgqas05q, sq: zemërím, en: anger, pos: noun, gender: m, def: zemërími }
   - { id: wzbimnxz, sq: për hájër, en: may it be blessed (Kosovo), pos: phrase }

@@ -64,7 +64,7 @@ lessons:
       - { id: wsprb4b2, sq: e árdhme, en: future, pos: noun, gender: f, def: e árdhmja, pic: crystal-ball }
       - { id: wnfcpilf, sq: qëllím, en: aim; purpose, pos: noun, gender: m, def: qëllími, pl: qëllíme, pic: bullseye }
       - { id: w87nah0n, sq: vendím, en: decision, pos: noun, gender: m, def: vendími, pl: vendíme }
-      - { id: wleev4v8, sq: planifikój, en: I plan, pos: verb, past: planifikóva, part: planifikúar, pic: spiral-calendar }
+      - { id: wleev4v8, sq: planifikój, en: I plan, pos: verb, past: planifikóva, part: planifikúar }
       - { id: wldadjqa, sq: i árdhshëm, en: next; coming, pos: adjective, fem: e árdhshme }
       - { id: wwbtnnop, sq: kam ndërménd, en: I intend, pos: phrase }
     sentences:
@@ -133,6 +133,7 @@ lessons:
         also:
           - (Unë) nuk (e imagjinoj dot|mund ta imagjinoj|e mendoj dot|e përfytyroj dot) jetën pa (ty|ju).
           - Jetën pa ty nuk e imagjinoj dot.
+          - Jetën pa ty nuk mund ta imagjinoj.
       - id: sroog2rn
         sq: Duhet guxim që të realizosh një ëndërr.
         en: It takes courage to make a dream come true.
@@ -223,7 +224,7 @@ lessons:
     title: The question
     words:
       - { id: wfdlokiz, sq: dashuróhem, en: I fall in love, pos: verb, past: u dashuróva, part: dashurúar, pic: smiling-face-with-heart-eyes }
-      - { id: wj5w2tfy, sq: propozój, en: I propose, pos: verb, past: propozóva, part: propozúar, pic: man-kneeling }
+      - { id: wj5w2tfy, sq: propozój, en: I propose, pos: verb, past: propozóva, part: propozúar }
       - { id: w4v961q6, sq: romantík, en: romantic, pos: adjective, fem: romantíke }
       - { id: wsgt18oe, sq: trëndafíl, en: rose, pos: noun, gender: m, def: trëndafíli, pl: trëndafíla, pic: rose }
       - { id: wvf58xx2, sq: púthje, en: kiss, pos: noun, gender: f, def: púthja, pl: púthje, pic: kiss-mark }
@@ -321,7 +322,7 @@ lessons:
         sq: Lumturia është të{to} jemi të gjithë së bashku.
         en: Happiness is all of us being together.
         also:
-          - (Lumturia|Lumturi) është (të|kur|që të) jemi të gjithë (së bashku|bashkë).
+          - (Lumturia|Lumturi) është (të|kur) jemi të gjithë (së bashku|bashkë).
 story:
   title: Five minutes
   scene: Arben has booked the whole café for the evening. Ema doesn't know that his family is hiding behind Goni's counter.
@@ -372,7 +373,7 @@ story:
       sq: Sa lumturi! Do të bëjmë një dasmë të vogël. Jua premtoj!
       en: What happiness! We'll have a small wedding. I promise you!
 forms:
-  pushoj: { pushójë: it stops; he/she rests (after të) }
+  pushoj: { pushójë: it stops; he/she rests (after të), pushói: it stopped; he/she rested }
   fjalë: { fjálën: the word (object) }
   iki: { íkësh: you leave (after të) }
   plan: { plánesh: plans (after çfarë) }
@@ -409,6 +410,9 @@ forms:
   e mi: { të míat: mine (feminine plural) }
   minutë: { minútat: the minutes }
   humb: { humb: I lose; lose (after mos) }
+  ha: { ha: I eat; eat! }
+  rri: { rri: I stay; stay! }
+  dal: { dálë: he/she/it comes out (after të) }
 glosses:
   - { id: wqlnkj1x, sq: búkur, en: beautifully; lovely, pos: adverb }
   - { id: w9zbqu1n, sq: xháxhi, en: uncle (as a child says it), pos: noun, gender: m, def: xháxhi }

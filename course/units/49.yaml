@@ -8,8 +8,8 @@ lessons:
     title: The old album
     words:
       - { id: w69v7oph, sq: albúm, en: album, pos: noun, gender: m, def: albúmi, pl: albúme }
-      - { id: w4m79sfu, sq: stërgjýsh, en: great-grandfather, pos: noun, gender: m, def: stërgjýshi, pl: stërgjýshër, pic: old-man }
-      - { id: wwqrgco2, sq: stërgjýshe, en: great-grandmother, pos: noun, gender: f, def: stërgjýshja, pl: stërgjýshe, pic: old-woman }
+      - { id: w4m79sfu, sq: stërgjýsh, en: great-grandfather, pos: noun, gender: m, def: stërgjýshi, pl: stërgjýshër }
+      - { id: wwqrgco2, sq: stërgjýshe, en: great-grandmother, pos: noun, gender: f, def: stërgjýshja, pl: stërgjýshe }
       - { id: w3ke6oq8, sq: i ngjáshëm, en: similar, pos: adjective, fem: e ngjáshme }
       - { id: wp2rnxkf, sq: një́ri, en: one (of them), pos: pronoun, also: [ njëra ], note: The feminine is njëra. }
       - { id: wmmv1bou, sq: shfletój, en: I leaf through, pos: verb, past: shfletóva, part: shfletúar }
@@ -375,7 +375,7 @@ forms:
   kujtohem: { kujtúa: came to mind (after u or iu) }
   sënduk: { sëndúkun: the chest (object) }
   rrëfej: { rrëféu: he/she recounted }
-  njoh: { u njóhe: you met; you got to know }
+  njoh: { u njóhe: you met; you got to know, njóhur: known; met (after jam) }
   ditar: { ditárin: the diary (object) }
   stërgjyshe: { stërgjýshes: "(of, to) the great-grandmother" }
   qaj: { qánte: he/she was crying }
@@ -386,3 +386,5 @@ forms:
   burrë: { búrrat: the men; the husbands }
   herë: { hérën: the time (object) }
   vajzë: { vájzën: the girl; the daughter (object) }
+  hap: { hápur: opened; open }
+  shkruaj: { shkrúan: he/she writes; it says }

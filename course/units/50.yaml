@@ -119,11 +119,11 @@ lessons:
       - { id: wysu6bn6, sq: perfékt, en: perfect, pos: adjective, fem: perfékte, also: [ i përsosur ] }
     sentences:
       - id: ssgq99yp
-        sq: Çfarë profesioni do të zgjidhje po të ishe njëzet vjeç?
-        en: What profession would you (informal) choose if you were twenty?
+        sq: Çfarë profesioni do të zgjidhnit po të ishit njëzet vjeç?
+        en: What profession would you (polite) choose if you were twenty?
         also:
-          - (Çfarë profesioni|Cilin profesion|Ç'profesion) do (të) zgjidhje (po të|sikur të|nëse do të) ishe njëzet (vjeç|vjeçe)?
-          - (Po të|Sikur të|Nëse do të) ishe njëzet (vjeç|vjeçe), (çfarë profesioni|cilin profesion|ç'profesion) do (të) zgjidhje?
+          - (Çfarë profesioni|Cilin profesion|Ç'profesion) do (të) zgjidhnit (po të|sikur të|nëse do të) ishit njëzet (vjeç|vjeçe)?
+          - (Po të|Sikur të|Nëse do të) ishit njëzet (vjeç|vjeçe), (çfarë profesioni|cilin profesion|ç'profesion) do (të) zgjidhnit?
       - id: suee7iqv
         sq: Do të bëhesha pilot, po të mos kisha{kam} frikë.
         en: I would become a pilot if I weren't afraid.
@@ -197,7 +197,7 @@ lessons:
         en: There would be no need for you (informal) to work there.
         also:
           - (Atje|Aty) nuk do (të) (ishte nevoja|kishte nevojë|kishe nevojë) (që) të punoje.
-          - Nuk do (të) (ishte nevoja|kishte nevojë|kishe nevojë) (që|që ti|) të punoje (atje|aty).
+          - Nuk do (të) ((ishte nevoja|kishte nevojë) (që|që ti|)|kishe nevojë) të punoje (atje|aty).
       - id: skqehxzr
         sq: Po të shihnin një anije, do të ndiznin një zjarr të madh.
         en: If they saw a ship, they would light a big fire.
@@ -216,7 +216,7 @@ lessons:
     words:
       - { id: wq6mj41y, sq: zánë, en: fairy, pos: noun, gender: f, def: zána, pl: zána, pic: woman-fairy, note: In the old songs the zana is a fierce spirit of the mountains. }
       - { id: w949gvtb, sq: shkop, en: stick; wand, pos: noun, gender: m, def: shkópi, pl: shkopínj }
-      - { id: w6ebowf1, sq: magjík, en: magical, pos: adjective, fem: magjíke, pic: magic-wand }
+      - { id: w6ebowf1, sq: magjík, en: magical, pos: adjective, fem: magjíke }
       - { id: wro0qygj, sq: i padúkshëm, en: invisible, pos: adjective, fem: e padúkshme, pic: dotted-line-face }
       - { id: wsty6nd2, sq: princéshë, en: princess, pos: noun, gender: f, def: princésha, pl: princésha, pic: princess }
       - { id: wd0q6uj5, sq: vállë, en: I wonder (in a question), pos: particle }
@@ -315,7 +315,7 @@ story:
       sq: Edhe me tridhjetë të ftuar, mezi e{it} përballojmë dasmën.
       en: Even with thirty guests, we can barely afford the wedding.
     - who: goni
-      sq: Ja kafetë, dhe një biletë lotarie nga unë. I{them} shet kushëriri im.
+      sq: Ja kafet, dhe një biletë lotarie nga unë. I{them} shet kushëriri im.
       en: Here are the coffees, and a lottery ticket from me. My cousin sells them.
     - who: arben
       sq: Ema, çfarë do të bënim sikur të{to} fitonim?
@@ -351,13 +351,13 @@ story:
       sq: Prit pak. Arben, fituam! Fituam dyqind lekë!
       en: Hang on. Arben, we've won! We've won two hundred lek!
     - who: goni
-      sq: Perfekt! Aq bëjnë dy kafetë.
+      sq: Perfekt! Aq bëjnë të dyja kafet.
       en: Perfect! That's what the two coffees come to.
     - who: arben
       sq: Iku ishulli. Po{but} tani, kush do{will} t'ia thotë mamit?
       en: There goes the island. Now who's going to tell Mum?
 forms:
-  shkoj: { shkóje: you were going; you would go, shkónim: we were going; we would go, shkónit: you were going; you would go (polite or plural), shkónin: they were going; they would go }
+  shkoj: { shkóje: you were going; you would go, shkónim: we were going; we would go, shkónit: you were going; you would go (polite or plural), shkónin: they were going; they would go, shkója: I was going; I would go, shkónte: he/she was going; he/she would go }
   fitoj: { fitója: I was winning or earning; (if) I won, fitóje: you were winning; (if) you won, fitónim: we were winning; (if) we won, fitúam: we won }
   bëj: { bë́je: you were doing; you would do; do it, bë́nim: we were doing; we would do }
   lotari: { lotarínë: the lottery (object), lotaríe: (of a) lottery }
@@ -376,14 +376,14 @@ forms:
   marr: { mérrje: you were taking; you would take }
   ndërtoj: { ndërtónit: you were building; you would build (polite or plural), ndërtója: I was building; I would build }
   kasolle: { kasóllen: the hut (object) }
-  rri: { rrínim: we used to stay; we would stay }
+  rri: { rrínim: we used to stay; we would stay, rríja: I was staying; (that) I stay }
   oqean: { oqeánin: the ocean (object) }
   shoh: { shíhnin: they used to see; (if) they saw, shíhja: I used to see; I would look at }
   ndez: { ndíznin: they used to light; they would light }
   kërkoj: { kërkóje: you were looking for; you would ask for }
   zanë: { záne: "(of, to) a fairy" }
   takoj: { takóje: you used to meet; (if) you met }
-  dua: { dónte: he/she wanted; he/she would want }
+  dua: { dónte: he/she wanted; he/she would want, dója: I wanted; I would like }
   mund: { múndja: I could }
   ndaloj: { ndalója: I used to stop; I would stop }
   udhëtoj: { udhëtóje: you were travelling; you would travel }
@@ -391,7 +391,7 @@ forms:
   gjej: { gjénte: he/she used to find; he/she would find }
   supozoj: { supozójmë: we suppose }
   ndihmoj: { ndihmónte: he/she was helping; (if) he/she helped }
-  kafe/coffee: { káfetë: the coffees }
+  kafe/coffee: { káfet: the coffees }
   fut: { fúsnim: we used to put in; we would put in }
   para/money: { parátë: the money }
   valë: { válët: the waves }
@@ -404,3 +404,14 @@ forms:
   flas: { flísje: you were talking; you would talk }
   botë: { bótës: "(of, to) the world" }
   i ftuar: { të ftúar: guests }
+  zgjedh: { zgjídhnit: you were choosing; you would choose (polite or plural) }
+  profesion: { profesióni: the profession; profession (after çfarë) }
+  bëhem: { bë́hesha: I was becoming; I would become }
+  tregoj: { tregónte: he/she was telling; he/she would tell }
+  zgjohem: { zgjóheshim: we used to wake up; we would wake up }
+  vij: { víja: I was coming; I would come, vínte: he/she was coming; (if) he/she came }
+  laj: { lája: I was washing; I would wash }
+  jetoj: { jetónte: he/she was living; he/she would live, jetónim: we were living; (if) we lived }
+  lexoj: { lexója: I was reading; I would read }
+  ha: { hánim: we were eating; (if) we ate }
+  jam: { íshte: he/she/it was; would be, íshim: we were; we would be }

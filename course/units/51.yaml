@@ -384,3 +384,5 @@ forms:
   paguaj: { pagóve: you paid }
   bëhem: { u bë́më: we became; we got }
   i zi: { e zéza: the black one; black (feminine plural) }
+  le të: { le ta: let's … it (le të + e) }
+  budallallëk: { budallallë́ku: the silly thing; silly thing (after çfarë) }

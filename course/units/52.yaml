@@ -54,7 +54,7 @@ lessons:
       - { id: wp39c775, sq: dyshój, en: I doubt; I suspect, pos: verb, past: dyshóva, part: dyshúar, pic: face-with-raised-eyebrow }
       - { id: wljbfvci, sq: interesóhem, en: I enquire; I take an interest, pos: verb, past: u interesóva, part: interesúar }
       - { id: wp7xf3on, sq: shpjegím, en: explanation, pos: noun, gender: m, def: shpjegími, pl: shpjegíme }
-      - { id: wan5eol6, sq: përshëndét, en: I greet, pos: verb, past: përshëndéta, part: përshëndétur, pic: waving-hand }
+      - { id: wan5eol6, sq: përshëndét, en: I greet, pos: verb, past: përshëndéta, part: përshëndétur, pic: waving-hand, also: [ përshëndes ] }
       - { id: wjoadss0, sq: privát, en: private, pos: adjective, fem: priváte }
     sentences:
       - id: sp2597dm
@@ -372,4 +372,5 @@ forms:
   fjalë: { fjálët: the words }
   jam: { jem: I be (subjunctive) }
   i ftuar: { të ftúar: guests }
+  nga: { nga: from; where from; each (before a number) }
 names: [ Gónin ]

@@ -83,7 +83,7 @@ lessons:
         sq: Kjo është diploma ime, të cilën e{it} mora vjet.
         en: This is my diploma, which I got last year.
         also:
-          - Kjo është diploma ime, (të cilën|që) (e) (mora|kam marrë) (vjet|vitin e kaluar).
+          - Kjo është diploma ime, (të cilën e|që e|që) (mora|kam marrë) (vjet|vitin e kaluar).
         gap: të cilën / të cilin / e cila
       - id: slwev29q
         sq: E{it} fillova karrierën në një zyrë shumë të vogël.
@@ -116,7 +116,7 @@ lessons:
         sq: Këto janë aftësi të cilat i{them} kam fituar në punë.
         en: These are skills which I have gained at work.
         also:
-          - Këto janë aftësi (të cilat|që) (unë) (i) kam (fituar|marrë) në punë.
+          - Këto janë aftësi (të cilat (unë) i|që (unë) (i)) kam (fituar|marrë) në punë.
         gap: të cilat / të cilët / e cila
       - id: s1dsl5jg
         sq: Na duhet një person i cili është i përpiktë dhe i besueshëm.
@@ -143,10 +143,10 @@ lessons:
           - (Ajo) është (një) kolege e besueshme, së cilës (unë) i (tregoj|them) (gjithçka|çdo gjë).
         gap: së cilës / të cilit / e cila
       - id: soddf6g6
-        sq: Çfarë mendoni për mënyrën në të cilën punojmë?
-        en: What do you (polite) think of the way in which we work?
+        sq: Çfarë mendoni për mënyrën si punojmë?
+        en: What do you (polite) think of the way we work?
         also:
-          - (Ju) (çfarë |ç'|si )mendoni për mënyrën (në të cilën|si|se si|sesi) (ne) punojmë?
+          - (Ju) (çfarë |ç'|si )mendoni për mënyrën (si|se si|sesi|me të cilën) (ne) punojmë?
   - id: lasdn6x0
     title: What the job involves
     words:
@@ -161,7 +161,7 @@ lessons:
         sq: Çfarë përgjegjësish do të kisha{kam} në këtë pozicion?
         en: What responsibilities would I have in this position?
         also:
-          - (Çfarë përgjegjësish|Ç'përgjegjësi|Cilat përgjegjësi|Çfarë përgjegjësie) do (të) kisha (unë) në këtë (pozicion|vend pune)?
+          - (Çfarë përgjegjësish|Ç'përgjegjësi|Cilat përgjegjësi) do (të) kisha (unë) në këtë (pozicion|vend pune)?
           - Në këtë pozicion, çfarë përgjegjësish do (të) kisha?
       - id: ssqqaa0z
         sq: Kompanitë me të cilat bashkëpunojmë janë kryesisht shqiptare.
@@ -184,7 +184,7 @@ lessons:
         sq: I{them} kam kryer të gjitha detyrat që më{me} keni dhënë.
         en: I have carried out all the tasks which you (polite) have given me.
         also:
-          - (Unë) (i) kam kryer të gjitha detyrat (të cilat|që) (ju) (më|m'i) keni dhënë.
+          - (Unë) (i) kam kryer të gjitha detyrat (të cilat (ju) m'i|që (ju) (më|m'i)) keni dhënë.
       - id: sbzixj7c
         sq: Drejtori, zyra e{of} të cilit është lart, ju pret tani.
         en: The director, whose office is upstairs, will see you (polite) now.
@@ -194,7 +194,7 @@ lessons:
   - id: l3uz44d8
     title: Pay and conditions
     words:
-      - { id: wqmyh60e, sq: págë, en: pay; wage, pos: noun, gender: f, def: pága, pl: pága, pic: euro-banknote, also: [ rrogë ] }
+      - { id: wqmyh60e, sq: págë, en: pay; wage, pos: noun, gender: f, def: pága, pl: pága, also: [ rrogë ] }
       - { id: w9wwxbfh, sq: turn, en: shift (at work), pos: noun, gender: m, def: túrni, pl: túrne }
       - { id: wuz41mm1, sq: trajním, en: training course, pos: noun, gender: m, def: trajními, pl: trajníme }
       - { id: wd64fdkw, sq: i përkóhshëm, en: temporary, pos: adjective, fem: e përkóhshme }
@@ -259,7 +259,7 @@ lessons:
         sq: Vajza të cilën e{it} punësuam na la përshtypje shumë të mirë.
         en: The young woman whom we hired made a very good impression on us.
         also:
-          - Vajza (të cilën|që) (e) (punësuam|morëm në punë) na (la|bëri) (një) përshtypje shumë të mirë.
+          - Vajza (të cilën e|që e|që) (punësuam|morëm në punë) na (la|bëri) (një) përshtypje shumë të mirë.
         gap: të cilën / të cilin / së cilës
       - id: sq2tdbrn
         sq: Cila ditë do të ishte më{more} e përshtatshme për ju?
@@ -301,7 +301,7 @@ story:
       sq: Kam studiuar në Tiranë dhe aktualisht merrem kryesisht me ndërtesa të vjetra.
       en: I studied in Tirana and I currently deal mainly with old buildings.
     - who: teacher
-      sq: A keni ndonjë dobësi për{për} të cilën duhet të{to} dimë?
+      sq: A keni ndonjë dobësi të cilën duhet ta dimë?
       en: Do you have any weakness that we should know about?
     - who: arben
       sq: Vonohem pesë minuta. Gjithmonë pesë, asnjëherë gjashtë. Në këtë jam shumë i përpiktë.
@@ -353,8 +353,11 @@ forms:
   adresë: { adrésës: "(of, to) the address" }
   banoj: { banóni: you live (polite or plural) }
   dua: { dónin: they wanted }
-  ndërroj: { ndërrónin: they were changing; change (after të in the past) }
+  ndërroj: { ndërrónin: they were changing; change (after të in the past), ndërrój: I change; I replace }
   mendoj: { mendóni: you think (polite or plural) }
   mënyrë: { mënýrën: the way (object) }
   kam: { kénë: they have (subjunctive) }
   jam: { jénë: they be (subjunctive) }
+  flas: { flísni: you speak; speak! (polite or plural) }
+  rregulloj: { rregullój: I fix; I set (a clock) }
+  pushim: { pushíme: holidays }

@@ -9,7 +9,7 @@ lessons:
     words:
       - { id: wp550o19, sq: gazetár, en: journalist, pos: noun, gender: m, def: gazetári, pl: gazetárë }
       - { id: wntigmzo, sq: ngjárje, en: event, pos: noun, gender: f, def: ngjárja, pl: ngjárje }
-      - { id: wgxqnyyp, sq: transmetój, en: I broadcast, pos: verb, past: transmetóva, part: transmetúar, pic: satellite-antenna }
+      - { id: wgxqnyyp, sq: transmetój, en: I broadcast, pos: verb, past: transmetóva, part: transmetúar }
       - { id: wu03rnd6, sq: drejtpërdréjt, en: live (on air); directly, pos: adverb }
       - { id: wv0gff39, sq: kanál, en: channel, pos: noun, gender: m, def: kanáli, pl: kanále }
       - { id: wfr08l9b, sq: publikój, en: I make public; I release, pos: verb, past: publikóva, part: publikúar }
@@ -32,7 +32,7 @@ lessons:
         sq: Videoja u publikua mbrëmë nga një gazetar.
         en: The video was released last night by a journalist.
         also:
-          - (Videoja|Video) (u publikua|është publikuar) (mbrëmë nga një (gazetar|gazetare)|nga një (gazetar|gazetare) mbrëmë).
+          - Videoja (u publikua|është publikuar) (mbrëmë nga një (gazetar|gazetare)|nga një (gazetar|gazetare) mbrëmë).
           - Mbrëmë videoja (u publikua|është publikuar) nga një (gazetar|gazetare).
         gap: u publikua / publikoi / u publikuan
       - id: sxi2sbh6
@@ -93,9 +93,10 @@ lessons:
         gap: bëhen / bëjnë / bëhet
       - id: s1mmt4oe
         sq: Vendimi është marrë{marr} nga qeveria e kaluar.
-        en: The decision has been taken by the previous government.
+        en: The decision was taken by the previous government.
         also:
           - Vendimi (është marrë|u mor) (nga qeveria e (kaluar|mëparshme)|prej qeverisë së (kaluar|mëparshme)).
+          - Vendimin e (mori|ka marrë) qeveria e (kaluar|mëparshme).
   - id: lbwjb4it
     title: In the square
     words:
@@ -196,7 +197,7 @@ lessons:
   - id: lsrakwal
     title: In court
     words:
-      - { id: wowrbwq3, sq: hetím, en: investigation, pos: noun, gender: m, def: hetími, pl: hetíme, pic: detective }
+      - { id: wowrbwq3, sq: hetím, en: investigation, pos: noun, gender: m, def: hetími, pl: hetíme }
       - { id: w5v583ms, sq: arrestój, en: I arrest, pos: verb, past: arrestóva, part: arrestúar }
       - { id: wbwcrt4t, sq: gjykátë, en: court (of law), pos: noun, gender: f, def: gjykáta, pl: gjykáta }
       - { id: w4qu52lm, sq: akuzój, en: I accuse, pos: verb, past: akuzóva, part: akuzúar }
@@ -393,3 +394,9 @@ forms:
   përgjigjem: { u përgjígj: he/she answered }
   shpëtoj: { u shpëtúan: they were rescued }
   natë: { nátës: "(of, to) the night" }
+  rritem: { rríteshin: they were growing; they would be raised }
+  ndihem: { ndíhet: he/she feels; it is felt }
+  mbyll: { mbýllet: it closes; it is closed }
+  mblidhem: { mblédhur: gathered }
+  im: { tim: "my (masculine; object, to or of)" }
+  çështje: { çë́shtja: the matter; the case }

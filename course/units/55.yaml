@@ -382,3 +382,6 @@ forms:
   lagem: { i lágur: wet }
   lyej: { e lýer: painted }
   ulem: { u ul: he/she sat down; sit (after mos) }
+  humb: { húmbur: lost; gone missing }
+  lidh: { lídhur: tied; connected }
+  ndërroj: { ndërrúar: changed; replaced }

@@ -283,8 +283,8 @@ lessons:
         sq: Shefi qenka me humor të mirë sot!
         en: Why, the boss is in a good mood today!
         also:
-          - (Shefi|Shefja) (qenka (me|në) humor (të mirë) sot|sot qenka (me|në) humor (të mirë))!
-          - Sot (shefi|shefja) qenka (me|në) humor (të mirë)!
+          - (Shefi|Shefja) (qenka (me humor të mirë|në humor (të mirë)) sot|sot qenka (me humor të mirë|në humor (të mirë)))!
+          - Sot (shefi|shefja) qenka (me humor të mirë|në humor (të mirë))!
         gap: qenka / qenke / paska
       - id: six0fn1i
         sq: Pas dhjetë vjetësh, u shfaq papritur te dera.
@@ -368,3 +368,4 @@ forms:
   besoj: { besósh: you believe (subjunctive) }
   marr vesh: { móri vesh: he/she found out }
   bëj: { bë́jnë: they do; they fit }
+  ha: { ha: I eat; eat! }

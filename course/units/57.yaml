@@ -206,7 +206,7 @@ lessons:
         sq: Leo çoi lule te varri i{of} stërgjyshit.
         en: Leo took flowers to his great-grandfather's grave.
         also:
-          - Leo çoi lule (te varri i|tek varri i|në varrin e) stërgjyshit (të tij|të vet|).
+          - Leo çoi lule (te varri i|në varrin e) stërgjyshit (të tij|të vet|).
       - id: s94p10jg
         sq: Prifti dhe hoxha erdhën bashkë për ngushëllim.
         en: The priest and the imam came together to offer condolences.

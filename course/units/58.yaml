@@ -227,7 +227,7 @@ lessons:
         sq: Në përgjithësi të rinjtë ikin, ndërsa pleqtë rrinë.
         en: In general the young leave, whereas the old stay.
         also:
-          - (Në përgjithësi|Përgjithësisht) të rinjtë (ikin|largohen), (ndërsa|kurse) (pleqtë|të moshuarit|të vjetrit) (rrinë|qëndrojnë|mbeten).
+          - (Në përgjithësi|Përgjithësisht) të rinjtë (ikin|largohen), (ndërsa|kurse) (pleqtë|të moshuarit) (rrinë|qëndrojnë|mbeten).
         gap: ndërsa / sepse / nëse
       - id: sswuo05j
         sq: Duhet ta dëgjosh idenë para se ta kritikosh.
@@ -359,4 +359,9 @@ forms:
   mendoj: { mendójnë: they think }
   dëgjoj: { dëgjósh: you listen (subjunctive) }
   ide: { idénë: the idea (object) }
+  mal: { máli: the mountain; the mountains }
+  hap: { hápur: opened; openly }
+  bind: { bind: I persuade; it convinces }
+  plak: { pléqtë: the old; old people }
+  pajtohem: { pajtóhem: I make up (after a quarrel); I agree }
 names: [ Berátin, Léos ]
