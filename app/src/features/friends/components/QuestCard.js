@@ -20,7 +20,6 @@ export function QuestCard({ quest, userId }) {
   const others = members
     .filter((member) => member.userId !== userId)
     .map(({ displayName }) => displayName);
-  const team = joined ? ['You', ...others] : others;
 
   return (
     <Card gap={12}>
@@ -29,7 +28,8 @@ export function QuestCard({ quest, userId }) {
         title="Friend quest"
         note={noteOn(quest, others.length > 0)}
       />
-      {team.length > 0 && (
+      {!joined && others.length > 0 && <Text variant="small">Already in: {others.join(', ')}</Text>}
+      {joined && (
         <>
           <ProgressBar
             value={progressXp / targetXp}
@@ -38,7 +38,7 @@ export function QuestCard({ quest, userId }) {
           />
           <Row align="flex-start">
             <Text variant="small" style={{ flex: 1 }}>
-              {team.join(', ')}
+              {['You', ...others].join(', ')}
             </Text>
             <Text variant="label">
               {progressXp} of {targetXp} XP
