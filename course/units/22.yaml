@@ -210,7 +210,7 @@ lessons:
         also:
           - (Të shkuara|Shërim të shpejtë), (miku im|shoku im|mikja ime|shoqja ime|mik|shok)!
       - id: skcuk6pn
-        sq: Merrni frymë ngadalë.
+        sq: Merrni{marr} frymë ngadalë.
         en: Breathe slowly. (polite)
         also:
           - Merrni frymë (avash|me ngadalë).
