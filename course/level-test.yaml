@@ -3,7 +3,7 @@ earlyA1:
     ask: listen
     sq: Ne nuk jemi gati.
     en: We aren't ready.
-    wrong: [They aren't ready., We aren't far away., They aren't far away.]
+    wrong: [ They aren't ready., We aren't far away., They aren't far away. ]
   - id: qgc0hpu5
     ask: complete
     sq: Ata janë këtu.
@@ -20,7 +20,7 @@ earlyA1:
     ask: listen
     sq: Ku është motra jote?
     en: Where is your sister?
-    wrong: [Where is my sister?, Where is your daughter?, Where is my daughter?]
+    wrong: [ Where is my sister?, Where is your daughter?, Where is my daughter? ]
   - id: q8qchkk2
     ask: complete
     sq: Ne kemi dy fëmijë.
@@ -30,7 +30,7 @@ earlyA1:
     ask: listen
     sq: Dua diçka pa{pa} qumësht.
     en: I want something without milk.
-    wrong: [I want something with milk., I have something without milk., I have something with milk.]
+    wrong: [ I want something with milk., I have something without milk., I have something with milk. ]
   - id: qdq8hs1q
     ask: complete
     sq: Kjo është gjyshja ime.
@@ -42,11 +42,12 @@ earlyA1:
     en: How old is your son? (informal)
     also:
       - Djali yt sa vjeç është?
+      - Sa vjeç (është yt bir|e ke djalin)?
   - id: qobg0spn
     ask: listen
     sq: Ajo është dyzet e{and} tetë vjeçe.
     en: She is forty-eight.
-    wrong: [She is twenty-eight., She is forty-seven., She is twenty-seven.]
+    wrong: [ She is twenty-eight., She is forty-seven., She is twenty-seven. ]
   - id: q3pnuead
     ask: complete
     sq: Ku punoni ju?
@@ -58,6 +59,7 @@ earlyA1:
     en: My husband is looking for another job.
     also:
       - (Burri im|Im shoq) (po) kërkon (një punë tjetër|një tjetër punë|punë tjetër).
+      - Bashkëshorti im (po) kërkon (një) punë tjetër.
   - id: q2nsalbk
     ask: complete
     sq: Ky është shoku im.
@@ -67,7 +69,7 @@ earlyA1:
     ask: listen
     sq: Pse jetojnë atje?
     en: Why do they live there?
-    wrong: [Why do we live there?, Why do they work there?, Why do we work there?]
+    wrong: [ Why do we live there?, Why do they work there?, Why do we work there? ]
   - id: qdy5ms2z
     ask: complete
     sq: Gruaja ime flet pak shqip.
@@ -83,7 +85,7 @@ earlyA1:
     ask: listen
     sq: Kush ka një pyetje tjetër?
     en: Who has another question?
-    wrong: [Who wants another question?, Who has another book?, Who wants another book?]
+    wrong: [ Who wants another question?, Who has another book?, Who wants another book? ]
   - id: qqxcbftg
     ask: complete
     sq: Nga jeni ju?
@@ -100,11 +102,12 @@ earlyA1:
     en: I think that they live nearby.
     also:
       - (Unë) mendoj (se|që) (ata|ato) jetojnë afër.
+      - (Unë) mendoj (se|që) (ata) (jetojnë|banojnë) (këtu) (afër|pranë).
   - id: q5cvdevg
     ask: listen
     sq: Kanë vetëm gjashtëmbëdhjetë.
     en: They only have sixteen.
-    wrong: [They only have sixty., We only have sixteen., We only have sixty.]
+    wrong: [ They only have sixty., We only have sixteen., We only have sixty. ]
   - id: qrwunn9t
     ask: complete
     sq: Ne mësojmë bashkë.
@@ -113,8 +116,8 @@ earlyA1:
   - id: qpwnto6m
     ask: listen
     sq: Gjyshi nuk di asgjë.
-    en: Grandpa doesn't know anything.
-    wrong: [Grandma doesn't know anything., Grandpa doesn't say anything., Grandma doesn't say anything.]
+    en: Grandad doesn't know anything.
+    wrong: [ Grandma doesn't know anything., Grandad doesn't say anything., Grandma doesn't say anything. ]
   - id: qr7my0cj
     ask: complete
     sq: Po{but} ti, si quhesh?
@@ -126,12 +129,13 @@ earlyA1:
     en: What does this word mean?
     also:
       - Kjo fjalë çfarë do të thotë?
+      - (Ç'do të thotë|Çfarë kuptimi ka) kjo fjalë?
 lateA1:
   - id: qqcxh4ud
     ask: listen
     sq: Çelësi është nën karrige.
     en: The key is under the chair.
-    wrong: [The key is on the chair., The keys are under the chair., The keys are on the chair.]
+    wrong: [ The key is on the chair., The keys are under the chair., The keys are on the chair. ]
   - id: qm31uhjj
     ask: complete
     sq: Po{ing} pres mjekun.
@@ -143,6 +147,7 @@ lateA1:
     en: I have to buy a white shirt.
     also:
       - Unë duhet të blej një këmishë të bardhë.
+      - Më duhet të blej një këmishë të bardhë.
   - id: q3amb2cp
     ask: listen
     sq: Vij të enjten në shtatë pa{pa} çerek.
@@ -165,7 +170,7 @@ lateA1:
     ask: listen
     sq: Mos u kthe majtas!
     en: Don't turn left!
-    wrong: [Don't turn right!, He didn't turn left!, He didn't turn right!]
+    wrong: [ Don't turn right!, He didn't turn left!, He didn't turn right! ]
   - id: qclygadu
     ask: build
     sq: Nuk mund ta hap derën.
@@ -174,6 +179,7 @@ lateA1:
       - (Unë) nuk mund (ta|të) hap derën.
       - Derën nuk mund ta hap.
       - (Unë) nuk (e) hap dot derën.
+      - Nuk mundem ta hap derën.
   - id: qhr7bsq7
     ask: complete
     sq: A mund të{to} vish nesër?
@@ -199,11 +205,12 @@ lateA1:
     also:
       - Në katin e tretë jeton motra e tij.
       - Motra e tij banon në katin e tretë.
+      - E motra (jeton|banon) në katin e tretë.
   - id: qq6udhg4
     ask: listen
     sq: I{him} dhembin këmbët.
     en: His legs hurt.
-    wrong: [My legs hurt., His leg hurts., My leg hurts.]
+    wrong: [ My legs hurt., His leg hurts., My leg hurts. ]
   - id: q4y5gcnq
     ask: complete
     sq: Ku janë syzet? Nuk i{them} gjej.
@@ -213,7 +220,7 @@ lateA1:
     ask: listen
     sq: Ishim të lodhur dhe kishim uri.
     en: We were tired and hungry.
-    wrong: [We are tired and hungry., We were tired and thirsty., We are tired and thirsty.]
+    wrong: [ We are tired and hungry., We were tired and thirsty., We are tired and thirsty. ]
   - id: qanr7m5z
     ask: complete
     sq: Po{ing} flas me nënën tënde.
@@ -226,6 +233,7 @@ lateA1:
     also:
       - Kur bie shi, nuk më pëlqen të dal.
       - Mua nuk më pëlqen të dal kur bie shi.
+      - (Mua) nuk më pëlqen të dal jashtë kur bie shi.
   - id: qknwcwqb
     ask: complete
     sq: Mbrëmë ata punuan deri vonë.
@@ -255,7 +263,7 @@ lateA1:
     ask: listen
     sq: Çfarë hëngre për drekë?
     en: What did you eat for lunch?
-    wrong: [What did she eat for lunch?, What do you eat for lunch?, What does she eat for lunch?]
+    wrong: [ What did she eat for lunch?, What do you eat for lunch?, What does she eat for lunch? ]
   - id: qdelwg7d
     ask: complete
     sq: Mos harro çantën!
@@ -292,6 +300,7 @@ a2:
       - (Unë) ia dhashë (çelësin fqinjit|fqinjit çelësin).
       - Çelësin ia dhashë fqinjit.
       - Fqinjit ia dhashë çelësin.
+      - (Unë) ia dhashë çelësin (komshiut|fqinjës).
   - id: qkd8ne85
     ask: listen
     sq: Zgjoheshim herët çdo ditë.
@@ -328,6 +337,7 @@ a2:
       - Kurrë nuk e kam parë këtë njeri.
       - Nuk e kam parë këtë njeri kurrë.
       - Këtë njeri kurrë nuk e kam parë.
+      - (Unë) nuk e kam parë (kurrë|asnjëherë|ndonjëherë) këtë (njeri|person).
   - id: qptsklkh
     ask: complete
     sq: Kur isha i vogël, luaja në oborr.
@@ -352,10 +362,11 @@ a2:
     en: Show me the book that you bought yesterday. (informal)
     also:
       - (Më trego|Tregomë|Tregoma) librin që bleve dje.
+      - (Ma trego|Më trego|Tregomë|Tregoma) librin që ke blerë dje.
   - id: q4wqch2u
     ask: complete
     sq: Dje gjyshi u rrëzua në shkallë.
-    en: Yesterday Grandpa fell on the stairs.
+    en: Yesterday Grandad fell on the stairs.
     gap: u rrëzua / u rrëzova / rrëzoi / rrëzohet
   - id: q42dcoti
     ask: listen
@@ -377,6 +388,7 @@ a2:
     also:
       - Unë lahem para se të ha mëngjes.
       - Para se të ha mëngjes, (unë) lahem.
+      - (Unë) lahem (para|përpara) se të ha (mëngjes|mëngjesin).
   - id: qedxxr8r
     ask: listen
     sq: Kjo rrugë është më{more} e ngushtë se tjetra.

@@ -18,6 +18,8 @@ lessons:
       - id: s79pzvt0
         sq: Përshëndetje, Ema!
         en: Hello, Ema!
+        also:
+          - (Tungjatjeta|Tung), Ema!
       - id: su5r6pb2
         sq: Unë jam Leo.
         en: I am Leo.
@@ -26,7 +28,7 @@ lessons:
         gap: jam / je / jo
       - id: sr5t5ud5
         sq: Ti je Ema?
-        en: Are you Ema?
+        en: Are you Ema? (informal)
         also:
           - (A) je (ti) Ema?
           - Ema je (ti)?
@@ -126,6 +128,7 @@ lessons:
           - (Unë) jam Drita.
           - Emri im është Drita.
           - Më quajnë Drita.
+          - (Unë) e kam emrin Drita.
         gap: quhem / quhesh / je
       - id: s3nw8y47
         sq: Gëzohem, unë jam Arbeni.
@@ -133,6 +136,7 @@ lessons:
         also:
           - Gëzohem, jam Arbeni.
           - Gëzohem, (unë) quhem Arben.
+          - Gëzohem që (të|ju) njoh, (unë) jam Arbeni.
       - id: s1uwywsm
         sq: Më fal, kush je ti?
         en: Sorry, who are you? (informal)
@@ -150,6 +154,7 @@ lessons:
         en: Thanks, Goni, you're a friend!
         also:
           - Faleminderit, Goni, (ti) je (një) mik!
+          - Faleminderit, Goni, (ti) je (një) shok!
   - id: lobcbene
     title: Morning to evening
     words:

@@ -21,6 +21,7 @@ lessons:
         also:
           - (Ti) nga je?
           - Nga vjen (ti)?
+          - Prej nga (je|vjen) (ti)?
       - id: sm7fflry
         sq: Jam nga Anglia.
         en: I'm from England.
@@ -204,6 +205,8 @@ lessons:
         also:
           - (A) je vërtet nga Tirana?
           - Ti (je vërtet|vërtet je) nga Tirana?
+          - Vërtet nga Tirana je?
+          - (A) je me të vërtetë nga Tirana?
       - id: sk2y74d7
         sq: Sigurisht, jemi gati!
         en: Of course, we're ready!
@@ -237,6 +240,8 @@ lessons:
         also:
           - Sigurisht, Arbeni s'është këtu.
           - Sigurisht që Arbeni s'është këtu.
+          - Arbeni s'është këtu, natyrisht.
+          - Natyrisht (që) Arbeni s'është këtu.
 story:
   title: Not a tourist
   scene: Leo wants to be taken for a local. His baseball cap and enormous rucksack are not helping.

@@ -47,6 +47,7 @@ lessons:
         also:
           - (Ju|A) doni kafe apo çaj?
           - Dëshironi kafe apo çaj?
+          - A dëshironi kafe apo çaj?
         gap: Doni / Dua / Duan
       - id: sxqd3wws
         sq: Edhe një çaj, ju lutem.
@@ -55,6 +56,7 @@ lessons:
           - Edhe një çaj, të lutem.
           - (Ju|Të) lutem, edhe një çaj.
           - Një çaj tjetër, (ju|të) lutem.
+          - Edhe një çaj tjetër, (ju|të) lutem.
   - id: l387iuud
     title: Milk and sugar
     words:
@@ -86,9 +88,13 @@ lessons:
         sq: Ema do{dua} çaj me qumësht.
         en: Ema wants tea with milk.
         gap: do / dua / duan
+        also:
+          - Ema dëshiron çaj me qumësht.
       - id: syw7fcgi
         sq: Çaj me qumësht? Vërtet?
         en: Tea with milk? Really?
+        also:
+          - Çaj me qumësht? Me të vërtetë?
       - id: savnmer5
         sq: Hajde me ne, të lutem!
         en: Come with us, please! (informal)
@@ -166,6 +172,7 @@ lessons:
         also:
           - (Ju|A) jeni shtatë apo tetë?
           - (Ju) jeni shtatë apo tetë (veta|vetë)?
+          - A jeni shtatë apo tetë (veta|vetë)?
       - id: soywqg7f
         sq: Nëntë turistë duan akullore.
         en: Nine tourists want ice cream.

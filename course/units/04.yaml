@@ -116,6 +116,7 @@ lessons:
           - (A) është ky (burri yt|yt shoq)?
           - Burri yt është ky?
           - Ky është (yt shoq|bashkëshorti yt)?
+          - (A) është ky bashkëshorti yt?
         gap: yt / jote / ime
       - id: sgq6lbqb
         sq: Gruaja ime është shqiptare.
@@ -193,6 +194,7 @@ lessons:
         also:
           - (A|Ti) ke (një) problem? (Unë) kam një (kushëri|kushërirë)!
           - Ke (një) problem? (Unë) kam një (kushëri|kushërirë)!
+          - (A) ke ndonjë problem? (Unë) kam një (kushëri|kushërirë)!
         gap: Kam / Jam / Kanë
   - id: lfgl709i
     title: Nearly family
@@ -211,6 +213,7 @@ lessons:
         also:
           - Mami, unë dua një qen!
           - (Unë) dua një qen, mami!
+          - Mama, (unë) dua një qen!
       - id: sw0qrpv5
         sq: Jo, zemër, kemi një mace.
         en: No, darling, we have a cat.
@@ -229,6 +232,7 @@ lessons:
         also:
           - Kjo është mikja ime, Ema.
           - Kjo është Ema, (shoqja|mikja) ime.
+          - Kjo është mikesha ime, Ema.
         gap: Kjo / Ky / Ai
       - id: sr4cizzn
         sq: Mami dhe babi janë mirë.
@@ -247,7 +251,7 @@ story:
   lines:
     - who: drita
       sq: Ja familja ime! Ky është gjyshi Sokol.
-      en: Here's my family! This is Grandpa Sokol.
+      en: Here's my family! This is Grandad Sokol.
     - who: ema
       sq: Po{but} kjo vajzë, kush është?
       en: And this girl, who is she?

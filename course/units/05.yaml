@@ -70,6 +70,7 @@ lessons:
           - Ditëlindja ime është sot!
           - Sot (unë) kam ditëlindjen!
           - (Unë) kam ditëlindjen sot!
+          - (Sot e kam ditëlindjen|Ditëlindjen e kam sot)!
         gap: ime / im / yt
       - id: slihvvmc
         sq: Nipi im është gjashtëmbëdhjetë vjeç.
@@ -98,6 +99,7 @@ lessons:
         also:
           - Ditëlindja jote është nesër? Sa (mirë|bukur)!
           - Nesër (ke ditëlindjen|është ditëlindja jote)? Sa (mirë|bukur)!
+          - Nesër e ke ditëlindjen? Sa (mirë|bukur)!
   - id: lj9pbk10
     title: Minutes and years
     words:
@@ -118,8 +120,9 @@ lessons:
         sq: Jam atje për pesë minuta!
         en: I'll be there in five minutes!
         also:
-          - (Unë) (do të) jam (atje|aty) për pesë minuta!
-          - Për pesë minuta (do të) jam (atje|aty)!
+          - (Unë) (jam|do të jem) (atje|aty) për pesë minuta!
+          - Për pesë minuta (jam|do të jem) (atje|aty)!
+          - Vij (atje) për pesë minuta!
         gap: për / pa / nga
       - id: soix8mqu
         sq: Pesë minuta apo pesëdhjetë, Arben?
@@ -196,7 +199,7 @@ lessons:
     sentences:
       - id: sfc36b5m
         sq: Urime, gjysh!
-        en: Congratulations, Grandpa!
+        en: Congratulations, Grandad!
         also:
           - Urime, gjyshi!
           - Gjysh, urime!
@@ -206,9 +209,10 @@ lessons:
         also:
           - U bëfsh (edhe) njëqind (vjeç)!
           - Edhe njëqind (vjeç|vjet)!
+          - Edhe njëqind të tjera!
       - id: s7he3we4
         sq: Gjyshi është tetëdhjetë e{and} dy vjeç.
-        en: Grandpa is eighty-two years old.
+        en: Grandad is eighty-two years old.
         gap: tetëdhjetë / tetëmbëdhjetë / nëntëdhjetë
       - id: sqb8pzq1
         sq: Kemi akoma tortë?
@@ -236,11 +240,11 @@ lessons:
         en: One cake for a hundred cousins?
 story:
   title: Two candles
-  scene: It is Grandpa Sokol's birthday. Ema has one job, which is to put two number candles on the cake.
+  scene: It is Grandad Sokol's birthday. Ema has one job, which is to put two number candles on the cake.
   lines:
     - who: ema
       sq: Ja torta! Urime, gjysh!
-      en: Here's the cake! Happy birthday, Grandpa!
+      en: Here's the cake! Happy birthday, Grandad!
     - who: era
       sq: Ema, ke një gabim.
       en: Ema, you've made a mistake.
@@ -249,7 +253,7 @@ story:
       en: A mistake? Where? Here's the number two, here's the number eight.
     - who: era
       sq: Ky është njëzet e{and} tetë. Gjyshi është tetëdhjetë e{and} dy!
-      en: This is twenty-eight. Grandpa is eighty-two!
+      en: This is twenty-eight. Grandad is eighty-two!
     - who: sokol
       sq: S'ka gabim. Sot jam njëzet e{and} tetë vjeç.
       en: There's no mistake. Today I am twenty-eight.
@@ -267,13 +271,13 @@ story:
       en: You? Zero. So just milk, no cake.
     - who: era
       sq: Çfarë? Gjysh, të lutem!
-      en: What? Grandpa, please!
+      en: What? Grandad, please!
     - who: sokol
       sq: Mirë, mirë. Ja torta jote.
       en: All right, all right. Here's your cake.
     - who: ema
       sq: Edhe njëqind, gjysh!
-      en: A hundred more years, Grandpa!
+      en: A hundred more years, Grandad!
     - who: sokol
       sq: Vetëm njëqind?
       en: Only a hundred?

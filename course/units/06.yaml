@@ -32,6 +32,7 @@ lessons:
         en: Sorry, I don't understand.
         also:
           - (Më fal|Më falni), (unë) nuk (po) (e) kuptoj.
+          - Më vjen keq, (unë) nuk (po) (e) kuptoj.
       - id: spywinzn
         sq: Vlora flet katër gjuhë.
         en: Vlora speaks four languages.
@@ -46,6 +47,7 @@ lessons:
         en: Even the dog understands Albanian!
         also:
           - (Madje) (edhe|dhe) qeni kupton shqip!
+          - Edhe qeni e kupton shqipen!
   - id: lwfilfdc
     title: At work
     words:
@@ -162,6 +164,7 @@ lessons:
         also:
           - Kjo fjalë çfarë do të thotë?
           - Ç'do të thotë kjo fjalë?
+          - (Çfarë kuptimi|Ç'kuptim) ka kjo fjalë?
       - id: sahol0sd
         sq: Përsëri, ju lutem, por ngadalë.
         en: Again, please, but slowly.
@@ -209,6 +212,8 @@ lessons:
       - id: seg8yjgq
         sq: Ky libër është për fëmijë.
         en: This book is for children.
+        also:
+          - Ky libër është për fëmijët.
       - id: shtbqxw0
         sq: Lexoj shqip, por shumë ngadalë.
         en: I read Albanian, but very slowly.

@@ -60,6 +60,8 @@ lessons:
         sq: Macja është nën tavolinë.
         en: The cat is under the table.
         gap: nën / mbi / pa
+        also:
+          - Macja është (nën tryezë|poshtë tavolinës|poshtë tryezës).
       - id: sxmrjta0
         sq: Libri yt është mbi krevat.
         en: Your book is on the bed. (informal)
@@ -72,6 +74,7 @@ lessons:
         also:
           - (A) ka (një|ndonjë) karrige tjetër?
           - (A) ka edhe një karrige?
+          - (A) ka karrige tjetër?
         gap: ka / kam / janë
       - id: smd32fjc
         sq: Divani nuk është për qen!
@@ -128,6 +131,7 @@ lessons:
         en: Come inside, the byrek is ready!
         also:
           - (Hajde|Eja|Hajdeni|Ejani) brenda, byreku është gati!
+          - (Hyr|Hyni|Futu|Futuni) brenda, byreku është gati!
       - id: sa23u8xt
         sq: Çelësi është brenda, ne jemi jashtë.
         en: The key is inside, we are outside.
@@ -173,6 +177,7 @@ lessons:
           - Sot s'ka ujë e s'ka drita.
           - S'ka ujë dhe s'ka drita sot.
           - Sot s'ka (as) ujë (dhe) as drita.
+          - Sot s'ka ujë (dhe|e) s'ka (korrent|rrymë|energji).
       - id: sikjzyvz
         sq: Ne nuk shikojmë shumë televizor.
         en: We don't watch much television.
@@ -195,6 +200,7 @@ lessons:
         also:
           - (A) (ka|është) (njeri|ndonjëri) në shtëpi?
           - (A) është dikush në shtëpi?
+          - (A) është ndokush në shtëpi?
       - id: sgg030ji
         sq: Dikush është në banjë.
         en: Someone is in the bathroom.
@@ -214,6 +220,7 @@ lessons:
         en: My neighbour knows everything.
         also:
           - (Fqinji im|Fqinja ime|Komshiu im) di (gjithçka|çdo gjë).
+          - (Fqinji im|Fqinja ime|Komshiu im) i di të gjitha.
         gap: Fqinji / Fqinj / Njeriu
       - id: svnxtu44
         sq: Askush nuk jeton lart.

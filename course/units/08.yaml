@@ -52,6 +52,7 @@ lessons:
         en: The market is near here.
         also:
           - (Tregu|Pazari) është (këtu afër|këtu pranë|afër).
+          - (Tregu|Pazari) është afër këtu.
         gap: Tregu / Treg / Tregje
   - id: lkqwupz6
     title: Half a kilo
@@ -94,7 +95,7 @@ lessons:
         gap: kilogramë / kilogrami / gjysmë
       - id: ssd5uw2y
         sq: Gjyshi ka njëqind ullinj në Berat.
-        en: Grandpa has a hundred olive trees in Berat.
+        en: Grandad has a hundred olive trees in Berat.
         also:
           - Në Berat gjyshi ka njëqind ullinj.
           - Gjyshi ka njëqind (rrënjë ullinj|pemë ulliri) në Berat.
@@ -120,6 +121,7 @@ lessons:
         en: Two hundred lekë a kilo.
         also:
           - Dyqind lekë (kilja|për kilogram|një kilogram|një kile).
+          - Dyqind lekë për kile.
       - id: s48krpt1
         sq: Sa kushtojnë gjashtë vezë?
         en: How much do six eggs cost?
@@ -225,9 +227,10 @@ lessons:
           - Drita provon (gjithçka|çdo gjë), (por|po) s'blen (asgjë|gjë).
       - id: se38we12
         sq: Atëherë blejmë ca rrush.
-        en: Then we'll buy some grapes.
+        en: In that case we'll buy some grapes.
         also:
           - Atëherë (ne) (do të) blejmë (ca|pak) rrush.
+          - Në atë rast (do të) blejmë (ca|pak) rrush.
         gap: blejmë / blejnë / shesim
       - id: srt3l7d2
         sq: Dakord, treqind lekë dhe jemi miq.

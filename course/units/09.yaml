@@ -26,6 +26,7 @@ lessons:
         en: It's exactly eight o'clock.
         also:
           - (Ora është|Është ora|Është) (tetë fiks|fiks tetë|tetë plot).
+          - Është (fiks|saktësisht) ora tetë.
       - id: syrve2n4
         sq: Është dy e{and} një çerek.
         en: It's a quarter past two.
@@ -116,6 +117,8 @@ lessons:
           - Unë mësoj shqip çdo ditë.
           - Çdo ditë (unë) mësoj shqip.
           - (Unë) mësoj çdo ditë shqip.
+          - (Unë) mësoj shqip përditë.
+          - Përditë mësoj shqip.
         gap: ditë / dita / javë
       - id: sb35gr77
         sq: Sot është e shtunë, s'ka shkollë!
@@ -129,6 +132,7 @@ lessons:
           - Të dielën (unë) (jam|kam) pushim.
           - (Unë) (jam|kam) pushim të dielën.
           - Të dielën e kam pushim.
+          - Të dielën (e) kam ditë pushimi.
         gap: dielën / diel / shtunën
       - id: s1r1wcf3
         sq: A punon në fundjavë?
@@ -137,6 +141,7 @@ lessons:
           - (Ti) punon në fundjavë?
           - A punon ti në fundjavë?
           - Në fundjavë punon?
+          - (A) punon (ti) gjatë fundjavës?
       - id: ssj1v25q
         sq: Shihemi për dy javë!
         en: See you in two weeks!
@@ -189,6 +194,7 @@ lessons:
         also:
           - Sonte (ne) kemi (miq|mysafirë) në shtëpi.
           - (Ne) kemi (miq|mysafirë) në shtëpi sonte.
+          - Sonte (ne) kemi të ftuar në shtëpi.
       - id: sd8ylb0s
         sq: Vlora punon ditë e{and} natë.
         en: Vlora works day and night.

@@ -32,6 +32,7 @@ lessons:
         en: I have a shower, then I drink a coffee.
         also:
           - (Unë) bëj (një) dush, (dhe) pastaj pi një kafe.
+          - (Unë) bëj (një) dush, (dhe) pastaj pi kafe.
         gap: Bëj / Bën / Bëjmë
       - id: sifz26h2
         sq: Çfarë bëni të dielën?
@@ -46,6 +47,7 @@ lessons:
         also:
           - (Ne) hamë (drekë|drekën) në (orën) tre.
           - (Ne) e hamë drekën në (orën) tre.
+          - (Ne) drekën e hamë në (orën) tre.
         gap: hamë / hani / hanë
       - id: s1pkicog
         sq: Në Angli pinë çaj çdo orë.
@@ -144,7 +146,7 @@ lessons:
           - (Im shoq|Bashkëshorti im) ndihmon shumë në kuzhinë.
       - id: s217ycsq
         sq: Gjyshi jeton vetëm dhe gatuan vetë.
-        en: Grandpa lives alone and does his own cooking.
+        en: Grandad lives alone and does his own cooking.
         also:
           - Gjyshi (jeton|banon) vetëm (dhe|e) gatuan vetë.
   - id: luzmc2qb
@@ -182,6 +184,7 @@ lessons:
         also:
           - (Pasdite|Pasditen) (unë) (takoj|takohem me) (disa|ca) (shokë|shoqe|miq).
           - (Unë) takoj (disa|ca) (shokë|shoqe|miq) pasdite.
+          - Pasditeve (takoj|takohem me) (disa|ca) (shokë|shoqe|miq).
       - id: sg1ln9xd
         sq: Mësoj dhjetë fjalë, harroj nëntë.
         en: I learn ten words, I forget nine.

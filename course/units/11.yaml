@@ -76,6 +76,7 @@ lessons:
         also:
           - Marr peshkun, ai merr mishin.
           - (Unë) do të marr peshkun, ai do të marrë mishin.
+          - Unë (do të) marr peshkun, ai mishin.
         gap: peshkun / peshku / peshq
       - id: swwbvcoz
         sq: A ka mish kjo supë?
@@ -119,6 +120,7 @@ lessons:
         also:
           - (Unë) kam uri, (të) (porosisim|porositim) tani?
           - Jam (i|e) uritur, (të) porosisim tani?
+          - (Kam uri|Jam i uritur|Jam e uritur), a (porosisim|porositim) tani?
       - id: sn7ot6hv
         sq: Ema porosit pulë me oriz.
         en: Ema orders chicken with rice.
@@ -182,7 +184,7 @@ lessons:
         en: One ice cream with two spoons.
       - id: sj64rlr2
         sq: Kjo pjatë është për gjyshin.
-        en: This plate is for Grandpa.
+        en: This plate is for Grandad.
         also:
           - Për gjyshin është kjo pjatë.
         gap: gjyshin / gjyshi / gjyshja
@@ -219,6 +221,7 @@ lessons:
         also:
           - (A|Ju) (do të) paguani me kartë?
           - (Do të|Po|Do) paguani me kartë?
+          - A po paguani me kartë?
       - id: sqs0zcl8
         sq: Jo, jo, sot paguaj unë!
         en: No, no, I'm paying today!
@@ -226,6 +229,7 @@ lessons:
           - Jo, jo, (unë) (do të) paguaj sot!
           - Jo, jo, (do të) paguaj unë sot!
           - Jo, jo, sot (unë paguaj|do të paguaj unë)!
+          - Jo, jo, (sot po paguaj unë|po paguaj unë sot)!
         gap: paguaj / paguan / paguajnë
       - id: sljweugm
         sq: Porosisim ushqimin dhe paguajmë menjëherë.

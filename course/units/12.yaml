@@ -20,6 +20,7 @@ lessons:
         en: Goni is a good person.
         also:
           - Goni është një njeri i mirë.
+          - Goni është (një) person i mirë.
         gap: i / e / të
       - id: sfgwm0sb
         sq: Sa e bukur je sot!
@@ -91,7 +92,7 @@ lessons:
         gap: të / i / e
       - id: soz4r5ev
         sq: Gjyshi ka një telefon të ri.
-        en: Grandpa has a new phone.
+        en: Grandad has a new phone.
         also:
           - Gjyshi ka (një) (telefon|celular) të ri.
       - id: s5ghu2c5
@@ -122,6 +123,7 @@ lessons:
         also:
           - Gjyshja i ka flokët të bardhë.
           - Gjyshja ka flokë të bardha.
+          - Gjyshja i ka flokët e bardhë.
         gap: të / i / së
       - id: sfs63yku
         sq: Arbeni ka mjekër të zezë.
@@ -148,6 +150,7 @@ lessons:
         also:
           - Vlora i ka flokët të gjatë.
           - Vlora ka flokë të gjata.
+          - Vlora i ka flokët e gjatë.
   - id: l9hr6m41
     title: Tired but happy
     words:
@@ -163,6 +166,7 @@ lessons:
         en: I'm tired but happy. (a woman speaking)
         also:
           - (Unë) jam e lodhur, (por|po) (jam) e lumtur.
+          - (Unë) jam e lodhur, (por|po) (jam) e gëzuar.
       - id: s8jv6xt8
         sq: A je i martuar?
         en: Are you married? (informal, to a man)

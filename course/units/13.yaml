@@ -21,6 +21,7 @@ lessons:
           - (Unë) sot (po|do të) vesh (një) fustan.
           - (Unë) (sot vesh (një) fustan|vesh (një) fustan sot).
           - Sot kam veshur (një) fustan.
+          - (Unë) kam veshur (një) fustan sot.
       - id: sump23zg
         sq: Ku janë rrobat?
         en: Where are the clothes?
@@ -134,7 +135,7 @@ lessons:
           - Janë pak të gjata pantallonat.
       - id: sqrvzmg8
         sq: Gjyshi kërkon syzet çdo mëngjes.
-        en: Grandpa looks for his glasses every morning.
+        en: Grandad looks for his glasses every morning.
         also:
           - Gjyshi (i) kërkon syzet (e tij) çdo mëngjes.
           - Çdo mëngjes gjyshi (i) kërkon syzet (e tij).
@@ -162,7 +163,7 @@ lessons:
     sentences:
       - id: stuyltof
         sq: Gjyshi mban gjithmonë kapelë.
-        en: Grandpa always wears a hat.
+        en: Grandad always wears a hat.
         also:
           - Gjyshi (mban (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) mban) (një) (kapelë|kapele).
         gap: mban / mbaj / mbajnë
@@ -195,6 +196,7 @@ lessons:
         also:
           - Goni, sa elegant (që) dukesh sot!
           - Sa elegant që dukesh sot, Goni!
+          - Sa elegant (që) je sot, Goni!
   - id: ldypqhlo
     title: The right size
     words:
@@ -229,6 +231,7 @@ lessons:
         also:
           - Kjo masë është fiks.
           - Tamam është kjo masë.
+          - Ky numër është (tamam|fiks).
       - id: spob5e10
         sq: Unë zgjedh rrobat, ti paguan!
         en: I choose the clothes, you pay! (informal)
@@ -241,6 +244,7 @@ lessons:
         also:
           - Masa jote cila është?
           - Çfarë mase (ke|mban|vesh)?
+          - Cili është numri yt?
       - id: sz0hpufv
         sq: Nuk vesh më{more} rroba të zeza.
         en: I don't wear black clothes any more.
@@ -255,7 +259,7 @@ story:
     - { who: ema, sq: "Atëherë sot zgjedh ti. Si dukem me këtë fustan jeshil?", en: "Then you choose today. How do I look in this green dress?" }
     - { who: era, sq: "Si sallatë.", en: "Like a salad." }
     - { who: ema, sq: "Faleminderit! Sallata është shumë e mirë. Po{but} me bluzën e verdhë?", en: "Thank you! Salad is very good. And in the yellow top?" }
-    - { who: era, sq: "Si limon. Dhe me ato pantallona kafe{brown} dukesh si gjyshi.", en: "Like a lemon. And in those brown trousers you look like Grandpa." }
+    - { who: era, sq: "Si limon. Dhe me ato pantallona kafe{brown} dukesh si gjyshi.", en: "Like a lemon. And in those brown trousers you look like Grandad." }
     - { who: ema, sq: "Nuk ka më{more} ngjyra! Vetëm kjo këmishë e kuqe dhe këto pantallona të zeza.", en: "There are no more colours! Only this red shirt and these black trousers." }
     - { who: era, sq: "Tamam! Edhe kapelën e kuqe. Edhe syzet e zeza.", en: "Exactly! And the red cap. And the dark glasses." }
     - { who: ema, sq: "Nuk është pak tepër?", en: "Isn't it a bit much?" }

@@ -41,6 +41,7 @@ lessons:
         also:
           - (Unë) të dielën (do të) shkoj (te|tek) gjyshja.
           - (Unë) (do të) shkoj (te|tek) gjyshja të dielën.
+          - (Të dielën po shkoj te gjyshja|Po shkoj te gjyshja të dielën).
         gap: te / në / me
       - id: s7ch9mf5
         sq: Ky qytet nuk fle kurrë.
@@ -101,6 +102,7 @@ lessons:
         en: We're at the café, come along!
         also:
           - (Ne) jemi (te kafeneja|tek kafeneja|në kafene|te kafja), (hajde|eja|hajdeni|ejani)!
+          - (Ne) jemi (te kafeneja|në kafene|në kafe), (hajde|eja) (edhe ti)!
         gap: kafeneja / kafene / kafenenë
       - id: s9b6m06g
         sq: Dyqanet janë të hapura deri vonë.
@@ -223,6 +225,7 @@ lessons:
         also:
           - (A) ka (ndonjë|një) bankë (këtu afër|këtu pranë|afër këtu|këtej)?
           - (A) ka bankë këtu afër?
+          - (A) ka bankë këtu pranë?
       - id: sw038fiq
         sq: Nuk ka asnjë vend për makinën.
         en: There isn't a single space for the car.

@@ -32,6 +32,7 @@ lessons:
         also:
           - Ju lutem, (ejani|hajdeni) këtej.
           - Hajdeni këtej, ju lutem.
+          - (Ejani|Hajdeni) nga këtej, ju lutem.
         gap: Ejani / Eja / Vijnë
       - id: safnyjb7
         sq: Te sheshi kthehuni djathtas.
@@ -79,6 +80,7 @@ lessons:
         also:
           - Ju lutem, (ndaloni|ndalni|qëndroni) (te semafori|në semafor).
           - (Ndaloni|Ndalni|Qëndroni) (te semafori|tek semafori|në semafor), ju lutem.
+          - Ndaluni (te semafori|në semafor), ju lutem.
         gap: Ndaloni / Ndalo / Ndalojnë
       - id: sih6q8ze
         sq: Kalo urën dhe kthehu djathtas.
@@ -108,6 +110,7 @@ lessons:
         en: Stop a moment, I'm tired! (informal)
         also:
           - (Ndalo|Ndal|Prit) (pak|një moment|një çast|një minutë), jam (i|e) lodhur!
+          - Ndalu (pak|një moment|një çast), jam (i|e) lodhur!
   - id: lmwh28am
     title: Second on the left
     words:
@@ -186,6 +189,7 @@ lessons:
         also:
           - (Ti ec|Ec ti|Ec) (para|përpara), unë (po|do të) vij (pas|prapa|mbrapa).
           - (Ti ec|Ec ti|Ec) (para|përpara), unë vij (pas|prapa|mbrapa|nga pas).
+          - Ti ecën (para|përpara), unë vij (pas|prapa|mbrapa).
         gap: ec / ecni / ecim
       - id: s31zeg4i
         sq: Shkoni deri në fund, pastaj djathtas.
@@ -219,6 +223,7 @@ lessons:
         en: Ask the police officer over there. (informal)
         also:
           - (Pyet|Pyete) (atë) policin (atje|aty|andej).
+          - (Pyet|Pyete) policin atje tej.
         gap: Pyet / Pyes / Pyesin
       - id: sh24uf9t
         sq: Ku gjej një hartë?

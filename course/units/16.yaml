@@ -118,6 +118,7 @@ lessons:
         en: Come in, the door is open! (polite)
         also:
           - (Hyni|Futuni|Ejani) (brenda), dera është (e) hapur!
+          - Urdhëroni (brenda), dera është (e) hapur!
       - id: saoen6ui
         sq: Ulu këtu, po{ing} sjell kafen.
         en: Sit here, I'm bringing the coffee. (informal)
@@ -232,7 +233,7 @@ lessons:
         gap: rregullon / rregulloj / rregullo
       - id: s2i14uhf
         sq: Gjyshi po{ing} sheh lajmet.
-        en: Grandpa is watching the news.
+        en: Grandad is watching the news.
         also:
           - Gjyshi po (i) (sheh|shikon|ndjek) lajmet.
           - Gjyshi është duke (parë|shikuar) lajmet.

@@ -121,6 +121,8 @@ lessons:
           - (A|Të) (bëjmë|dalim për) një (shëtitje|xhiro)?
           - (Bëjmë|Dalim për|Shkojmë për) një (shëtitje|xhiro)?
           - Dalim (shëtitje|xhiro)?
+          - (A|Të) (dalim|shkojmë) (për një shëtitje|për shëtitje|shëtitje)?
+          - (Dalim|Shkojmë) (për) shëtitje?
       - id: s8ot23sh
         sq: Cili sport të{you} pëlqen?
         en: Which sport do you like? (informal)
@@ -150,6 +152,7 @@ lessons:
         en: We only play for fun.
         also:
           - (Ne) luajmë (vetëm|thjesht|sa) për (qejf|kënaqësi).
+          - (Ne) luajmë (vetëm|thjesht) për argëtim.
       - id: sb86ilu2
         sq: Më{me} pëlqejnë shëtitjet e gjata.
         en: I like long walks.
@@ -187,7 +190,7 @@ lessons:
         gap: rrallë / shpesh / gjithmonë
       - id: s935cv29
         sq: Gjyshi nuk humb asnjëherë.
-        en: Grandpa never loses.
+        en: Grandad never loses.
         also:
           - Gjyshi nuk (humb|humbet) (asnjëherë|kurrë).
           - Gjyshi (asnjëherë|kurrë) nuk (humb|humbet).
@@ -253,9 +256,10 @@ lessons:
           - (Mua) nuk më pëlqen ((edhe) aq shumë sporti|sporti (edhe) aq shumë).
           - Sporti nuk më pëlqen (edhe|dhe) aq (shumë).
           - (Unë) nuk e pëlqej (sportin aq shumë|aq shumë sportin).
+          - (Mua) nuk më pëlqen (aq|dhe aq|edhe aq) sporti.
 story:
   title: Beginner's luck
-  scene: Grandpa Sokol is visiting Tirana with his box of dominoes. He needs someone to beat.
+  scene: Grandad Sokol is visiting Tirana with his box of dominoes. He needs someone to beat.
   lines:
     - { who: sokol, sq: "Ema, a të{you} pëlqejnë lojërat? Ulu, luajmë domino.", en: "Ema, do you like games? Sit down, let's play dominoes." }
     - { who: ema, sq: "Është hera ime e parë. Ju luani shpesh?", en: "It's my first time. Do you play often?" }
@@ -265,7 +269,7 @@ story:
     - { who: ema, sq: "Pesë këtu, gjashtë atje… Më falni, nuk kam më{more} asgjë. Po{ing} humb?", en: "Five here, six there… Sorry, I've got nothing left. Am I losing?" }
     - { who: era, sq: "Jo, Ema. Kush mbaron i pari, fiton!", en: "No, Ema. Whoever finishes first wins!" }
     - { who: sokol, sq: "Ndodh. Edhe një herë.", en: "It happens. Once more." }
-    - { who: era, sq: "Dy me zero… Tre me zero! Gjysh, ti thua se nuk humb asnjëherë.", en: "Two nil… Three nil! Grandpa, you say that you never lose." }
+    - { who: era, sq: "Dy me zero… Tre me zero! Gjysh, ti thua se nuk humb asnjëherë.", en: "Two nil… Three nil! Grandad, you say that you never lose." }
     - { who: ema, sq: "Sa lojë interesante! Dhe nuk është aq e vështirë. Luajmë prapë?", en: "What an interesting game! And it isn't that hard. Shall we play again?" }
     - { who: sokol, sq: "Jo, kjo është lojë për fëmijë. Era{name}, hap televizorin, po{ing} fillon futbolli.", en: "No, this is a game for children. Era, turn on the television, the football is starting." }
     - { who: era, sq: "Por futbolli nuk të{you} pëlqen!", en: "But you don't like football!" }

@@ -39,6 +39,8 @@ lessons:
         en: It's so hot! Open the window! (informal)
         also:
           - (Sa vapë|Sa vapë që bën|Sa vapë bën|Sa nxehtë|Bën shumë vapë|Është shumë vapë)! (Hap|Hape) dritaren!
+          - Sa (vapë|nxehtë) (që) (është|bën)! (Hap|Hape) dritaren!
+          - (Është|Bën) kaq (vapë|nxehtë)! (Hap|Hape) dritaren!
       - id: sytzbdpg
         sq: Në Tiranë bie rrallë borë.
         en: It rarely snows in Tirana.
@@ -140,6 +142,7 @@ lessons:
         en: We're staying in Albania for two months.
         also:
           - (Ne) (do të) (rrimë|qëndrojmë) (në Shqipëri (për) dy muaj|(për) dy muaj në Shqipëri).
+          - (Ne) po (rrimë|qëndrojmë) në Shqipëri (për) dy muaj.
       - id: swdo4iua
         sq: Hyr brenda, këtu është ngrohtë.
         en: Come inside, it's warm here. (informal)
@@ -225,7 +228,7 @@ lessons:
         sq: Më{on} njëzet e{and} tetë nëntor kemi pushim.
         en: On the twenty-eighth of November we have a day off.
         also:
-          - (Më|Në) njëzet e tetë nëntor (ne) (kemi|jemi|kemi një ditë|kemi ditë) pushim.
+          - (Më|Në) njëzet e tetë nëntor (ne) (kemi pushim|jemi pushim|kemi një ditë pushim|kemi (një) ditë pushimi).
           - (Ne) (kemi|jemi) pushim (më|në) njëzet e tetë nëntor.
       - id: srxfumao
         sq: Motra ime vjen në dhjetor.

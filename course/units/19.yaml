@@ -20,6 +20,7 @@ lessons:
         also:
           - (A) mund të (hyj|futem) (brenda)?
           - Të hyj?
+          - (A) mundem të hyj?
       - id: sc120tgl
         sq: Dua të{to} pushoj pak.
         en: I want to rest a little.

@@ -69,6 +69,7 @@ lessons:
         also:
           - Kur (niset|ikën|do të niset) furgoni?
           - Furgoni kur (niset|ikën)?
+          - Kur (niset|ikën) (minibusi|mikrobusi)?
         gap: niset / nisem / nisemi
       - id: sb7nve0o
         sq: Do të nisemi pasnesër.
@@ -198,6 +199,7 @@ lessons:
         en: Sorry for the delay! (polite)
         also:
           - (Na falni|Më vjen keq|Kërkoj ndjesë) për vonesën!
+          - Ju kërkoj (ndjesë|falje) për vonesën!
   - id: livzt11v
     title: Safe journey
     words:
