@@ -2,7 +2,17 @@ import { DAY } from './time.js';
 
 const OPEN_STATUSES = ['trial', 'active', 'grace', 'student'];
 const OFFLINE_TRUST = 7 * DAY;
-const FREE_MODES = ['flashcards', 'weakest', 'listening', 'words', 'sounds', 'phrases'];
+// The `unit` mode is limited by `canOpen` on its unit instead.
+const FREE_MODES = [
+  'review',
+  'flashcards',
+  'weakest',
+  'listening',
+  'words',
+  'sounds',
+  'phrases',
+  'unit',
+];
 
 /**
  * The status that a cached entitlement has now. It is trusted for 7 days past its end, since a

@@ -11,11 +11,33 @@ export const startRound = (items) => ({
   bestCombo: 0,
 });
 
+/** Maps the `paused` round onto `items`, which a course update may have edited, added or removed. */
+export function resumeRound(paused, items) {
+  const oldIndexes = items.map(({ id }) => paused.items.findIndex((item) => item.id === id));
+  const pending = paused.queue
+    .map((oldIndex) => oldIndexes.indexOf(oldIndex))
+    .filter((index) => index >= 0);
+  const added = [...items.keys()].filter((index) => oldIndexes[index] < 0);
+  // Lesson order guarantees that a word is introduced before an added item asks for it.
+  const queue = added.length > 0 ? [...pending, ...added].sort((a, b) => a - b) : pending;
+  return {
+    ...paused,
+    items,
+    // A lesson is paid on its final answer, so one item must remain.
+    queue: queue.length > 0 ? queue : [items.length - 1],
+    misses: oldIndexes.map((oldIndex) => paused.misses[oldIndex] ?? 0),
+  };
+}
+
 export const isRoundOver = (round) => round.queue.length === 0;
 export const roundProgress = (round) => 1 - round.queue.length / round.items.length;
 export const roundMistakes = (round) => round.misses.reduce((sum, misses) => sum + misses, 0);
 export const isRetry = (round) => round.misses[round.queue[0]] > 0;
 export const earnsLightning = (round) => LIGHTNING_COMBOS.includes(round.combo);
+
+/** The percentage of items that were answered correctly at the first attempt. */
+export const getRoundScore = ({ misses }) =>
+  Math.round((100 * misses.filter((count) => count === 0).length) / misses.length);
 
 /** The item to ask now. A typed item that was missed twice comes back as tiles. */
 export function currentItem({ items, queue, misses }) {

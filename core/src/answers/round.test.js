@@ -5,7 +5,9 @@ import {
   answerItem,
   currentItem,
   earnsLightning,
+  getRoundScore,
   isRoundOver,
+  resumeRound,
   roundMistakes,
   startRound,
 } from './round.js';
@@ -60,4 +62,41 @@ test('a round ends exactly when every item has been answered rightly, saved or n
     ),
     { seed: 36 },
   );
+});
+
+test('the score counts only items that were correct at the first attempt', () => {
+  assert.equal(getRoundScore(after(roundOf(4), [false, true, true, true, true])), 75);
+});
+
+const PAUSED = after(roundOf(4), [true, false]);
+const listQueuedIds = ({ queue, items }) => queue.map((index) => items[index].id);
+const resumeWithIds = (ids) =>
+  resumeRound(
+    PAUSED,
+    ids.map((id) => ({ id })),
+  );
+
+test('a round resumes unchanged when its items are unchanged', () => {
+  assert.deepEqual(resumeRound(PAUSED, PAUSED.items), PAUSED);
+});
+
+test('a resumed round asks the updated version of an item', () => {
+  const items = PAUSED.items.map((item) => ({ ...item, promptText: 'updated' }));
+  assert.equal(currentItem(resumeRound(PAUSED, items)).promptText, 'updated');
+});
+
+test('a resumed round drops removed items', () => {
+  assert.deepEqual(listQueuedIds(resumeWithIds([0, 1, 3])), [3, 1]);
+});
+
+test('a resumed round queues added items in lesson order', () => {
+  assert.deepEqual(listQueuedIds(resumeWithIds([0, 1, 'added', 2, 3])), [1, 'added', 2, 3]);
+});
+
+test('a resumed round keeps each mistake with its item', () => {
+  assert.deepEqual(resumeWithIds([1, 2, 3]).misses, [1, 0, 0]);
+});
+
+test('a resumed round asks its last item when every pending one was removed', () => {
+  assert.deepEqual(listQueuedIds(resumeWithIds([0])), [0]);
 });

@@ -5,6 +5,10 @@ import { takeDistinct, wordsClash } from './meanings.js';
 
 const OPTIONS = 4;
 const PAIRS = 5;
+const TYPED_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number', 'adverb'];
+
+/** Whether `word` is a content word, whose English identifies it well enough to type it. */
+export const isTypeable = (word) => TYPED_PARTS_OF_SPEECH.includes(word.partOfSpeech);
 
 /** A dictionary word as a phrase of one span. */
 export function wordPhrase({ id, albanian, english, stressed, audioFile }) {

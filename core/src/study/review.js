@@ -1,6 +1,6 @@
 import { sortedBy, sumOf } from '../lists.js';
 import { MAX_EASE, MAX_INTERVAL_DAYS, MIN_EASE, subjectOf } from '../progress/format.js';
-import { recordOf, remembered } from '../progress/records.js';
+import { recordOf, remembered, replaceRecords } from '../progress/records.js';
 import { sample, shuffle } from '../random.js';
 import { DAY, MINUTE } from '../time.js';
 
@@ -37,6 +37,9 @@ function reviewed(card, correct, now) {
     reviewedAt: Math.max(now, card.reviewedAt + 1),
   };
 }
+
+/** The interval in milliseconds that a flashcard answer would set. `card` may be null. */
+export const previewInterval = (card, correct) => reviewed(card ?? newCard(0), correct, 0).dueAt;
 
 /** The changes that give these words a card. A card that exists is never reset. */
 export const addCards = (progress, wordIds, now) =>
@@ -78,6 +81,17 @@ export const dueCount = (progress, now) =>
     const firstLater = times.findIndex((time) => time > now);
     return firstLater < 0 ? times.length : firstLater;
   });
+
+/** The earliest `dueAt` of any card, or Infinity with no cards. */
+export const getNextDueAt = (progress) =>
+  Math.min(...Object.values(progress.cards).map((bucket) => dueTimesIn(bucket)[0] ?? Infinity));
+
+/** A copy of `progress` without the cards of `wordIds`. */
+export const omitCards = (progress, wordIds) =>
+  replaceRecords(
+    progress,
+    wordIds.map((wordId) => [keyOf(wordId), undefined]),
+  );
 
 const cardsIn = remembered((bucket) =>
   Object.entries(bucket).map(([key, card]) => ({ ...card, wordId: subjectOf(key) })),

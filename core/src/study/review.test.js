@@ -10,8 +10,11 @@ import {
   cardStrength,
   dueCount,
   dueWords,
+  getNextDueAt,
   gradeCards,
   gradeFlashcard,
+  omitCards,
+  previewInterval,
   weakestWords,
 } from './review.js';
 
@@ -88,4 +91,22 @@ test('weakest words keep the worst 5 and draw 10 more from the worst 30', () => 
     assert.ok(ranks[14] < 30);
   }
   assert.notDeepEqual(draws[0], draws[1]);
+});
+
+test('the previewed interval equals the one that the answer sets', () => {
+  for (const history of [[], [true, true], [true, false]]) {
+    for (const correct of [true, false]) {
+      const expected = cardAfter([...history, correct]).dueAt - NOW;
+      assert.equal(previewInterval(cardAfter(history), correct), expected);
+    }
+  }
+});
+
+test('the next due time is that of the earliest card', () => {
+  assert.equal(getNextDueAt(flip([false], flip([true]), 'missed')), NOW + 10 * MINUTE);
+});
+
+test('an omitted card is not due', () => {
+  const progress = progressWith(addCards(EMPTY_PROGRESS, ['kept', 'omitted'], NOW));
+  assert.deepEqual(dueWords(omitCards(progress, ['omitted']), NOW), ['kept']);
 });

@@ -1,6 +1,7 @@
 import {
   buildItem,
   completeItem,
+  isTypeable,
   listenSentenceItem,
   listenWordItem,
   pairsItem,
@@ -14,7 +15,6 @@ const MOST_ITEMS = 16;
 const FEWEST_RIVALS = 12;
 const NEW_WORDS_IN_PAIRS = 3;
 const NEW_FORM_EFFORT = 2;
-const TYPED_PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'number', 'adverb'];
 
 const overlap = (one, other) =>
   one.promptText === other.promptText || one.wordIds.some((id) => other.wordIds.includes(id));
@@ -79,7 +79,7 @@ export function lessonItems(material, random) {
   const items = meetWords(material, byNeed.slice(0, room), random);
   const paired = byNeed.toReversed().slice(0, NEW_WORDS_IN_PAIRS);
 
-  const typeable = words.filter((word) => TYPED_PARTS_OF_SPEECH.includes(word.partOfSpeech));
+  const typeable = words.filter(isTypeable);
   const [typedWord] = [...shuffle(typeable, random), ...words].sort(
     (one, other) => typed.wordIds.includes(one.id) - typed.wordIds.includes(other.id),
   );

@@ -1,6 +1,7 @@
 import { foldText, withoutStress } from '@fole/core';
 import { acceptedAnswers } from '../course/acceptedAnswers.js';
 import { PRINCIPAL_FORMS } from '../course/dictionary.js';
+import { linesOfUnit } from '../course/lines.js';
 import { formUtterance } from '../course/utterances.js';
 
 const GENDERS = { m: 'masculine', f: 'feminine', n: 'neuter' };
@@ -25,7 +26,9 @@ function waysToSay({ sq, en, pos, fem, def, also }) {
 }
 
 /** The course's words as the app shows them, by the dictionary's word. Examples come later. */
-export function buildLexicon({ dictionary }, media) {
+export function buildLexicon({ dictionary, units }, media) {
+  const freeLines = units.filter((unit) => unit.free).flatMap(linesOfUnit);
+  const freeWordIds = new Set(freeLines.flatMap((line) => line.spans).map((span) => span.word.id));
   const synonymsOf = indexSynonyms(dictionary.words.map((word) => word.entry));
   const build = ({ id, entry, taught, spellings }) => ({
     id,
@@ -40,6 +43,7 @@ export function buildLexicon({ dictionary }, media) {
     note: entry.note,
     audioFile: media.clip(formUtterance(entry.sq)),
     imageFile: taught ? media.picture(entry.pic) : null,
+    free: Boolean(taught?.unit.free) || freeWordIds.has(id),
     unitId: taught?.unit.id ?? null,
     lessonId: taught?.lesson.id ?? null,
     spellings: [...spellings].map(foldText),
