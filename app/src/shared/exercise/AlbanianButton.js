@@ -9,6 +9,10 @@ const ALBANIAN = {
   Slowly: 'Ngadalë',
   'Try again': 'Provo përsëri',
   "I don't know": 'Nuk e di',
+  Record: 'Regjistro',
+  Stop: 'Ndalo',
+  Retry: 'Përsërit',
+  'I said it': 'E thashë',
 };
 
 /** The level of what is being studied. Past A1, buttons drop their English. */

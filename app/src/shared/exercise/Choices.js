@@ -4,10 +4,14 @@ import { Picture } from '../course/Picture';
 import { ChoiceCard } from './ChoiceCard';
 import { useNumberKeys } from './useNumberKeys';
 
-/** An item's options, as a list or, with pictures, a grid. */
-export function Choices({ item, response, verdict, onChange, lang }) {
+/** An item's options: a list, or a grid with `optionImages` or a `renderPicture(index, size)`. */
+export function Choices({ item, response, verdict, onChange, lang, renderPicture }) {
   const { options, optionImages, answer } = item;
   const pictureSize = Math.min(104, Math.round(useWindowDimensions().height / 8.5));
+  const renderOptionImage = (index, size) => (
+    <Picture imageFile={optionImages[index]} size={size} />
+  );
+  const renderArt = optionImages ? renderOptionImage : renderPicture;
   useNumberKeys(options, onChange, !verdict);
 
   function outcomeOf(option) {
@@ -16,13 +20,13 @@ export function Choices({ item, response, verdict, onChange, lang }) {
   }
 
   return (
-    <Grid role="radiogroup" aria-label="Answers" columns={optionImages ? 2 : 1}>
-      {options.map((option, at) => (
+    <Grid role="radiogroup" aria-label="Answers" columns={renderArt ? 2 : 1}>
+      {options.map((option, index) => (
         <ChoiceCard
           key={option}
           label={option}
           lang={lang}
-          picture={optionImages && <Picture imageFile={optionImages[at]} size={pictureSize} />}
+          picture={renderArt?.(index, pictureSize)}
           selected={option === response}
           outcome={outcomeOf(option)}
           disabled={Boolean(verdict)}

@@ -1,7 +1,8 @@
 import { wordPhrase } from '@fole/core';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext } from 'react';
 import { PlayButton } from '../audio/PlayButton';
-import { useIsPlaying, useVoice } from '../audio/useVoice';
+import { useReadOut } from '../audio/useReadOut';
+import { useIsPlaying } from '../audio/useVoice';
 import { Card } from '../components/Card';
 import { Header } from '../components/Header';
 import { Row } from '../components/Row';
@@ -15,8 +16,6 @@ import { StressedText } from '../words/StressedText';
 import { WordGrammar } from '../words/WordGrammar';
 import { useOpenWord } from '../words/WordSheetContext';
 import { AlbanianButton, LevelContext } from './AlbanianButton';
-
-const PAUSE_BETWEEN_WORDS_MS = 600;
 
 function NewWord({ word }) {
   const openWord = useOpenWord();
@@ -36,21 +35,6 @@ function NewWord({ word }) {
       {word.note && <Text variant="small">{word.note}</Text>}
     </Card>
   );
-}
-
-/** Reads the words out one by one, until the learner plays something else. */
-function useReadOut(words) {
-  const { sayUnasked } = useVoice();
-  const say = useEffectEvent(sayUnasked);
-  useEffect(() => {
-    let pause;
-    async function readFrom(at) {
-      const outcome = await say(words[at]?.audioFile);
-      if (outcome === 'finished') pause = setTimeout(readFrom, PAUSE_BETWEEN_WORDS_MS, at + 1);
-    }
-    readFrom(0);
-    return () => clearTimeout(pause);
-  }, [words]);
 }
 
 /** Shows and says words before any item asks for them. */

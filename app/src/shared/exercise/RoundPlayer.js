@@ -11,6 +11,7 @@ import { preloadClips } from '../audio/clips';
 import { Lightning } from '../mascot/Lightning';
 import { Exercise } from './Exercise';
 import { NewForms } from './NewForms';
+import { NewPhrases } from './NewPhrases';
 import { NewWords } from './NewWords';
 import { RoundBar } from './RoundBar';
 
@@ -29,7 +30,7 @@ const turnOf = (round, number) => ({
  * Plays a round of items, for lessons, quizzes and practice alike.
  * `onAnswer({correct, wordIds}, round, item)` follows every answer. `onFinish(round)` follows the last
  * one at once, so that closing the app on its feedback loses nothing; what it returns is handed to
- * `renderResult(result, round)`. Other props go to each `Exercise`.
+ * `renderResult(result, round)`. Other props go to `Turn`, the component that renders each item.
  */
 export function RoundPlayer({
   initialRound,
@@ -40,6 +41,7 @@ export function RoundPlayer({
   onFinish,
   onClose,
   renderResult,
+  Turn = Exercise,
   ...exerciseProps
 }) {
   const [round, setRound] = useState(initialRound);
@@ -59,17 +61,21 @@ export function RoundPlayer({
   if (!turn.item) return renderResult(result, round);
 
   const header = <RoundBar progress={roundProgress(round)} right={counter} onClose={onClose} />;
-  const { introduces, introducesForms } = turn.introduced ? {} : turn.item;
+  const { introduces, introducesForms, introducesPhrases } = turn.introduced ? {} : turn.item;
   const ask = () => setTurn({ ...turn, introduced: true });
   if (introduces) return <NewWords words={introduces} header={header} onContinue={ask} />;
   if (introducesForms) return <NewForms forms={introducesForms} header={header} onContinue={ask} />;
+  if (introducesPhrases) {
+    return <NewPhrases phrases={introducesPhrases} header={header} onContinue={ask} />;
+  }
 
   const streak = round.combo >= COMBO_WORTH_SAYING && `${round.combo} in a row`;
   const endLightning = () => setTurn((last) => ({ ...last, lightning: false }));
   return (
-    <Exercise
+    <Turn
       key={turn.number}
       item={turn.item}
+      retry={turn.retry}
       caption={turn.retry ? 'Once more' : streak || title}
       header={header}
       celebrating={turn.lightning}

@@ -3,6 +3,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectEntitlement } from './slices/account';
 import { selectDate, selectNow } from './slices/runtime';
+import { selectUnknownWordIds } from './slices/unknownCards';
 
 // Keeps one result, and keeps its identity while it is equal, so that the clock renders nothing.
 const derive = createSelectorCreator({
@@ -37,7 +38,14 @@ export const selectCard = read(core.cardOf);
 
 export const selectTotalStars = derive([selectCourseProgress], core.totalStars);
 export const selectCardCount = derive([selectCardProgress], core.cardCount);
-export const selectDueCount = derive([selectCardProgress, selectNow], core.dueCount);
+
+/** The progress without the cards whose words are missing from the installed lexicon. */
+export const selectReviewableProgress = derive(
+  [selectProgress, selectUnknownWordIds],
+  core.omitCards,
+);
+export const selectDueCount = derive([selectReviewableProgress, selectNow], core.dueCount);
+export const selectNextDueAt = derive([selectReviewableProgress], core.getNextDueAt);
 
 export const selectTotalXp = derive([selectDayProgress], core.totalXp);
 export const selectBalance = derive([selectDayProgress], core.lekeBalance);
@@ -71,7 +79,14 @@ export const selectPlacementLocked = derive(pathInputs, core.isPlacementLocked);
 
 /** The saved plan while it holds, else the one to save in its place. */
 export const selectPlan = derive(
-  [(state) => state.today, selectProgress, givenCatalogue, selectFullAccess, selectNow, selectDate],
+  [
+    (state) => state.today,
+    selectReviewableProgress,
+    givenCatalogue,
+    selectFullAccess,
+    selectNow,
+    selectDate,
+  ],
   (saved, progress, catalogue, fullAccess, now, date) =>
     catalogue ? core.planToday(saved, progress, { catalogue, fullAccess, now, date }) : null,
 );

@@ -1,4 +1,4 @@
-import { roundMistakes, startRound } from '@fole/core';
+import { resumeRound, roundMistakes, startRound } from '@fole/core';
 import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { LevelContext } from '../../../shared/exercise/AlbanianButton';
@@ -21,9 +21,10 @@ export function Lesson({ unit, lesson }) {
   const store = useStore();
   const leave = useLeave(`/unit/${unit.id}`);
   const lessonId = lesson.id;
-  const [initialRound] = useState(
-    () => selectPausedLesson(store.getState(), lessonId) ?? startRound(lesson.items),
-  );
+  const [initialRound] = useState(() => {
+    const paused = selectPausedLesson(store.getState(), lessonId);
+    return paused ? resumeRound(paused, lesson.items) : startRound(lesson.items);
+  });
   const [missed, setMissed] = useState(null);
 
   function answer(outcome, round, item) {

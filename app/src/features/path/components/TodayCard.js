@@ -7,12 +7,13 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { formatCount } from '../../../shared/formatCount';
 import { selectGoal, useTodayPlan } from '../../../shared/store';
 
-function describeReview({ kind, wordIds }) {
+function describeReview({ kind, wordIds, done }) {
   if (kind === 'phrases') return 'Your first phrases';
   if (kind === 'weakest') return 'Your weakest words';
-  return `${wordIds.length} ${wordIds.length === 1 ? 'word' : 'words'} due`;
+  return done ? 'Your flashcards' : `${formatCount(wordIds.length, 'word')} due`;
 }
 
 function PlanItem({ href, done, ...props }) {
@@ -58,7 +59,7 @@ export function TodayCard({ catalogue }) {
           title="Review"
           subtitle={describeReview(review)}
           done={review.done}
-          href="/review"
+          href="/practice/review"
         />
       </Stack>
     </Card>

@@ -71,7 +71,7 @@ export function Unit({ unit }) {
           icon="barbell"
           title="Practise this unit"
           subtitle="A fresh mix, with no hearts to lose"
-          onPress={() => router.push(`/unit-practice/${unit.id}`)}
+          onPress={() => router.push(`/practice/unit?id=${unit.id}`)}
         />
       </ListGroup>
     </Screen>

@@ -9,7 +9,8 @@ import { HeardPhrase } from './HeardPhrase';
 /** Without a voice to hear, a listening item is a reading item. */
 export const isReadingItem = (item, voiceOn) => item.showText || !voiceOn || !item.audioFile;
 
-export function ListenQuestion(props) {
+/** Plays or shows an item's phrase above `AnswerInput`, which defaults to the item's options. */
+export function ListenQuestion({ AnswerInput = Choices, ...props }) {
   const { item, mood, voiceOn, verdict } = props;
   const [revealed, setRevealed] = useState(false);
   const reading = revealed || isReadingItem(item, voiceOn);
@@ -24,7 +25,7 @@ export function ListenQuestion(props) {
           <ListenButtons sound={item.audioFile} />
         </PromptBubble>
       )}
-      <Choices {...props} />
+      <AnswerInput {...props} />
       {!reading && !verdict && (
         <Button
           compact

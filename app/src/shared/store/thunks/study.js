@@ -1,8 +1,16 @@
 import * as core from '@fole/core';
-import { selectFullAccess, selectHearts } from '../selectors';
+import { shallowEqual } from 'react-redux';
+import {
+  selectFullAccess,
+  selectHearts,
+  selectProgress,
+  selectReviewableProgress,
+} from '../selectors';
 import { heartSpent } from '../slices/hearts';
 import { discardPausedLesson } from '../slices/pausedLessons';
 import { roundFinished } from '../slices/runtime';
+import { planOutdated } from '../slices/today';
+import { selectUnknownWordIds, unknownCardsChanged } from '../slices/unknownCards';
 import { timed } from './clock';
 
 /** Takes `{ wordIds, correct, inLesson }`, moves the cards, and returns the hearts left. */
@@ -23,12 +31,21 @@ export const addToReview = timed((wordId, { progress, moment, change }) =>
   change(core.addCards(progress, [wordId], moment.now)),
 );
 
-// These three only read, so a screen may call them while it first renders.
-const reading = (read) => () => (dispatch, getState) => read(getState().progress.records);
+// These two only read, so a screen may call them while it first renders.
+const reading = (read) => () => (dispatch, getState) => read(selectReviewableProgress(getState()));
 
 export const drawDueWords = reading((progress) => core.dueWords(progress, Date.now()));
 export const drawWeakestWords = reading((progress) => core.weakestWords(progress, Math.random));
-export const listCardWords = reading(core.cardWords);
+
+/** Records which cards are missing from `lexicon`, and invalidates Today's plan if that changed. */
+export const reconcileCards = (lexicon) => (dispatch, getState) => {
+  const knownIds = new Set(lexicon.map((word) => word.id));
+  const cardIds = core.cardWords(selectProgress(getState()));
+  const unknownIds = cardIds.filter((id) => !knownIds.has(id)).sort();
+  if (shallowEqual(unknownIds, selectUnknownWordIds(getState()))) return;
+  dispatch(unknownCardsChanged(unknownIds));
+  dispatch(planOutdated());
+};
 
 /** Pays for an activity and returns its result. A repeated `roundId` pays nothing more. */
 const finisher = (kind) =>

@@ -1,0 +1,1 @@
+export { TalkScreen as default } from '../../features/talk/screens/TalkScreen';

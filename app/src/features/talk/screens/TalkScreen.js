@@ -1,0 +1,70 @@
+import { canOpen } from '@fole/core';
+import { useSelector } from 'react-redux';
+import { CharacterFace } from '../../../shared/characters/CharacterFace';
+import { Grid } from '../../../shared/components/Grid';
+import { GridCard } from '../../../shared/components/GridCard';
+import { Header } from '../../../shared/components/Header';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Row } from '../../../shared/components/Row';
+import { Screen } from '../../../shared/components/Screen';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Catalogue } from '../../../shared/course/CourseFile';
+import { LEVELS } from '../../../shared/course/levels';
+import { selectFullAccess, selectMastery, useTodayPlan } from '../../../shared/store';
+import { PlacePicture } from '../components/PlacePicture';
+
+function PlaceCard({ place, isToday }) {
+  const fullAccess = useSelector(selectFullAccess);
+  const mastery = useSelector((state) => selectMastery(state, place.id));
+  return (
+    <GridCard
+      href={`/place/${place.id}`}
+      locked={!canOpen(place, fullAccess)}
+      art={<PlacePicture place={place} />}
+      badge={isToday && 'Today'}
+      title={place.title}
+      subtitle={place.titleSq}
+      lang="sq"
+    >
+      <Row accessible role="img" aria-label={`${mastery}% mastered`}>
+        <Stack grow>
+          <ProgressBar
+            value={mastery / 100}
+            label="Mastery"
+            color={mastery === 100 ? 'gold' : 'progress'}
+          />
+        </Stack>
+        <Text variant="small">{`${mastery}%`}</Text>
+      </Row>
+    </GridCard>
+  );
+}
+
+function Places({ catalogue }) {
+  const { talk } = useTodayPlan(catalogue);
+  const levels = [...new Set(catalogue.places.map((place) => place.level))];
+  const renderCard = (place) => (
+    <PlaceCard key={place.id} place={place} isToday={!talk.done && place.id === talk.place.id} />
+  );
+
+  return (
+    <Screen>
+      <Header
+        caption="Speak out loud"
+        title="Talk"
+        right={<CharacterFace id="teacher" size={56} />}
+      />
+      {levels.map((level) => (
+        <Stack key={level}>
+          <Text variant="caption" level={2}>{`${level} · ${LEVELS[level].title}`}</Text>
+          <Grid>{catalogue.places.filter((place) => place.level === level).map(renderCard)}</Grid>
+        </Stack>
+      ))}
+    </Screen>
+  );
+}
+
+export const TalkScreen = () => (
+  <Catalogue>{(catalogue) => <Places catalogue={catalogue} />}</Catalogue>
+);

@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+/** A cell of a two-column grid that opens `href`, or the Paywall while it is `locked`. */
+export function GridCard({ href, locked, art, badge, title, subtitle, lang, children }) {
+  const router = useRouter();
+  return (
+    <Card grow padding={14} gap={10} onPress={() => router.push(locked ? '/paywall' : href)}>
+      {/* The title comes first for a screen reader, and is drawn under the picture. */}
+      <Stack gap={10} justify="flex-end" style={{ flexGrow: 1, flexDirection: 'column-reverse' }}>
+        <Stack gap={2}>
+          <Text variant="subheading">{title}</Text>
+          <Text variant="small" lang={lang}>
+            {subtitle}
+          </Text>
+        </Stack>
+        <Row align="flex-start" justify="space-between" gap="xs">
+          {art}
+          {locked && <Icon name="lock-closed" size={18} color="quiet" label="Locked" />}
+          {!locked && badge ? (
+            <Text variant="caption" color="action" align="right" style={{ flexShrink: 1 }}>
+              {badge}
+            </Text>
+          ) : null}
+        </Row>
+      </Stack>
+      {children}
+    </Card>
+  );
+}
