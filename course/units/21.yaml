@@ -26,12 +26,14 @@ lessons:
           - (A|Ju) (e) keni pasaportën (tuaj)?
           - (E) keni pasaportën (tuaj)?
           - Pasaportën (a) e keni?
+          - (A) e keni pasaportën me vete?
         gap: E / I / Më
       - id: smiqxtzo
         sq: Ku është hoteli? Nuk e{it} shoh.
         en: Where is the hotel? I can't see it.
         also:
           - Ku është hoteli? (Unë) nuk (po) e (shoh|shikoj) (dot).
+          - Ku është hoteli? (Unë) nuk mund ta (shoh|shikoj).
         gap: e / i / të
       - id: sbaqcguu
         sq: Valixhet? I{them} marr unë.
@@ -96,6 +98,7 @@ lessons:
         also:
           - (A) mund të na (thërrisni|thërritni|thirrni) një taksi?
           - (A) mund të (thërrisni|thirrni) një taksi për ne?
+          - (A) na (thërrisni|thërritni) dot një taksi?
       - id: sosjmvoq
         sq: Mos e{it} zgjo, po{ing} fle!
         en: Don't wake him, he's sleeping! (informal)
@@ -128,12 +131,15 @@ lessons:
         also:
           - Ku mund (t'i|të) lëmë çantat?
           - Çantat ku mund t'i lëmë?
+          - Ku mund (t'i|të) lëmë (valixhet|bagazhet)?
         gap: t'i / ta / na
       - id: sjgnkacd
         sq: Po{ing} i{him} dërgoj një mesazh.
         en: I'm sending her a message.
         also:
           - (Unë) po i (dërgoj|çoj|nis|shkruaj) (asaj) (një) mesazh.
+          - (Unë) po i (dërgoj|çoj|nis) (një) mesazh asaj.
+          - Asaj po i (dërgoj|çoj|nis) (një) mesazh.
       - id: sqhn9rv2
         sq: Do{will} t'ju dërgojmë adresën.
         en: We'll send you the address. (polite)
@@ -145,6 +151,7 @@ lessons:
         also:
           - (Unë) do (ta|të) paguaj (faturën nesër|nesër faturën).
           - Nesër do (ta|të) paguaj faturën.
+          - (Nesër do (ta|të) paguaj llogarinë|(Unë) do (ta|të) paguaj llogarinë nesër|Llogarinë do ta paguaj nesër).
       - id: sk0upsud
         sq: Çfarë t'i them?
         en: What shall I tell him?
@@ -166,6 +173,8 @@ lessons:
         also:
           - (Neve) na duhet (edhe një peshqir|një peshqir tjetër|një peshqir më shumë).
           - (Ne) kemi nevojë (edhe për|për edhe) një peshqir.
+          - (Ne) kemi nevojë për një peshqir (tjetër|më shumë).
+          - (Neve) na duhet edhe një peshqir tjetër.
         gap: Na / Më / Ju
       - id: sz3rx89j
         sq: Nuk ka sapun në banjë.
@@ -173,6 +182,7 @@ lessons:
         also:
           - Në banjë nuk ka sapun.
           - Banja nuk ka sapun.
+          - (Nuk ka sapun në banjo|Në banjo nuk ka sapun).
       - id: sy4pf3fn
         sq: Më{me} sillni një jastëk, ju lutem.
         en: Bring me a pillow, please. (polite)
@@ -231,6 +241,7 @@ lessons:
         en: Can you write down the password? (polite)
         also:
           - (A) mund (ta|të|të ma) shkruani fjalëkalimin?
+          - (A) mund (ta|të|të ma) shënoni fjalëkalimin?
         gap: ta / t'i / e
       - id: s9gwkv0b
         sq: Dhoma na duket pak e ftohtë.
@@ -244,9 +255,10 @@ lessons:
         en: Never mind, we'll fix it.
         also:
           - (S'ka gjë|S'ka problem), (ne) (do ta|e) (rregullojmë|ndreqim).
+          - S'prish punë, (ne) (do ta|e) (rregullojmë|ndreqim).
 story:
   title: A room with a view
-  scene: Ema and Leo check in at a hotel in Berat, so as not to trouble Grandpa Sokol. The teacher plays the receptionist.
+  scene: Ema and Leo check in at a hotel in Berat, so as not to trouble Grandad Sokol. The teacher plays the receptionist.
   lines:
     - { who: teacher, sq: "Mirëmbrëma! Si mund t'ju ndihmoj?", en: "Good evening! How can I help you?" }
     - { who: ema, sq: "Kemi një rezervim. Dy dhoma me pamje. Ja pasaportat.", en: "We have a booking. Two rooms with a view. Here are the passports." }
@@ -255,7 +267,7 @@ story:
     - { who: leo, sq: "E{it} ke te dera, bashkë me çantat. Prit… as çantat nuk i{them} shoh!", en: "It's by the door, along with the bags. Wait… I can't see the bags either!" }
     - { who: teacher, sq: "Dhe unë nuk po{ing} e{it} gjej rezervimin. Kompjuteri thotë se nuk i{them} doni më{more} dhomat.", en: "And I can't find the booking. The computer says that you don't want the rooms any more." }
     - { who: leo, sq: "Atje! Një burrë me kapelë po{ing} i{them} fut në makinë! Duhet ta ndalojmë!", en: "Over there! A man in a hat is putting them in a car! We have to stop him!" }
-    - { who: ema, sq: "Atë kapelë e{it} njoh. Gjysh Sokol?", en: "I know that hat. Grandpa Sokol?" }
+    - { who: ema, sq: "Atë kapelë e{it} njoh. Gjysh Sokol?", en: "I know that hat. Grandad Sokol?" }
     - { who: sokol, sq: "Në hotel? Ju vini në Berat dhe flini në hotel? Çfarë do të thonë njerëzit për mua?", en: "A hotel? You come to Berat and sleep in a hotel? What will people say about me?" }
     - { who: ema, sq: "Por këtu kanë ujë të ngrohtë dhe një pamje të mrekullueshme.", en: "But they have hot water here, and a wonderful view." }
     - { who: sokol, sq: "E{it} sheh atë shtëpi të bardhë, atje lart? Është shtëpia ime. Pamja jam unë!", en: "Do you see that white house up there? That's my house. I am the view!" }

@@ -51,6 +51,7 @@ lessons:
         also:
           - Nga ky krevat më dhemb (shpina|kurrizi|mesi).
           - (Po) më dhemb (shpina|kurrizi|mesi) nga ky krevat.
+          - ((Po) më dhemb (shpina|kurrizi|mesi) nga ky shtrat|Nga ky shtrat më dhemb (shpina|kurrizi|mesi)).
   - id: ldsxeo3a
     title: Head to toe
     words:

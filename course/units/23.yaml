@@ -179,6 +179,8 @@ lessons:
           - (Unë) (do të) vij (me kënaqësi|me qejf|me gjithë qejf) në festën tënde.
           - (Do të) vij në festën tënde me kënaqësi.
           - Me kënaqësi (do të) vij në festën tënde.
+          - (Me qejf|Me gjithë qejf) (do të) vij në festën tënde.
+          - (Unë) (do të) vij në festën tënde (me kënaqësi|me qejf|me gjithë qejf).
         gap: tënde / jote / tënd
       - id: sudg349e
         sq: Është nder për mua.
@@ -219,6 +221,7 @@ lessons:
         en: Mum's sister and Dad's sister are talking about you. (informal)
         also:
           - Tezja (dhe|e) halla (po) (flasin|bisedojnë) për ty.
+          - Motra e (mamit|mamasë|nënës) dhe motra e (babit|babait) (po) (flasin|bisedojnë) për ty.
       - id: swkmvbe4
         sq: Ha edhe pak, bir!
         en: Eat a little more, son!
@@ -230,12 +233,14 @@ lessons:
         en: Darling, where's your glass? (informal)
         also:
           - (Shpirt|Zemër), (ku e ke gotën (tënde)|ku është gota jote)?
+          - (E dashur|I dashur), (ku e ke gotën (tënde)|ku është gota jote)?
         gap: tënde / tënd / jote
       - id: sksnfd9r
         sq: O Zot, sa shumë ushqim!
         en: Oh God, what a lot of food!
         also:
           - (O Zot|O Zoti im|Zoti im|O Perëndi), (sa|kaq) shumë ushqim!
+          - (O Zot|O Zoti im|Zoti im|O Perëndi), sa ushqim!
       - id: sj47hsqv
         sq: Sot shkojmë te halla e tij.
         en: Today we're going to his aunt's. (father's sister)

@@ -91,7 +91,7 @@ lessons:
         gap: kisha / isha / kishte
       - id: sji7quyf
         sq: Gjyshi na tregoi një histori.
-        en: Grandpa told us a story.
+        en: Grandad told us a story.
         also:
           - Gjyshi na (tregoi|rrëfeu) një (histori|tregim|përrallë).
       - id: sgau85dj
@@ -177,6 +177,7 @@ lessons:
         also:
           - Kush (e|ma) hëngri (pjesën|copën) time?
           - Kush hëngri (pjesën|copën) time?
+          - Kush ma hëngri (pjesën|copën)?
         gap: hëngri / hëngra / hëngre
       - id: sxsfqlnh
         sq: Ne ishim në anën tjetër.
@@ -194,6 +195,7 @@ lessons:
         en: We were next to the castle of Berat.
         also:
           - (Ne) ishim (pranë|afër) (kalasë|kështjellës) së Beratit.
+          - (Ne) ishim ngjitur me (kalanë|kështjellën) e Beratit.
   - id: lkxesrc7
     title: Until next time
     words:
@@ -228,7 +230,7 @@ lessons:
         sq: Mos e{it} hidh biletën!
         en: Don't throw the ticket away! (informal)
         also:
-          - Mos (e) hidh (tej|poshtë) biletën!
+          - Mos (e) hidh tej biletën!
           - Mos hidh biletën!
           - Biletën mos e hidh!
       - id: sy5229da

@@ -20,6 +20,8 @@ lessons:
         also:
           - Të shtunën (ne) bëmë (një) (xhiro|shëtitje) (te liqeni|nga liqeni|pranë liqenit).
           - (Ne) bëmë (një) (xhiro|shëtitje) (te liqeni|nga liqeni|pranë liqenit) të shtunën.
+          - Të shtunën (ne) (bëmë (një) (xhiro|shëtitje)|dolëm (për) (xhiro|shëtitje)|shëtitëm) (te liqeni|pranë liqenit|buzë liqenit).
+          - (Ne) (bëmë (një) (xhiro|shëtitje)|dolëm (për) (xhiro|shëtitje)|shëtitëm) (te liqeni|pranë liqenit|buzë liqenit) të shtunën.
         gap: bëmë / bëjmë / bënë
       - id: s7q5ahk0
         sq: Si e{it} kalove fundjavën?
@@ -47,6 +49,7 @@ lessons:
           - Ema (e) priti Arbenin (për) një orë (te stoli|në stol).
           - Ema (e) priti (për) një orë Arbenin (te stoli|në stol).
           - Ema (e) priti Arbenin (te stoli|në stol) (për) një orë.
+          - Ema priti një orë për Arbenin (te stoli|në stol).
       - id: srxggyl4
         sq: Kush e{it} bëri këtë fotografi?
         en: Who took this photograph?
@@ -86,12 +89,14 @@ lessons:
         also:
           - Javën (e kaluar|që shkoi) (ne) (e) lyem kuzhinën.
           - (Ne) (e) lyem kuzhinën javën (e kaluar|që shkoi).
+          - (Javën e shkuar (ne) (e) lyem kuzhinën|(Ne) (e) lyem kuzhinën javën e shkuar).
         gap: lyem / lyen / lyejmë
       - id: sn4al8st
         sq: I{them} pastrova dritaret, sepse ishin të pista.
         en: I cleaned the windows because they were dirty.
         also:
           - (Unë) (i) (pastrova|lava) dritaret, (sepse|se) ishin (të pista|pis).
+          - (Unë) (i) (pastrova|lava) dritaret, (sepse|se) ishin të ndotura.
       - id: soucrsty
         sq: A e{it} hekurose këmishën e bardhë?
         en: Did you iron the white shirt?
@@ -105,11 +110,13 @@ lessons:
         en: Era tidied the room herself.
         also:
           - Era (e) rregulloi (vetë dhomën|dhomën vetë).
+          - Era (e) sistemoi (vetë dhomën|dhomën vetë).
       - id: ssanvjys
         sq: Filluam në mëngjes dhe mbaruam në mbrëmje.
         en: We started in the morning and finished in the evening.
         also:
           - (Ne) filluam në mëngjes (dhe|e) mbaruam në (mbrëmje|darkë).
+          - (Ne) (filluam|nisëm) në mëngjes (dhe|e) (mbaruam|përfunduam) në (mbrëmje|darkë).
   - id: lrxon333
     title: At the theatre
     words:
@@ -158,6 +165,7 @@ lessons:
         en: I didn't understand everything, but I liked the music.
         also:
           - (Unë) nuk kuptova (gjithçka|çdo gjë), (por|po) (muzika më pëlqeu|më pëlqeu muzika).
+          - (Unë) nuk i kuptova të gjitha, (por|po) (muzika më pëlqeu|më pëlqeu muzika).
       - id: sx2575yy
         sq: Sa paguat për biletat?
         en: How much did you (plural) pay for the tickets?
@@ -186,6 +194,8 @@ lessons:
           - Të premten (unë) shkova në kinema me (shoqërinë|shokët|shoqet|miqtë).
           - Të premten (unë) shkova me (shoqërinë|shokët|shoqet|miqtë) në kinema.
           - (Unë) shkova në kinema me (shoqërinë|shokët|shoqet|miqtë) të premten.
+          - Të premten (unë) shkova (në kinema me (miqtë e mi|shokët e mi|shoqet e mia)|me (miqtë e mi|shokët e mi|shoqet e mia) në kinema).
+          - (Unë) shkova në kinema me (miqtë e mi|shokët e mi|shoqet e mia) të premten.
       - id: sf389egq
         sq: Pastaj provuam një lokal të ri.
         en: Then we tried a new bar.
@@ -203,6 +213,7 @@ lessons:
         en: The girls sang and danced until midnight.
         also:
           - Vajzat kënduan e kërcyen deri në mesnatë.
+          - Vajzat kënduan (dhe|e) vallëzuan deri në mesnatë.
         gap: kënduan / kënduam / këndoi
       - id: s5qgt4xc
         sq: Faleminderit që na ftuat, kaluam super!
@@ -210,6 +221,7 @@ lessons:
         also:
           - Faleminderit që na (ftuat|ftove), (ne) (e|ia) kaluam (super|shumë mirë|shumë bukur)!
           - Faleminderit që na (ftuat|ftove), (ne) kaluam (super|shumë mirë|shumë bukur)!
+          - Faleminderit (që na ftuat|që na ftove|për ftesën), (ne) (u kënaqëm (shumë)|(ia) kaluam (super|shumë mirë|shumë bukur))!
       - id: sc77ymwz
         sq: Pse ike kaq herët mbrëmë?
         en: Why did you leave so early last night?
@@ -217,6 +229,7 @@ lessons:
           - Pse (ike|ikët) (kaq|aq) (herët|shpejt) mbrëmë?
           - Pse (ike|ikët) mbrëmë (kaq|aq) (herët|shpejt)?
           - Ti pse ike (kaq|aq) (herët|shpejt) mbrëmë?
+          - Pse u (largove|larguat) (kaq|aq) (herët|shpejt) mbrëmë?
   - id: lvau18le
     title: In Grandad's garden
     words:
@@ -239,12 +252,14 @@ lessons:
         en: We filled three baskets with cherries.
         also:
           - (Ne) mbushëm (tri|tre) shporta me qershi.
+          - (Ne) mbushëm tre kosha me qershi.
         gap: Mbushëm / Mbushët / Mbushim
       - id: seeqqx2g
         sq: Këto fruta janë shumë të freskëta.
         en: This fruit is very fresh.
         also:
           - Kjo frutë është shumë e freskët.
+          - Ky frut është shumë i freskët.
       - id: sw776eoy
         sq: Kush i{them} hëngri qershitë?
         en: Who ate the cherries?
@@ -256,12 +271,14 @@ lessons:
         en: We drank cool water and rested a little.
         also:
           - (Ne) pimë ujë të freskët (dhe|e) pushuam pak.
+          - (Ne) pimë ujë të (freskët|ftohtë) (dhe|e) (pushuam|u çlodhëm) pak.
         gap: Pimë / Pinë / Piva
       - id: shzigx03
         sq: Më fal, harrova t'i ujis lulet.
         en: Sorry, I forgot to water the flowers.
         also:
           - (Më fal|Më falni), (unë) harrova (t'i|të) (ujis|ujit|ujisja|vadis|vadisja) lulet.
+          - Më vjen keq, (unë) harrova (t'i|të) (ujis|ujit|ujisja|vadis|vadisja) lulet.
       - id: s1e0ukce
         sq: Gjyshi na dërgoi një shportë me fruta.
         en: Grandad sent us a basket of fruit.
@@ -287,6 +304,7 @@ lessons:
         en: I read the newspaper, while Ema listened to the radio.
         also:
           - (Unë) lexova gazetën, (kurse|ndërsa) Ema dëgjoi (radion|radio).
+          - (Unë) lexoja gazetën, (kurse|ndërsa) Ema dëgjonte (radion|radio).
         gap: dëgjoi / dëgjova / dëgjove
       - id: sw009gka
         sq: Nuk jam dembel, jam thjesht i lodhur.
@@ -294,6 +312,7 @@ lessons:
         also:
           - (Unë) nuk jam dembel, (jam thjesht|thjesht jam|jam vetëm) i lodhur.
           - (Unë) nuk jam dembele, (jam thjesht|thjesht jam|jam vetëm) e lodhur.
+          - (Unë) nuk jam (përtac, (jam thjesht|thjesht jam|jam vetëm) i|përtace, (jam thjesht|thjesht jam|jam vetëm) e) lodhur.
       - id: sk3450m7
         sq: A e{it} dëgjuat lajmin në radio?
         en: Did you (plural) hear the news on the radio?
@@ -306,17 +325,20 @@ lessons:
         en: I decided to run, but I changed my mind.
         also:
           - (Unë) vendosa të (vrapoj|vrapoja), (por|po) (ndryshova|ndërrova) mendje.
+          - (Unë) vendosa të (vrapoj|vrapoja), (por|po) (ndryshova|ndërrova) mendim.
         gap: Vendosa / Vendose / Vendosi
       - id: sbtwffa3
         sq: Gjithsesi, kaluam një fundjavë të bukur.
         en: Anyway, we had a lovely weekend.
         also:
           - (Gjithsesi|Sidoqoftë), (ne) kaluam një fundjavë të (bukur|këndshme|mrekullueshme).
+          - (Gjithsesi|Sidoqoftë), (ne) patëm një fundjavë të (bukur|këndshme|mrekullueshme).
       - id: s3etv2mj
         sq: Ne punuam, kurse ata biseduan gjithë mëngjesin.
         en: We worked, whereas they chatted all morning.
         also:
           - Ne punuam, (kurse|ndërsa) (ata|ato) biseduan (gjithë|tërë) mëngjesin.
+          - Ne punuam, (kurse|ndërsa) (ata|ato) bënë muhabet (gjithë|tërë) mëngjesin.
 story:
   title: A restful weekend
   scene: Monday morning at Goni's. Ema and Arben are back from Grandad Sokol's.

@@ -20,6 +20,7 @@ lessons:
         also:
           - (Unë) (e) (lashë|harrova) çadrën (time) në autobus.
           - Çadrën e (lashë|harrova) në autobus.
+          - (Unë) (e) (lashë|harrova) ombrellën (time) në autobus.
         gap: lashë / la / lë
       - id: skc94x5u
         sq: Ku e{it} vure portofolin?
@@ -28,6 +29,7 @@ lessons:
           - (Ti) ku e vure portofolin?
           - (Ju) ku e vutë portofolin?
           - Portofolin ku e (vure|vutë)?
+          - Ku e (vure|vutë|vendose|vendosët|ke vënë|keni vënë) (portofolin|kuletën)?
         gap: vure / vura / vuri
       - id: sbv06z3c
         sq: E{it} kërkova gjithandej, por nuk e{it} gjeta.
@@ -59,6 +61,7 @@ lessons:
         also:
           - (Ti) pse nuk (e) more çadrën?
           - (Ju) pse nuk (e) morët çadrën?
+          - Pse nuk (e) (more|morët) ombrellën?
   - id: lapvlbcy
     title: It fell and broke
     words:
@@ -87,6 +90,7 @@ lessons:
         en: Oh, I spilt the coffee on the computer!
         also:
           - Oh, (unë) (e) derdha kafen (mbi|në) kompjuter!
+          - Oh, (unë) (e) derdha kafenë (mbi|në) kompjuter!
       - id: s2g0ixur
         sq: Më{me} ra telefoni në ujë.
         en: I dropped my phone in the water.
@@ -125,6 +129,7 @@ lessons:
         en: I left late and barely caught the bus.
         also:
           - (Unë) (dola|ika|u nisa) vonë (dhe|e) mezi (e) (zura|kapa) autobusin.
+          - (Unë) (dola|ika|u nisa) vonë (dhe|e) mezi (e) arrita autobusin.
         gap: Dola / Doli / Dal
       - id: sycihetz
         sq: Na zuri shiu në rrugë.
@@ -133,6 +138,7 @@ lessons:
           - (Ne) na zuri shiu (në rrugë|rrugës).
           - (Në rrugë|Rrugës) na zuri shiu.
           - Shiu na zuri (në rrugë|rrugës).
+          - (Na (zuri|kapi) shiu (në rrugë|rrugës|gjatë rrugës)|(Në rrugë|Rrugës|Gjatë rrugës) na (zuri|kapi) shiu).
       - id: s11ds6z2
         sq: Erdhëm kot, dyqani është i mbyllur.
         en: We came for nothing, the shop is closed.
@@ -149,6 +155,7 @@ lessons:
         en: I hurried too much and fell down the stairs.
         also:
           - (Unë) nxitova (shumë|tepër) (dhe|e) rashë (nga shkallët|në shkallë).
+          - (Unë) (u) nxitova (shumë|tepër) (dhe|e) rashë (nga shkallët|në shkallë|nëpër shkallë).
         gap: rashë / ra / ramë
       - id: swfc90e9
         sq: Ata zunë dy vende përpara.
@@ -162,6 +169,7 @@ lessons:
         also:
           - (Unë) (ndenja|qëndrova) (një orë kot|kot një orë) (në stacion|te stacioni).
           - (Unë) (ndenja|qëndrova) (në stacion|te stacioni) (për) një orë kot.
+          - (Unë) (ndenja|qëndrova) kot (në stacion|te stacioni) (për) një orë.
   - id: lecgkxx6
     title: "Whose fault was it?"
     words:
@@ -179,6 +187,7 @@ lessons:
           - Nuk qe faji im!
           - Faji nuk ishte imi!
           - (Unë) nuk (kisha|pata) faj!
+          - (Nuk e (kisha|pata) unë fajin|Fajin nuk e (kisha|pata) unë)!
       - id: s82rlnkk
         sq: Më{me} dhanë çelësin e gabuar.
         en: They gave me the wrong key.
@@ -207,6 +216,7 @@ lessons:
         en: We took the wrong road and came out at the lake.
         also:
           - (Ne) morëm rrugën e gabuar (dhe|e) dolëm (te liqeni|në liqen).
+          - (Ne) (e) (ngatërruam|gabuam) rrugën (dhe|e) dolëm (te liqeni|në liqen).
       - id: sp6q5ihe
         sq: Ti më{me} the të hënën, jo të martën!
         en: You told me Monday, not Tuesday!
@@ -234,6 +244,7 @@ lessons:
         en: We called a repairman, but he didn't come.
         also:
           - (Ne) thirrëm një (mjeshtër|usta), (por|po) (ai) nuk erdhi.
+          - (Ne) thirrëm një teknik, (por|po) (ai) nuk erdhi.
         gap: erdhi / erdha / erdhe
       - id: smer5l5v
         sq: Mjeshtri hapi një vrimë në dysheme.
@@ -258,6 +269,7 @@ lessons:
         also:
           - (A) (fole|folët) me (mjeshtrin|ustain) për frigoriferin?
           - Ti fole me mjeshtrin për frigoriferin?
+          - (A) i (fole|folët) (mjeshtrit|ustait) për frigoriferin?
         gap: fole / fola / foli
       - id: srp82h3j
         sq: Zhurma ishte e tmerrshme dhe nuk fjetëm fare.
@@ -287,12 +299,14 @@ lessons:
           - Ah, (unë) (e) humba (sërish|përsëri|prapë) portofolin!
           - Ah, (unë) (e) humba portofolin (sërish|përsëri|prapë)!
           - Ah, (sërish|përsëri|prapë) e humba portofolin!
+          - Ah, (më humbi (sërish|përsëri|prapë)|(sërish|përsëri|prapë) më humbi) portofoli!
       - id: s499m6ny
         sq: Të paktën i{them} gjetëm pasaportat.
         en: At least we found the passports.
         also:
           - Të paktën (ne) (i) gjetëm pasaportat.
           - Të paktën pasaportat i gjetëm.
+          - Së paku (ne) (i) gjetëm pasaportat.
         gap: gjetëm / gjetën / gjejmë
       - id: s7tgg6ug
         sq: Pse je kaq e mërzitur, çfarë ndodhi?
@@ -300,6 +314,7 @@ lessons:
         also:
           - Pse (je|jeni) kaq (e|i) mërzitur, (çfarë ndodhi|ç'ndodhi)?
           - Pse jeni kaq të (mërzitur|mërzitura), (çfarë ndodhi|ç'ndodhi)?
+          - Pse (je|jeni) kaq (e|i) mërzitur, (çfarë ka|ç'ka) ndodhur?
       - id: sggwia5o
         sq: Pothuajse të gjithë erdhën me vonesë.
         en: Almost everyone came late.

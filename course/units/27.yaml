@@ -38,12 +38,14 @@ lessons:
         also:
           - Goni është pronari i (lokalit|kafenesë|kafes).
           - Pronari i (lokalit|kafenesë) është Goni.
+          - Goni është i zoti i (lokalit|kafenesë).
         gap: lokalit / lokali / lokalin
       - id: s8wlttd6
         sq: Syzet e{of} mësuesit janë mbi tavolinë.
         en: The teacher's glasses are on the table.
         also:
           - Syzet e (mësuesit|mësueses) janë (mbi|në) tavolinë.
+          - Syzet e (mësuesit|mësueses) janë (mbi|në) tryezë.
         gap: mësuesit / mësuesi / mësuesin
       - id: swffw8on
         sq: Sendet e{of} gjyshes janë në këtë kuti.
@@ -78,6 +80,7 @@ lessons:
         en: I'll wait for you at the corner of the street.
         also:
           - (Unë) (të|ju|do të të|do t'ju) pres (te qoshja e|në qoshen e|te cepi i|në cep të|në qoshe të) rrugës.
+          - (Unë) (të|ju|do të të|do t'ju) pres në cepin e rrugës.
         gap: rrugës / rruga / rrugën
       - id: sur28pyn
         sq: Dalja është në anën e majtë.
@@ -101,6 +104,7 @@ lessons:
         also:
           - (Ne) nuk (e) gjetëm (dot) daljen e muzeut.
           - Daljen e muzeut nuk e gjetëm (dot).
+          - (Ne) nuk mundëm (ta|të) (gjenim|gjejmë) daljen e muzeut.
       - id: sbnfksym
         sq: Universiteti është në qendër të{of} qytetit.
         en: The university is in the centre of the city.
@@ -135,6 +139,7 @@ lessons:
         en: This is Era's favourite animal.
         also:
           - Kafsha e preferuar e Erës është kjo.
+          - Kjo është kafsha e parapëlqyer e Erës.
       - id: s6qbh3vq
         sq: Ky nuk është zëri i{of} Dritës.
         en: This isn't Drita's voice.
@@ -177,6 +182,7 @@ lessons:
         also:
           - Varësja e Emës nuk ka vlerë të madhe.
           - Varësja e Emës nuk vlen shumë.
+          - Gjerdani i Emës nuk (ka shumë vlerë|ka vlerë të madhe|vlen shumë).
       - id: shb11yc8
         sq: Është ar apo argjend?
         en: Is it gold or silver?
@@ -207,6 +213,7 @@ lessons:
         en: Whose are these necklaces?
         also:
           - Këto varëse të kujt janë?
+          - (Të kujt janë këta gjerdanë|Këta gjerdanë të kujt janë)?
   - id: l6h6znc8
     title: The land of the eagles
     words:
@@ -255,6 +262,7 @@ lessons:
         en: The streets of the capital are full of flags.
         also:
           - Rrugët e kryeqytetit janë (plot|mbushur me) flamuj.
+          - Rrugët e kryeqytetit janë të mbushura me flamuj.
   - id: lms73zq6
     title: The title of the book
     words:
@@ -278,6 +286,7 @@ lessons:
         also:
           - (Unë) (e) harrova emrin e (autorit|autores).
           - Emrin e (autorit|autores) e harrova.
+          - (Unë) (e) kam harruar emrin e (autorit|autores).
       - id: sl7odi7s
         sq: Nuk e{it} di kuptimin e{of} fjalës.
         en: I don't know the meaning of the word.

@@ -28,6 +28,7 @@ lessons:
         also:
           - Çfarë (do) t'i blejmë (mamasë|mamit|nënës) për ditëlindje?
           - (Mamasë|Mamit|Nënës) çfarë (do) t'i blejmë për ditëlindje?
+          - (Çfarë (do) t'i|Ç't'i) blejmë (mamasë|mamit|nënës) për (ditëlindje|ditëlindjen (e saj))?
       - id: s19ht970
         sq: Arbeni i{him} bleu Emës një parfum.
         en: Arben bought Ema a perfume.
@@ -132,6 +133,7 @@ lessons:
         en: Don't tell Drita, it's a secret!
         also:
           - Mos (i|ia) (thuaj|thoni|trego|tregoni) Dritës, është (një) sekret!
+          - Mos (i|ia) (thuaj|thoni|trego|tregoni) Dritës, është (një) e fshehtë!
         gap: Dritës / Drita / Dritën
       - id: sjev9gzz
         sq: Po{ing} u{them} bëjmë prindërve një surprizë.
@@ -147,6 +149,7 @@ lessons:
           - (Ti) ku e fshehe dhuratën?
           - (Ju) ku e fshehët dhuratën?
           - Dhuratën ku e (fshehe|fshehët)?
+          - Ku e (ke|keni) fshehur dhuratën?
       - id: sejeigys
         sq: Hë, çfarë i{him} the atij?
         en: Well, what did you tell him?
@@ -185,6 +188,7 @@ lessons:
         en: Happy birthday, many happy returns!
         also:
           - (Gëzuar ditëlindjen|Urime ditëlindjen|Urime për ditëlindjen), (edhe njëqind|u bëfsh njëqind)!
+          - (Gëzuar ditëlindjen|Urime ditëlindjen|Urime për ditëlindjen), u bëfsh njëqind vjeç!
       - id: stcnrepp
         sq: Sot festojmë ditëlindjen e{of} gjyshit.
         en: Today we're celebrating Grandad's birthday.
@@ -194,11 +198,14 @@ lessons:
       - id: skciqmc6
         sq: Leo fryu pesëdhjetë tullumbace.
         en: Leo blew up fifty balloons.
+        also:
+          - Leo fryu pesëdhjetë balona.
       - id: s55cy9mx
         sq: Era{name} mendoi një dëshirë dhe u{them} fryu qirinjve.
         en: Era thought of a wish and blew out the candles.
         also:
           - Era mendoi një dëshirë (dhe|e) (u fryu qirinjve|(i) (fryu|fiku) qirinjtë).
+          - Era mendoi një dëshirë (dhe|e) (i) shoi qirinjtë.
         gap: qirinjve / qiriri / qiririn
       - id: sl2lhkli
         sq: I{him} dhashë djalit një tullumbace të kuqe.
@@ -221,6 +228,7 @@ lessons:
         also:
           - Ku (ke dëshirë|dëshiron|do|ke qejf) ta festosh?
           - Ku (keni dëshirë|dëshironi|doni|keni qejf) ta festoni?
+          - Ku do të (doje ta festoje|donit ta festonit)?
   - id: lrtl8mzv
     title: It's my treat
     words:
@@ -245,6 +253,8 @@ lessons:
         also:
           - Drita u ofroi karamele (mysafirëve|miqve|të ftuarve).
           - Drita u ofroi (miqve|të ftuarve) karamele.
+          - Drita u ofroi (mysafirëve ëmbëlsira|ëmbëlsira mysafirëve).
+          - Drita (i) qerasi mysafirët me (karamele|ëmbëlsira).
         gap: mysafirëve / mysafirët / mysafirit
       - id: s3hv3glt
         sq: I{him} lamë{lë} Arbenit një copë tortë.
@@ -260,6 +270,7 @@ lessons:
         also:
           - Era u ndau karamele (shokëve|miqve|shoqeve të saj).
           - Era u ndau (shoqeve|shokëve|miqve) karamele.
+          - Era u (ndau|shpërndau) (karamele (shoqeve|shokëve|miqve) (të saj)|(shoqeve|shokëve|miqve) (të saj) karamele).
       - id: skvp7kqa
         sq: Secili mori nga një copë.
         en: Each one took a piece.
@@ -310,6 +321,7 @@ lessons:
         en: Of course you deserve it!
         also:
           - (Natyrisht|Sigurisht) (që) ((ti) e meriton|(ju) e meritoni)!
+          - Patjetër që ((ti) e meriton|(ju) e meritoni)!
       - id: s8hqw9zr
         sq: A je e kënaqur me dhuratën?
         en: Are you pleased with the present?

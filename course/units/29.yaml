@@ -19,11 +19,13 @@ lessons:
         en: We're looking for a flat to rent.
         also:
           - (Ne) (po) kërkojmë (një) (apartament|shtëpi) me qira.
+          - (Ne) (po) kërkojmë (një) banesë me qira.
       - id: s3zety38
         sq: Agjencia është përballë postës.
         en: The agency is opposite the post office.
         also:
           - Agjencia ndodhet përballë postës.
+          - Agjencia (është|ndodhet) përballë zyrës (postare|së postës).
         gap: postës / posta / postën
       - id: srbdf6ab
         sq: E{it} pashë njoftimin tuaj në internet.
@@ -31,6 +33,7 @@ lessons:
         also:
           - (Unë) (e) pashë njoftimin tuaj në internet.
           - Njoftimin tuaj e pashë në internet.
+          - (Unë) (e) pashë (shpalljen|reklamën) tuaj në internet.
       - id: szcr0gd4
         sq: Duam një zonë të qetë afër liqenit.
         en: We want a quiet area near the lake.
@@ -50,11 +53,13 @@ lessons:
         also:
           - Është (një) ndërtesë e re (pranë shkollës|afër shkollës|ngjitur me shkollën).
           - Është (një) pallat i ri (pranë|afër) shkollës.
+          - Është (një) pallat i ri ngjitur me shkollën.
       - id: sb95f4qe
         sq: Apartamenti nuk është larg qendrës.
         en: The flat isn't far from the centre.
         also:
           - (Apartamenti|Shtëpia) nuk është larg (qendrës|nga qendra).
+          - Banesa nuk është larg (qendrës|nga qendra).
         gap: qendrës / qendra / qendrën
   - id: l5qpzgru
     title: Behind the wardrobe
@@ -83,6 +88,7 @@ lessons:
         en: The bathroom is between the kitchen and the bedroom.
         also:
           - Banja (është|ndodhet) (midis|mes|ndërmjet) kuzhinës (dhe|e) dhomës së gjumit.
+          - Banjoja (është|ndodhet) (midis|mes|ndërmjet) kuzhinës (dhe|e) dhomës së gjumit.
         gap: kuzhinës / kuzhina / kuzhinën
       - id: snsddozo
         sq: E{it} vumë divanin pranë murit.
@@ -90,6 +96,7 @@ lessons:
         also:
           - (Ne) (e) (vumë|vendosëm) divanin (pranë|afër) murit.
           - Divanin e (vumë|vendosëm) (pranë|afër) murit.
+          - (Ne) (e) (vumë|vendosëm) divanin ngjitur me murin.
       - id: s7cnc50w
         sq: Kush jeton sipër nesh?
         en: Who lives above us?
@@ -121,6 +128,7 @@ lessons:
         en: This table is made of wood.
         also:
           - Kjo tavolinë është (e bërë prej druri|e drunjtë).
+          - Kjo (tavolinë|tryezë) është ((e) bërë) prej druri.
         gap: druri / drurin / drutë
       - id: speccd12
         sq: Qilimin e{it} kemi dhuratë prej gjyshit.
@@ -128,6 +136,7 @@ lessons:
         also:
           - Qilimin e (kemi|morëm) (si) dhuratë (prej gjyshit|nga gjyshi).
           - (Ne) e (kemi|morëm) qilimin (si) dhuratë (prej gjyshit|nga gjyshi).
+          - (Tapetin e (kemi|morëm)|(Ne) e (kemi|morëm) tapetin) (si) dhuratë (prej gjyshit|nga gjyshi).
         gap: gjyshit / gjyshi / gjyshin
       - id: sga4zi6y
         sq: Na duhet një llambë pranë kolltukut.
@@ -151,6 +160,7 @@ lessons:
         also:
           - (Unë) (e) lashë çelësin (poshtë qilimit|nën qilim).
           - Çelësin e lashë (poshtë qilimit|nën qilim).
+          - ((Unë) (e) lashë çelësin|Çelësin e lashë) (poshtë tapetit|nën tapet).
       - id: stbrzyu0
         sq: Kush prej jush i{them} zgjodhi këto perde?
         en: Which of you chose these curtains?
@@ -162,7 +172,7 @@ lessons:
       - { id: wdt2djyo, sq: lavatríçe, en: washing machine, pos: noun, gender: f, def: lavatríçja, pl: lavatríçe }
       - { id: w86zb3w5, sq: ngróhje, en: heating, pos: noun, gender: f, def: ngróhja }
       - { id: wgfk1a69, sq: kondicionér, en: air conditioner, pos: noun, gender: m, def: kondicionéri, pl: kondicionérë }
-      - { id: w2thie8l, sq: rubinét, en: tap, pos: noun, gender: m, def: rubinéti, pl: rubinéte, pic: potable-water }
+      - { id: w2thie8l, sq: rubinét, en: tap, pos: noun, gender: m, def: rubinéti, pl: rubinéta, pic: potable-water }
       - { id: wjrup6vn, sq: funksionón, en: it works, pos: verb, past: funksionói, part: funksionúar, also: [ punon ] }
       - { id: whwgpb3y, sq: përvéç, en: except; apart from, pos: preposition }
     sentences:
@@ -186,6 +196,7 @@ lessons:
           - (Gjithçka|Çdo gjë) (funksionon|punon), përveç lavatriçes.
           - Përveç lavatriçes, (gjithçka|çdo gjë) (funksionon|punon).
           - Të gjitha (funksionojnë|punojnë), përveç lavatriçes.
+          - ((Gjithçka|Çdo gjë) (funksionon|punon)|Të gjitha (funksionojnë|punojnë)), përveç makinës larëse.
         gap: lavatriçes / lavatriçja / lavatriçen
       - id: soqrm7rf
         sq: E{it} hapa rubinetin, por nuk ka ujë.
@@ -202,6 +213,7 @@ lessons:
         en: The owner will fix the tap within the week.
         also:
           - (Pronari|Pronarja) do (ta|të) rregullojë (rubinetin|çezmën) brenda javës.
+          - (Pronari|Pronarja|I zoti i shtëpisë) do (ta|të) (rregullojë|ndreqë) (rubinetin|çezmën) brenda javës.
         gap: javës / java / javën
       - id: se77gf8n
         sq: Të gjithë kanë kondicioner, përveç meje.
@@ -228,6 +240,7 @@ lessons:
         also:
           - Ka (shumë|plot) pemë (përreth|rreth) pallatit.
           - (Përreth|Rreth) pallatit ka (shumë|plot) pemë.
+          - (Ka (shumë|plot) pemë rreth e rrotull pallatit|Rreth e rrotull pallatit ka (shumë|plot) pemë).
         gap: pallatit / pallati / pallatin
       - id: sbdvd8bx
         sq: Pas punës dua vetëm pak qetësi.
@@ -235,6 +248,7 @@ lessons:
         also:
           - (Pas|Mbas) (punës|pune) (unë) dua (vetëm|thjesht) pak qetësi.
           - (Unë) dua (vetëm|thjesht) pak qetësi (pas|mbas) (punës|pune).
+          - (Pas|Mbas) (punës|pune) (unë) thjesht dua pak qetësi.
       - id: sie54u22
         sq: Këtu do të flini shumë rehat.
         en: You (plural) will sleep very comfortably here.
@@ -259,6 +273,7 @@ lessons:
         also:
           - (Unë) ndihem rehat (pranë|afër) (teje|jush).
           - (Pranë|Afër) (teje|jush) ndihem rehat.
+          - ((Unë) ndihem (i|e) qetë (pranë|afër) (teje|jush)|(Pranë|Afër) (teje|jush) ndihem (i|e) qetë).
         gap: teje / ti / ty
   - id: l84darvo
     title: Signing the contract
@@ -293,6 +308,7 @@ lessons:
         en: We'll take the flat, but on one condition.
         also:
           - (Ne) (e|do ta|po e) marrim (apartamentin|shtëpinë), (por|po) me një kusht.
+          - (Ne) (e|do ta|po e) marrim banesën, (por|po) me një kusht.
       - id: sih0try9
         sq: Kjo është një marrëveshje midis nesh.
         en: This is an agreement between us.
@@ -305,6 +321,7 @@ lessons:
         also:
           - Sipas (teje|jush|mendimit tënd|mendimit tuaj), (a) janë të mira kushtet?
           - Sipas (teje|jush|mendimit tënd|mendimit tuaj), (kushtet janë|a janë kushtet) të mira?
+          - Për mendimin (tënd|tuaj), ((a) janë të mira kushtet|(kushtet janë|a janë kushtet) të mira)?
         gap: teje / ti / ty
       - id: sde5q98h
         sq: Kontratën do ta marrim prej agjencisë.

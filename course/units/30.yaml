@@ -73,12 +73,14 @@ lessons:
         en: I wash and get dressed in ten minutes.
         also:
           - (Unë) lahem (dhe|e) vishem (për|në) dhjetë minuta.
+          - (Unë) lahem (dhe|e) vishem brenda dhjetë (minutash|minutave).
         gap: Lahem / Laj / Lahet
       - id: shqmok2h
         sq: Prit pak, po{ing} bëhem gati!
         en: Wait a moment, I'm getting ready!
         also:
           - (Prit|Prisni) (pak|një moment|një çast|një minutë), (unë) po bëhem gati!
+          - (Prit|Prisni) (pak|një moment|një çast|një minutë), (unë) po përgatitem!
       - id: sp3ujl62
         sq: Leo rruhet vetëm një herë në javë.
         en: Leo shaves only once a week.
@@ -107,6 +109,7 @@ lessons:
         en: Get ready, it's getting late!
         also:
           - (Bëhu|Bëhuni) gati, (se) po bëhet vonë!
+          - (Përgatitu|Përgatituni), (se) po bëhet vonë!
   - id: lvfx6m5c
     title: Out of the door
     words:
@@ -123,6 +126,8 @@ lessons:
         also:
           - (Më fal|Më falni), (unë) do (të) vonohem pak.
           - (Më fal|Më falni), do të (vij|jem) pak me vonesë.
+          - Më vjen keq, (unë) do (të) vonohem pak.
+          - (Më fal|Më falni|Më vjen keq), do të (vij|jem) pak vonë.
       - id: s5fzfaac
         sq: Mundohem të{to} nisem herët.
         en: I try hard to set off early.
@@ -134,6 +139,7 @@ lessons:
         also:
           - (Nganjëherë|Ndonjëherë) autobusi (vonohet gjysmë ore|vjen gjysmë ore me vonesë).
           - Autobusi (nganjëherë|ndonjëherë) vonohet gjysmë ore.
+          - (Nganjëherë|Ndonjëherë) autobusi vonon gjysmë ore.
         gap: vonohet / vonohem / vonohen
       - id: shudqobp
         sq: Nuk mund të{to} futesh pa{pa} biletë.
@@ -142,12 +148,14 @@ lessons:
           - Nuk mund të (futesh|futeni|hysh|hyni) pa biletë.
           - Nuk (futesh|futeni|hyn|hyni) dot pa biletë.
           - Ti nuk mund të (futesh|hysh) pa biletë.
+          - Nuk (mund të) hyhet pa biletë.
         gap: futesh / futem / futet
       - id: s895trq2
         sq: E{it} kam zakon të{to} pi kafe{coffee} te Goni.
         en: It's my habit to have coffee at Goni's.
         also:
           - (Unë) (e) kam zakon (të pi kafe|ta pi kafen|të pi një kafe) te Goni.
+          - Është zakoni im (të pi kafe|ta pi kafen) te Goni.
       - id: snoef1lb
         sq: Mos u largo, po{ing} nisemi tani!
         en: Don't go away, we're setting off now!
@@ -179,6 +187,7 @@ lessons:
           - (Ju) me çfarë merreni?
           - Me çfarë merreni ju?
           - (Çfarë pune|Ç'punë) (bën|bëni)?
+          - Me se (merresh (ti)|merreni (ju))?
         gap: merresh / merr / merrem
       - id: s53xbyvc
         sq: Vlora lodhet shumë në spital.
@@ -198,6 +207,7 @@ lessons:
         also:
           - (Mbas|Pas) (drekës|dreke) (unë) nuk kam më energji.
           - (Unë) nuk kam më energji (mbas|pas) (drekës|dreke).
+          - (Mbas|Pas) (drekës|dreke) (unë) nuk kam më fuqi.
       - id: sjvh04ol
         sq: Mërzitem kur rri gjithë ditën në shtëpi.
         en: I get bored when I stay at home all day.
@@ -209,6 +219,7 @@ lessons:
         also:
           - Mos u (mërzit|mërzitni), (do të|po) merrem (unë) me këtë.
           - Mos u (mërzit|mërzitni), (merrem unë me këtë|me këtë merrem unë|unë merrem me këtë).
+          - Mos u (mërzit|mërzitni), (do të) merrem unë me këtë punë.
       - id: s8rbhcx9
         sq: A nuk lodheni kurrë ju?
         en: Don't you (plural) ever get tired?
@@ -257,12 +268,14 @@ lessons:
         also:
           - (Ti) pse nuk ulesh (të çlodhesh|të pushosh|dhe çlodhesh|e të çlodhesh) pak?
           - (Ju) pse nuk uleni (të çlodheni|të pushoni|dhe çlodheni|e të çlodheni) pak?
+          - Pse nuk (ulesh (të|dhe) qetësohesh|uleni (të|dhe) qetësoheni) pak?
       - id: s9c5p1bb
         sq: Fëmijët kënaqen shumë te gjyshi.
         en: The children really enjoy themselves at Grandad's.
         also:
           - Fëmijët kënaqen vërtet te gjyshi.
           - Te gjyshi fëmijët kënaqen shumë.
+          - Fëmijët argëtohen (shumë|vërtet) te gjyshi.
         gap: kënaqen / kënaqet / kënaqemi
       - id: sy9g5ege
         sq: Qetësohu, nuk po{ing} largohem!
@@ -284,6 +297,7 @@ lessons:
         en: I put on my pyjamas and lie down.
         also:
           - (Unë) (i) vesh pizhamet (dhe|e) shtrihem.
+          - (Unë) (i) vesh pizhamat (dhe|e) shtrihem.
         gap: Vesh / Vishem / Vishet
       - id: suuls0i0
         sq: A mund ta fikësh dritën{dritë}?
@@ -322,6 +336,7 @@ lessons:
         en: I switch off the lamp and fall asleep at once.
         also:
           - (Unë) (e) fik llambën (dhe|e) (më zë gjumi menjëherë|menjëherë më zë gjumi).
+          - (Unë) (e) fik llambën (dhe|e) fle menjëherë.
 story:
   title: The new Arben
   scene: Arben has written out a new daily routine. Era is checking it.

@@ -32,12 +32,14 @@ lessons:
         also:
           - (Cili|Ku) është (ndryshimi|dallimi) (midis|mes|ndërmjet) tyre?
           - Çfarë ndryshimi ka (midis|mes) tyre?
+          - Cila është diferenca (midis|mes|ndërmjet) tyre?
       - id: sg59zimt
         sq: Duken njësoj, por kanë çmime të ndryshme.
         en: They look the same, but they have different prices.
         also:
           - (Ata|Ato) duken (njësoj|njëlloj), (por|po) kanë çmime të ndryshme.
           - Duken (njësoj|njëlloj), (por|po) kanë çmime të ndryshme.
+          - ((Ato) duken të njëjta|(Ata) duken të njëjtë), (por|po) kanë çmime të ndryshme.
       - id: s6ycvbnv
         sq: Drita{name} i{them} krahason gjithmonë çmimet.
         en: Drita always compares the prices.
@@ -50,6 +52,7 @@ lessons:
         also:
           - Xhaketa duket ndryshe në (fotografi|foto).
           - Në foto xhaketa duket ndryshe.
+          - Në (fotografi|foto) xhaketa duket e ndryshme.
       - id: sgnctc4p
         sq: Më{more} mirë vonë sesa kurrë!
         en: Better late than never!
@@ -107,6 +110,7 @@ lessons:
         en: These shoes are slightly tight.
         also:
           - Këto këpucë janë (pak|ca) të ngushta.
+          - Këto këpucë më rrinë (pak|paksa) ngushtë.
   - id: lgc6cfd7
     title: In the sales
     words:
@@ -123,6 +127,7 @@ lessons:
         also:
           - (A) mund të më bëni (një|ndonjë|pak) (ulje|zbritje)?
           - (A) më bëni dot një (ulje|zbritje)?
+          - (A) mund të më bëni (një) (ulje|zbritje) çmimi?
       - id: sxo0iat5
         sq: Kjo është oferta më{more} e mirë.
         en: This is the best offer.
@@ -158,6 +163,7 @@ lessons:
         en: At Goni's coffee costs less than a dollar.
         also:
           - (Te Goni kafeja|Kafeja te Goni) kushton më (pak|lirë) (se|sesa) një dollar.
+          - (Te Goni kafja|Kafja te Goni) kushton më (pak|lirë) (se|sesa) një dollar.
   - id: lalkr009
     title: The fastest of all
     words:
@@ -174,6 +180,7 @@ lessons:
         also:
           - Cila rrugë është më e shpejtë?
           - Cila rrugë është më e shpejta?
+          - Cila është mënyra më e shpejtë?
         gap: shpejtë / ngadaltë / gjerë
       - id: s3yqf3nq
         sq: Treni është më{more} i ngadaltë se autobusi.
@@ -247,12 +254,14 @@ lessons:
         en: A rug like that is worth much more.
         also:
           - Një qilim (i tillë|si ai|si ky) vlen shumë më (tepër|shumë).
+          - Një tapet (i tillë|si ai|si ky) vlen shumë më (tepër|shumë).
       - id: s3pgibl9
         sq: Nuk po{ing} e{it} gjej masën e duhur.
         en: I can't find the right size.
         also:
           - (Unë) nuk (po) (e) gjej (dot) masën e duhur.
           - (Unë) nuk mund (ta|të) gjej masën e duhur.
+          - (Unë) nuk ((po) (e) gjej (dot)|mund (ta|të) gjej) numrin e duhur.
       - id: s8ua4uti
         sq: Një cilësi të tillë nuk e{it} gjen askund.
         en: You won't find such quality anywhere.
@@ -260,6 +269,7 @@ lessons:
           - (Një) cilësi të tillë nuk (e gjen|e gjeni|do ta gjesh|do ta gjeni) askund.
           - Nuk (gjen|gjeni|do të gjesh|do të gjeni) askund (një) cilësi të tillë.
           - Nuk (gjen|gjeni|do të gjesh|do të gjeni) (një) cilësi të tillë askund.
+          - Cilësi të tillë nuk (gjen|gjeni|do të gjesh|do të gjeni) askund.
   - id: l1aro6k0
     title: Taking it back
     words:
@@ -298,6 +308,7 @@ lessons:
         en: Leo is the bakery's best customer.
         also:
           - Klienti më i mirë i furrës është Leo.
+          - Leo është klienti më i mirë i furrës së bukës.
         gap: klienti / klientin / klientit
       - id: shw8heh9
         sq: Pa{pa} garanci, shitësi nuk e{it} ndërron.

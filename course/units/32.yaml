@@ -55,6 +55,8 @@ lessons:
           - Tani (po|do) ta sjell kosin.
           - (Po) jua sjell kosin tani.
           - Kosin (po) (ta|jua) sjell (unë) tani.
+          - (Unë) (do të ta|do të të|po ta|po të|do t'jua|do t'ju) sjell (kosin tani|tani kosin).
+          - Tani (do të ta|do të të|po të|do t'jua|do t'ju) sjell kosin.
       - id: sqb7kh7e
         sq: Përgatite ti sallatën, unë nuk kam kohë.
         en: You prepare the salad, I don't have time.
@@ -62,6 +64,7 @@ lessons:
           - (Përgatite|Përgatit|Bëje) ti sallatën, (se) (unë) nuk kam kohë.
           - Sallatën (përgatite|bëje) ti, (se) (unë) nuk kam kohë.
           - Përgatiteni ju sallatën, (unë) nuk kam kohë.
+          - Ti (përgatit|përgatite|bëj|bëje) sallatën, (se) (unë) nuk kam kohë.
   - id: ltcnokjx
     title: Pots and pans
     words:
@@ -90,6 +93,7 @@ lessons:
         en: Put the baking tray in the oven.
         also:
           - (Fut|Futni|Futeni|Vëre|Vëreni|Vendose|Vendoseni) tepsinë në furrë.
+          - (Fute|Fut|Futni|Futeni|Vër|Vëre|Vëreni|Vendos|Vendose|Vendosni|Vendoseni) (tepsinë|tavën) në furrë.
       - id: sf0zg84a
         sq: Ma sill atë tasin e madh.
         en: Bring me that big bowl.
@@ -114,6 +118,7 @@ lessons:
         also:
           - (Laj|Lani|Lajeni) tepsinë me ujë të nxehtë.
           - Tepsinë (laje|lajeni) me ujë të nxehtë.
+          - (Laje|Laj|Lani|Lajeni) (tepsinë|tavën) me ujë të (nxehtë|ngrohtë).
   - id: l2fy262s
     title: Peel and chop
     words:
@@ -168,6 +173,7 @@ lessons:
           - Hudhrën (po) ta qëroj unë, ti (shiko|shikoji|shih) fasulet.
           - (Po) ta qëroj unë hudhrën, ti (shiko|shikoji|shih) fasulet.
           - Unë (po|do) ta qëroj hudhrën, ti (shiko|shikoji|shih) fasulet.
+          - (Hudhrën (po) ta qëroj unë|(Unë) do (ta|të) qëroj hudhrën për ty|(Unë) do të ta qëroj hudhrën), ti (shiko|shikoji|shih|shihi) fasulet.
   - id: lbxjd83c
     title: Making the dough
     words:
@@ -201,6 +207,7 @@ lessons:
         en: Put two more drops of lemon in it.
         also:
           - (Hidhi|Hidh|Hidhni|Hidhini|Shto|Shtoji) edhe dy pika (limon|limoni).
+          - (Vëri|Shtoni|Shtojini) edhe dy pika (limon|limoni).
       - id: s2ubfp7q
         sq: Mos e{it} përziej shumë brumin.
         en: Don't mix the dough too much.
@@ -262,6 +269,7 @@ lessons:
         en: Turn off the heat, the water is boiling.
         also:
           - (Fike|Fik|Fikeni|Fikni) zjarrin, (se) (uji po zien|po zien uji|uji po vlon).
+          - (Fike|Fik|Fikeni|Fikni) zjarrin, (se) po vlon uji.
         gap: Fike / Fiki / Fika
       - id: sb2k0rre
         sq: Më{me} sill një lëng portokalli, të lutem.
@@ -298,6 +306,7 @@ lessons:
         en: The meat turned out a little dry.
         also:
           - Mishi doli (paksa|ca) i thatë.
+          - Mishi ka dalë (pak|paksa|ca) i thatë.
       - id: s6tlupup
         sq: Boll, faleminderit, mos ma mbush pjatën!
         en: That's plenty, thank you, don't fill my plate!
@@ -316,6 +325,7 @@ lessons:
           - (Ma shkruaj|Më shkruaj|Shkruajma) recetën, të lutem.
           - (Ma|Më) shkruani recetën, ju lutem.
           - Të lutem, (ma|më) shkruaj recetën.
+          - ((Shkruaje|Shkruaj) recetën për mua, të|(Shkruajeni|Shkruani) recetën për mua, ju) lutem.
         gap: Ma / Ta / Na
       - id: s6uqhnl0
         sq: Merri këto arra, ne kemi boll.

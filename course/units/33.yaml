@@ -34,6 +34,7 @@ lessons:
         en: I haven't had a chance to meet him.
         also:
           - (Unë) nuk kam pasur (rast|rastin|mundësi|mundësinë) ta takoj.
+          - (Nuk më ka rënë rasti|(Unë) nuk kam pasur (rast|rastin|mundësi|mundësinë)) ta (takoj|njoh).
       - id: scmkhj0g
         sq: Ky vit ka qenë një aventurë e vërtetë.
         en: This year has been a real adventure.
@@ -45,6 +46,7 @@ lessons:
         also:
           - (Unë) (e) kam provuar rakinë, (dhe) madje (edhe) (më ka pëlqyer|më pëlqeu).
           - Rakinë e kam provuar, (dhe) madje (edhe) (më ka pëlqyer|më pëlqeu).
+          - (Unë) kam provuar raki, (dhe) madje (edhe) (më ka pëlqyer|më pëlqeu).
         gap: provuar / provova / provoj
       - id: skzbz2ag
         sq: Çfarë keni mësuar nga kjo përvojë?
@@ -56,6 +58,7 @@ lessons:
         en: Wait a moment, I haven't finished yet!
         also:
           - (Prit|Prisni) (njëherë|pak|një moment), (unë) (nuk kam mbaruar (ende|akoma)|(ende|akoma) nuk kam mbaruar)!
+          - (Prit|Prisni) (njëherë|pak|një moment), (unë) (nuk kam përfunduar (ende|akoma)|(ende|akoma) nuk kam përfunduar)!
   - id: lkrk5zyo
     title: Abroad
     words:
@@ -132,6 +135,7 @@ lessons:
         also:
           - (Unë) nuk kam hyrë (kurrë|asnjëherë|ndonjëherë) në (një) bunker.
           - (Kurrë|Asnjëherë) nuk kam hyrë në (një) bunker.
+          - (Unë) nuk jam futur (kurrë|asnjëherë|ndonjëherë) në (një) bunker.
       - id: sbilbbob
         sq: Kjo shpellë është një mrekulli!
         en: This cave is a wonder!
@@ -147,7 +151,7 @@ lessons:
         sq: Kemi ngrënë në një restorant të famshëm.
         en: We have eaten in a famous restaurant.
         also:
-          - (Ne) kemi ngrënë (në|te) një restorant të (famshëm|njohur).
+          - (Ne) kemi ngrënë (në një restorant të|te një restorant i) (famshëm|njohur).
         gap: ngrënë / hëngrëm / hamë
       - id: sv089y56
         sq: Në shpellë kanë gjetur enë të lashta.
@@ -155,6 +159,7 @@ lessons:
         also:
           - (Ata|Ato) kanë gjetur enë të lashta në shpellë.
           - Kanë gjetur enë të lashta në shpellë.
+          - (Në shpellë kanë gjetur poçe të lashta|(Ata|Ato) kanë gjetur poçe të lashta në shpellë|Kanë gjetur poçe të lashta në shpellë).
       - id: s3c0ny8c
         sq: Pse janë kaq të famshëm bunkerët?
         en: Why are the bunkers so famous?
@@ -230,6 +235,7 @@ lessons:
           - Seriozisht, nuk (ke|keni) ngrënë (kurrë|asnjëherë|ndonjëherë) byrek?
           - Seriozisht, ti nuk ke ngrënë (kurrë|asnjëherë) byrek?
           - Seriozisht, nuk (ke|keni) ngrënë byrek (kurrë|asnjëherë)?
+          - Vërtet, nuk (ke|keni) ngrënë (kurrë|asnjëherë|ndonjëherë) byrek?
       - id: s7ytlkiy
         sq: Nuk kam guxuar ta pyes.
         en: I haven't dared to ask her.
@@ -255,6 +261,7 @@ lessons:
         also:
           - (A) je (i|e) çmendur, ke notuar në janar?
           - (A) jeni (i|e|të) çmendur, keni notuar në janar?
+          - (A) (je çmendur, ke|jeni çmendur, keni) notuar në janar?
       - id: sr78cffj
         sq: Na kanë thënë se nuk ka rrezik.
         en: They have told us there is no danger.
@@ -266,6 +273,7 @@ lessons:
         en: Leo has done a lot of crazy things.
         also:
           - Leo ka bërë plot gjëra të çmendura.
+          - Leo ka bërë (shumë|plot) çmenduri.
   - id: l2g14hv2
     title: Famous faces
     words:
@@ -289,6 +297,7 @@ lessons:
         also:
           - Goni (ka folur|foli) (njëherë|një herë|dikur) me presidentin.
           - (Njëherë|Një herë) Goni (ka folur|foli) me presidentin.
+          - (Goni dikur|Dikur Goni) (ka folur|foli) me presidentin.
         gap: folur / foli / flet
       - id: sobr3te2
         sq: A e{it} ke dëgjuar këtë këngëtar?

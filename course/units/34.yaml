@@ -38,6 +38,7 @@ lessons:
         en: The little one was growing fast and ate a lot.
         also:
           - (Vogëlushi|Vogëlushja|I vogli) (po) rritej shpejt (dhe|e) hante shumë.
+          - E vogla (po) rritej shpejt (dhe|e) hante shumë.
         gap: hante / haja / hanin
       - id: suqeflzh
         sq: Çfarë doje të{to} bëheshe kur ishe e vogël?
@@ -51,11 +52,13 @@ lessons:
         also:
           - Në (fëmijëri|fëmijërinë time) (unë) doja të bëhesha (mjek|mjeke|doktor|doktore).
           - (Unë) doja të bëhesha (mjek|mjeke|doktor|doktore) në fëmijëri.
+          - Në (fëmijëri|fëmijërinë time) (unë) doja të bëhesha doktoreshë.
       - id: sm3x0xe9
         sq: Dikur fëmijët rriteshin pa{pa} internet.
         en: Long ago children grew up without the internet.
         also:
           - Fëmijët dikur rriteshin pa internet.
+          - (Shumë) kohë më parë fëmijët rriteshin pa internet.
   - id: ld5chmlf
     title: Games in the yard
     words:
@@ -195,17 +198,20 @@ lessons:
         also:
           - Çdo mëngjes një plak na sillte qumësht.
           - Një plak na sillte çdo mëngjes qumësht.
+          - (Çdo mëngjes një (burrë) i moshuar na sillte qumësht|Një (burrë) i moshuar na sillte qumësht çdo mëngjes).
         gap: sillte / sjell / sillnin
       - id: sjdj5xff
         sq: Shkoja me delet në mal.
         en: I used to go up the mountain with the sheep.
         also:
           - (Unë) (shkoja|ngjitesha) (në mal me delet|me delet në mal).
+          - (Unë) dilja (në mal me delet|me delet në mal).
       - id: skyptsri
         sq: Lopa më{me} dukej e madhe sa një autobus.
         en: The cow seemed as big as a bus to me.
         also:
           - (Mua) lopa më dukej (aq) e madhe sa (një autobus|autobusi).
+          - (Mua) lopa më dukej sa një autobus.
   - id: lgoa7efv
     title: Bedtime stories
     words:
@@ -222,6 +228,7 @@ lessons:
         also:
           - Çdo natë gjyshja na tregonte përralla.
           - Gjyshja na tregonte çdo natë përralla.
+          - (Gjyshja na tregonte përralla çdo mbrëmje|Çdo mbrëmje gjyshja na tregonte përralla).
         gap: tregonte / tregon / tregoja
       - id: s8xn6u46
         sq: A kishe frikë nga errësira?
@@ -236,12 +243,14 @@ lessons:
         also:
           - (Unë) (mendoja|kujtoja) (se|që) (nën krevat|nën shtrat|poshtë krevatit) jetonte një përbindësh.
           - (Unë) (mendoja|kujtoja) (se|që) një përbindësh jetonte (nën krevat|nën shtrat|poshtë krevatit).
+          - (Unë) (mendoja|kujtoja) (se|që) (poshtë shtratit jetonte një përbindësh|një përbindësh jetonte poshtë shtratit).
         gap: Mendoja / Mendoje / Mendonte
       - id: sbnv6vqt
         sq: Babai ishte heroi im, dinte gjithçka.
         en: Dad was my hero, he knew everything.
         also:
           - (Babai|Babi) ishte heroi im, (ai) dinte (gjithçka|çdo gjë).
+          - (Babai|Babi) ishte heroi im, (ai) i dinte të gjitha.
       - id: stbyivjc
         sq: Vëllai i madh më{me} mbronte gjithmonë.
         en: My big brother always used to protect me.
@@ -253,12 +262,14 @@ lessons:
         also:
           - Atëherë (ne) besonim (te magjia|në magji).
           - (Ne) besonim (te magjia|në magji) atëherë.
+          - (Në atë kohë|Asokohe) (ne) besonim (te magjia|në magji).
         gap: besonim / besojmë / besonit
       - id: sm7jizij
         sq: Në fund të{of} përrallës heroi fitonte gjithmonë.
         en: At the end of the tale the hero always won.
         also:
           - Në (fund të|fundin e) përrallës heroi (fitonte (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) fitonte).
+          - Në (fund të|fundin e) përrallës (fitonte (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) fitonte) heroi.
   - id: l4e6ca0c
     title: "Do you remember?"
     words:
@@ -288,6 +299,7 @@ lessons:
         also:
           - (Unë) nuk (e) mbaj mend (se) si quhej (ai).
           - Nuk më kujtohet (se) si quhej (ai).
+          - ((Unë) nuk (e) mbaj mend|Nuk më kujtohet) (se) si e (kishte emrin|quanin).
         gap: quhej / quhesha / quheshin
       - id: slvbq2xh
         sq: Shokët e{it} quanin Leon “shqiptari”.
@@ -311,6 +323,7 @@ lessons:
         en: I remember how much you used to like the sea.
         also:
           - (Më kujtohet|Mbaj mend|E mbaj mend) (se) sa (shumë) (të|ju) pëlqente deti.
+          - (Më kujtohet|Mbaj mend|E mbaj mend) (se) sa (shumë) e (doje|pëlqeje) detin.
 story:
   title: The good child
   scene: Era has come home with a nine out of ten and a torn dress. Leo and Grandad Sokol are at lunch.
