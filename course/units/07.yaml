@@ -46,6 +46,17 @@ lessons:
         en: Your room is ready. (informal)
         also:
           - Është gati dhoma jote.
+      - id: scigf53h
+        sq: Mama, ku është dhoma ime?
+        en: Mum, where is my room?
+        also:
+          - (Mama|Mami), (ku është dhoma ime|dhoma ime ku është|ku e kam dhomën)?
+          - Ku është dhoma ime, (mama|mami)?
+      - id: s9u8ld3n
+        sq: Hajdeni në kuzhinë, çaji është gati!
+        en: Come to the kitchen, the tea is ready! (plural)
+        also:
+          - (Hajdeni|Ejani) në kuzhinë, (çaji është gati|është gati çaji)!
   - id: lekb5lyn
     title: "Where is the cat?"
     words:
@@ -91,6 +102,17 @@ lessons:
         en: Why is there ice cream on the sofa?
         also:
           - (Pse|Përse) ka akullore (në|mbi) divan?
+      - id: sgf3j7of
+        sq: Birra jote është mbi tavolinë.
+        en: Your beer is on the table. (informal)
+        also:
+          - Birra jote është (mbi|në) (tavolinë|tryezë).
+      - id: s5ucrilv
+        sq: A lexoni në krevat?
+        en: Do you read in bed? (polite)
+        also:
+          - (A) lexoni (ju) në (krevat|shtrat)?
+          - Ju (a) lexoni në (krevat|shtrat)?
   - id: lek2g3vh
     title: The lost key
     words:
@@ -137,6 +159,17 @@ lessons:
         en: The key is inside, we are outside.
         also:
           - Çelësi është brenda, jemi jashtë.
+      - id: s1jkow2d
+        sq: Kërko përsëri në çantë.
+        en: Look in the bag again. (informal)
+        also:
+          - (Kërko|Shiko|Shih) (përsëri|prapë|sërish|edhe një herë) në çantë.
+          - (Kërko|Shiko|Shih) në çantë (përsëri|prapë|sërish|edhe një herë).
+      - id: sy8drnj2
+        sq: Kam dy vëllezër që jetojnë jashtë.
+        en: I have two brothers who live abroad.
+        also:
+          - (Unë) kam dy vëllezër (që|të cilët) (jetojnë|banojnë) (jashtë|jashtë shtetit|jashtë vendit).
   - id: l7j0lh9b
     title: "Upstairs, downstairs"
     words:
@@ -183,6 +216,18 @@ lessons:
         en: We don't watch much television.
         also:
           - (Ne) nuk (shikojmë|shohim) shumë (televizor|televizion).
+      - id: s8vchxfq
+        sq: Ata shikojnë televizor në kuzhinë.
+        en: They watch television in the kitchen.
+        also:
+          - (Ata) (shikojnë|shohin) (televizor|televizion) në kuzhinë.
+          - Ato (shikojnë|shohin) (televizor|televizion) në kuzhinë.
+      - id: spattpa4
+        sq: Lart jetojnë dy gra nga Kosova.
+        en: Two women from Kosovo live upstairs.
+        also:
+          - (Lart|Sipër) (jetojnë|banojnë) dy gra nga Kosova.
+          - Dy gra nga Kosova (jetojnë|banojnë) (lart|sipër).
   - id: lo3tmh2c
     title: "Is anyone home?"
     words:
@@ -235,6 +280,17 @@ lessons:
         also:
           - "(Unë) dua vetëm një gjë: një (krevat|shtrat)."
           - "Vetëm një gjë dua: një krevat."
+      - id: smky1lt9
+        sq: Ju kuptoni gjithçka!
+        en: You understand everything! (polite)
+        also:
+          - (Ju) kuptoni (gjithçka|çdo gjë)!
+          - (Ju) i kuptoni të gjitha!
+      - id: st1nd3h2
+        sq: Fqinji im është polic.
+        en: My neighbour is a policeman.
+        also:
+          - Komshiu im është polic.
 story:
   title: Someone in the kitchen
   scene: Ema is alone in the flat when she hears something. She phones Arben from the bedroom.
@@ -280,4 +336,9 @@ forms:
   dhomë: { dhóma: the room; rooms }
   dritë: { dríta: the light; lights; electricity }
   njeri: { njérëz: people }
-  shikoj: { shikón: you look; he/she looks (also watches), shikójmë: we look; we watch }
+  shikoj: { shikón: you look; he/she looks (also watches), shikójmë: we look; we watch, shikójnë: they look; they watch }
+  hajde: { hájdeni: come; come on (polite or plural) }
+  birrë: { bírra: the beer; beers }
+  lexoj: { lexóni: you read; read! (polite or plural) }
+  kërkoj: { kërkó: look!; search!; ask for! }
+  kuptoj: { kuptóni: you understand (polite or plural) }

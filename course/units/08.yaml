@@ -54,6 +54,18 @@ lessons:
           - (Tregu|Pazari) është (këtu afër|këtu pranë|afër).
           - (Tregu|Pazari) është afër këtu.
         gap: Tregu / Treg / Tregje
+      - id: sg994pgu
+        sq: Çfarë lloj rrushi është ky?
+        en: What kind of grapes are these?
+        also:
+          - (Çfarë lloj|Ç'lloj) rrushi është (ky)?
+          - Çfarë rrushi është ky?
+      - id: ss5wuhgj
+        sq: Ja molla jote, zemër.
+        en: Here's your apple, darling.
+        also:
+          - Ja (ku është) molla jote, (zemër|shpirt).
+          - (Zemër|Shpirt), ja molla jote.
   - id: lkqwupz6
     title: Half a kilo
     words:
@@ -99,6 +111,16 @@ lessons:
         also:
           - Në Berat gjyshi ka njëqind ullinj.
           - Gjyshi ka njëqind (rrënjë ullinj|pemë ulliri) në Berat.
+      - id: skipbocz
+        sq: Veza është gati, po{but} buka ku është?
+        en: The egg is ready, but where is the bread?
+        also:
+          - Veza është gati, (po|por) (buka ku është|ku është buka)?
+      - id: smtv9vvv
+        sq: Domatja është nga kopshti, djathi nga tregu.
+        en: The tomato is from the garden, the cheese from the market.
+        also:
+          - Domatja është nga kopshti, djathi (është) nga (tregu|pazari).
   - id: lvz90746
     title: "How much is it?"
     words:
@@ -146,6 +168,16 @@ lessons:
           - Më fal, (a) ke (ca|pak) (para|lekë)?
           - Më fal, (a) ke (para|lekë) (ti)?
           - Më fal, ti ke (para|lekë)?
+      - id: s72fmtkt
+        sq: Paraja nuk është gjithçka.
+        en: Money isn't everything.
+        also:
+          - (Paraja nuk është|Paratë nuk janë|Lekët nuk janë) (gjithçka|çdo gjë).
+      - id: spoopfce
+        sq: Akullorja kushton dyqind lekë.
+        en: The ice cream costs two hundred lekë.
+        also:
+          - Akullorja (bën|është) dyqind lekë.
   - id: l2geps8t
     title: "Too dear!"
     words:
@@ -192,6 +224,17 @@ lessons:
         en: Why do you buy so much bread? (informal)
         also:
           - (Ti) (pse|përse) blen (kaq|aq) (shumë) bukë?
+      - id: sdw843ho
+        sq: Ne shesim vetëm djathë dhe vezë.
+        en: We sell only cheese and eggs.
+        also:
+          - (Ne) shesim vetëm djathë (dhe|e) vezë.
+      - id: sd7rmnxo
+        sq: Ku blini domate kaq lirë?
+        en: Where do you buy tomatoes so cheaply? (polite)
+        also:
+          - (Ju) ku (blini|bleni) domate (kaq|aq) lirë?
+          - (Ju) ku i (blini|bleni) domatet (kaq|aq) lirë?
   - id: leyf6z4q
     title: It's a deal
     words:
@@ -238,6 +281,16 @@ lessons:
         also:
           - (Dakord|Në rregull), treqind lekë (dhe|e) (ne) jemi (miq|shokë).
         gap: miq / mik / miku
+      - id: swl8rtg2
+        sq: Qesja kushton dhjetë lekë.
+        en: The carrier bag costs ten lekë.
+        also:
+          - Qesja (bën|është) dhjetë lekë.
+      - id: staxis2m
+        sq: Disa blejnë, disa vetëm provojnë.
+        en: Some buy, some only taste.
+        also:
+          - (Disa|Ca) blejnë, (disa|ca|të tjerët) vetëm provojnë.
 story:
   title: A hard bargain
   scene: Ema has read that you should always offer half. The teacher plays a stallholder who still counts in old lekë.
@@ -285,10 +338,11 @@ forms:
   ulli: { ullínj: olives; olive trees }
   kilogram: { kíle: kilo; kilos (informal), kilográmi: the kilo; per kilo; of a kilo }
   kushtoj: { kushtón: it costs, kushtójnë: they cost }
-  shes: { shet: you sell; he/she sells, shísni: you sell (polite or plural) }
-  blej: { blen: you buy; he/she buys, bléjmë: we buy }
-  provoj: { provón: you try; he/she tries (also tastes) }
+  shes: { shet: you sell; he/she sells, shísni: you sell (polite or plural), shésim: we sell }
+  blej: { blen: you buy; he/she buys, bléjmë: we buy, blíni: you buy; buy! (polite or plural), bléjnë: they buy }
+  provoj: { provón: you try; he/she tries (also tastes), provójnë: they try; they taste }
   urdhëro: { urdhëróni: "here you are; come in; yes? (polite or plural)" }
+  rrush: { rrúshi: the grapes; of grapes }
 glosses:
   - { id: wxs83pk5, sq: treqínd, en: three hundred, pos: number }
   - { id: wtjudm2z, sq: katërqínd, en: four hundred, pos: number }

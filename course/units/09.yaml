@@ -51,6 +51,16 @@ lessons:
         also:
           - Arben, hajde, është vonë!
           - Eja, Arben, është vonë!
+      - id: sl6majce
+        sq: Sa orë mësoni në shkollë?
+        en: How many hours do you study at school? (plural)
+        also:
+          - (Ju) sa orë (mësoni|studioni|bëni mësim) në shkollë?
+      - id: sjagz0s5
+        sq: Ne mendojmë se është akoma herët.
+        en: We think that it's still early.
+        also:
+          - (Ne) mendojmë (se|që) (është (akoma|ende)|(akoma|ende) është) herët.
   - id: l7esnt49
     title: Monday to Friday
     words:
@@ -100,6 +110,19 @@ lessons:
         en: Vlora is here for three days.
         also:
           - Vlora është këtu për tre ditë.
+      - id: syvq4g46
+        sq: Të mërkurën ata mësojnë anglisht.
+        en: On Wednesday they study English.
+        also:
+          - Të mërkurën (ata) (mësojnë|studiojnë) anglisht.
+          - (Ata) (mësojnë|studiojnë) anglisht të mërkurën.
+          - (Të mërkurën ato|Ata të mërkurën|Ato të mërkurën) (mësojnë|studiojnë) anglisht.
+          - Ato (mësojnë|studiojnë) anglisht të mërkurën.
+      - id: s93jnf7s
+        sq: E premtja është akoma larg!
+        en: Friday is still a long way off!
+        also:
+          - E premtja (është (akoma|ende)|(akoma|ende) është) (shumë) larg!
   - id: l77pqpt0
     title: The weekend
     words:
@@ -153,6 +176,16 @@ lessons:
         also:
           - (Ne) jemi në Berat çdo të shtunë.
           - Çdo të shtunë ne jemi në Berat.
+      - id: s5jhy9ei
+        sq: Java ka vetëm një të diel!
+        en: The week has only one Sunday!
+        also:
+          - Java ka veç një të diel!
+      - id: svphe8ah
+        sq: Pushimi është vetëm dhjetë minuta.
+        en: The break is only ten minutes.
+        also:
+          - Pushimi zgjat vetëm dhjetë minuta.
   - id: lr0rwa6s
     title: Parts of the day
     words:
@@ -200,6 +233,16 @@ lessons:
         en: Vlora works day and night.
         also:
           - Vlora punon (natë e ditë|ditë dhe natë|ditën dhe natën|ditën e natën).
+      - id: scm4d1ta
+        sq: Sa kushton nata?
+        en: How much is it per night?
+        also:
+          - Sa (kushton|është|bën) (nata|një natë|për një natë|për natë)?
+      - id: sw5x57zx
+        sq: Mbrëmja është për miq, jo për punë.
+        en: The evening is for friends, not for work.
+        also:
+          - Mbrëmja është për (miq|miqtë|shokë|shokët), jo për (punë|punën).
   - id: le8g1rgf
     title: "When does it start?"
     words:
@@ -247,6 +290,19 @@ lessons:
         also:
           - (A|Të|Ne|Do të) fillojmë tani apo (për pesë minuta|pas pesë minutash)?
           - Fillojmë tani apo pas pesë minutash?
+      - id: stmkc804
+        sq: Kur filloni punë nesër?
+        en: When do you start work tomorrow? (polite)
+        also:
+          - (Ju) kur (do të) filloni (punë|punën) nesër?
+          - (Ju) kur e filloni punën nesër?
+          - Nesër kur (filloni punë|filloni punën|e filloni punën)?
+      - id: se3aetec
+        sq: Sot mbarojmë herët.
+        en: We finish early today.
+        also:
+          - (Ne) (sot (mbarojmë|përfundojmë) herët|(mbarojmë|përfundojmë) herët sot).
+          - Sot ne mbarojmë herët.
 story:
   title: No time for coffee
   scene: Ema and Leo are at a table in Goni's with their diaries open, trying to arrange a coffee.
@@ -302,5 +358,7 @@ forms:
   e shtunë: { të shtúnën: on Saturday }
   e diel: { të díelën: on Sunday }
   lexoj: { lexójmë: we read }
-  filloj: { fillón: you start; he/she/it starts, fillójmë: we start }
-  mbaroj: { mbarón: you finish; he/she/it finishes }
+  filloj: { fillón: you start; he/she/it starts, fillójmë: we start, fillóni: you start; start! (polite or plural) }
+  mbaroj: { mbarón: you finish; he/she/it finishes, mbarójmë: we finish }
+  mësoj: { mësóni: you learn; you study (polite or plural), mësójnë: they learn; they study (also teach) }
+  mendoj: { mendójmë: we think }

@@ -55,6 +55,17 @@ lessons:
         also:
           - Në Angli (ata|ato) pinë çaj çdo orë.
           - (Ata) pinë çaj çdo orë në Angli.
+      - id: snjn1emx
+        sq: Dushi nuk punon, çfarë bëjmë?
+        en: The shower doesn't work, what do we do?
+        also:
+          - (Dushi nuk (punon|funksionon)|Nuk punon dushi), (çfarë bëjmë|çfarë të bëjmë|ç'bëjmë|ç'të bëjmë)?
+      - id: so97t86i
+        sq: Zakonisht fillojnë punë në tetë.
+        en: They usually start work at eight.
+        also:
+          - (Ata) zakonisht (fillojnë punë|fillojnë punën|e fillojnë punën) në (orën) tetë.
+          - (Zakonisht ata|Zakonisht ato|Ato zakonisht) (fillojnë punë|fillojnë punën|e fillojnë punën) në (orën) tetë.
   - id: lv2wy1cn
     title: Out of the door
     words:
@@ -104,6 +115,18 @@ lessons:
           - (Ne) hapim herët (dhe|e) mbyllim vonë.
           - (Ne) e hapim herët dhe e mbyllim vonë.
         gap: Hapim / Hapin / Hapni
+      - id: s3o67re3
+        sq: Gjyshi dhe gjyshja ecin ngadalë.
+        en: Grandad and Grandma walk slowly.
+        also:
+          - Gjyshi (dhe|e) gjyshja ecin (ngadalë|avash).
+      - id: shcosq96
+        sq: Të dielën mbyllin herët.
+        en: On Sunday they close early.
+        also:
+          - Të dielën (ata) (e) mbyllin herët.
+          - (Ata) (e) mbyllin herët të dielën.
+          - (Të dielën ato|Ata të dielën|Ato të dielën) mbyllin herët.
   - id: lgct0bzm
     title: "Who's cooking?"
     words:
@@ -149,6 +172,17 @@ lessons:
         en: Grandad lives alone and does his own cooking.
         also:
           - Gjyshi (jeton|banon) vetëm (dhe|e) gatuan vetë.
+      - id: s9y2v36q
+        sq: Çfarë gatuani për darkë?
+        en: What are you cooking for dinner? (plural)
+        also:
+          - (Ju) çfarë (gatuani|po gatuani|do të gatuani) për darkë?
+          - Për darkë çfarë (do të) gatuani?
+      - id: syts7et7
+        sq: Djali dhe vajza ndihmojnë në shtëpi.
+        en: The boy and the girl help at home.
+        also:
+          - Djali e vajza ndihmojnë në shtëpi.
   - id: luzmc2qb
     title: Keeping in touch
     words:
@@ -194,6 +228,18 @@ lessons:
         sq: Era{name} shkruan pa{pa} gabime.
         en: Era writes without mistakes.
         gap: shkruan / shkruaj / shkruani
+      - id: s7dnlndl
+        sq: Babi harron gjithçka.
+        en: Dad forgets everything.
+        also:
+          - (Babi|Babai) harron (gjithçka|çdo gjë).
+          - (Babi|Babai) i harron të gjitha.
+      - id: swqp71ky
+        sq: Vlora takon shumë njerëz në spital.
+        en: Vlora meets a lot of people at the hospital.
+        also:
+          - Vlora takohet me shumë njerëz në spital.
+          - Në spital Vlora takon shumë njerëz.
   - id: llq4dmaz
     title: Lights out
     words:
@@ -246,6 +292,19 @@ lessons:
         also:
           - Epo, është kështu çdo ditë.
           - Epo, çdo ditë (kështu është|është kështu).
+      - id: szzgk5yh
+        sq: Ndonjëherë gatuajmë bashkë.
+        en: Sometimes we cook together.
+        also:
+          - (Ndonjëherë|Nganjëherë) (ne) gatuajmë (bashkë|së bashku).
+          - Ne (ndonjëherë|nganjëherë) gatuajmë (bashkë|së bashku).
+          - (Ne) gatuajmë bashkë (ndonjëherë|nganjëherë).
+      - id: sugh8dcj
+        sq: Pse nuk telefononi kurrë?
+        en: Why do you never phone? (plural)
+        also:
+          - (Ju) (pse|përse) nuk (telefononi|merrni në telefon) (kurrë|asnjëherë)?
+          - (Ju) pse nuk merrni (kurrë|asnjëherë) në telefon?
 story:
   title: A hard day's work
   scene: For her homework, Era has to describe a grown-up's working day. She has chosen Goni.
@@ -287,18 +346,22 @@ story:
       sq: Kuptoj shumë mirë. Ndonjëherë, në darkë, pi një çaj.
       en: I understand perfectly. Sometimes, in the evening, I drink a tea.
 forms:
+  punoj: { punón: you work; he/she/it works }
   ha: { hámë: we eat, háni: you eat (polite or plural), hánë: they eat }
   pi: { pi: I drink; you drink; he/she drinks, pímë: we drink, píni: you drink (polite or plural), pínë: they drink }
   bëj: { bën: you do; he/she/it does (also makes), bë́jmë: we do; we make, bë́ni: you do; you make (polite or plural), bë́jnë: they do; they make }
   fle: { flémë: we sleep, flíni: you sleep (polite or plural), flénë: they sleep }
   iki: { íkën: you leave; he/she leaves; they left, íkim: we leave; let's go }
-  eci: { écën: you walk; he/she walks, écim: we walk }
+  eci: { écën: you walk; he/she walks, écim: we walk, écin: they walk }
   hap: { hap: I open; you open; he/she opens; open!, hápim: we open, hápni: you open; open! (polite or plural), hápin: they open }
-  mbyll: { mbýllim: we close, mbýllni: you close; close! (polite or plural) }
-  gatuaj: { gatúan: you cook; he/she cooks }
+  mbyll: { mbýllim: we close, mbýllni: you close; close! (polite or plural), mbýllin: they close }
+  gatuaj: { gatúan: you cook; he/she cooks, gatúani: you cook; cook! (polite or plural), gatúajmë: we cook }
   pastroj: { pastrón: you clean; he/she cleans, pastrójmë: we clean }
   laj: { lájmë: we wash }
-  ndihmoj: { ndihmón: you help; he/she helps }
-  telefonoj: { telefonón: you phone; he/she phones }
+  ndihmoj: { ndihmón: you help; he/she helps, ndihmójnë: they help }
+  telefonoj: { telefonón: you phone; he/she phones, telefonóni: you phone; phone! (polite or plural) }
   pyes: { pýet: you ask; he/she asks }
   shkruaj: { shkrúan: you write; he/she writes }
+  filloj: { fillójnë: they start }
+  harroj: { harrón: you forget; he/she forgets }
+  takoj: { takón: you meet; he/she meets }

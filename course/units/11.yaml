@@ -52,6 +52,17 @@ lessons:
         en: This restaurant has no menu.
         also:
           - Ky restorant nuk ka menu.
+      - id: sd4bcy95
+        sq: Çfarë dëshiron për drekë?
+        en: What would you like for lunch? (informal)
+        also:
+          - (Ti) çfarë (dëshiron|do) për drekë?
+          - Për drekë çfarë (dëshiron|do)?
+      - id: swskuhzu
+        sq: Restoranti ka vetëm pesë tavolina.
+        en: The restaurant has only five tables.
+        also:
+          - Restoranti ka vetëm pesë tryeza.
   - id: lns02dde
     title: "This one or that one?"
     words:
@@ -103,6 +114,17 @@ lessons:
           - (Ju|A) (doni|dëshironi) supën apo sallatën?
           - Dëshironi supën apo sallatën?
           - Supën (doni|dëshironi) apo sallatën?
+      - id: sriv3pk4
+        sq: Marr një sallatë edhe për gruan.
+        en: I'll get a salad for my wife too.
+        also:
+          - (Unë) (marr|po marr|do të marr) një sallatë (edhe|dhe) për (gruan|gruan time|time shoqe).
+      - id: sixhc0m5
+        sq: Një supë për fëmijën, ju lutem.
+        en: A soup for the child, please.
+        also:
+          - Një supë për fëmijën, të lutem.
+          - (Ju|Të) lutem, një supë për fëmijën.
   - id: lse63vxv
     title: I'm starving
     words:
@@ -150,6 +172,18 @@ lessons:
         also:
           - Macja (shikon|sheh) pulën, (unë) (shikoj|shoh) macen.
         gap: macen / macja / mace
+      - id: sv1oib4b
+        sq: Keni supë pule sot?
+        en: Do you have chicken soup today? (polite)
+        also:
+          - (A) keni (supë pule|supë me pulë) sot?
+          - Ju keni supë pule sot?
+          - Sot (a) keni supë pule?
+      - id: s5qix7pf
+        sq: Orizi është gati, pula akoma jo.
+        en: The rice is ready, the chicken not yet.
+        also:
+          - (Orizi|Pilafi) është gati, pula ((akoma|ende) jo|jo (akoma|ende)).
   - id: le9tq76y
     title: Laying the table
     words:
@@ -194,6 +228,18 @@ lessons:
         also:
           - Ka shumë kripë supa.
         gap: Supa / Supën / Supë
+      - id: ski6mg7f
+        sq: Ku është thika për bukën?
+        en: Where is the knife for the bread?
+        also:
+          - Ku është thika e bukës?
+          - Thika (për bukën|e bukës) ku është?
+      - id: s3exizys
+        sq: Ti merr thikën, unë marr pirunin.
+        en: You take the knife, I'll take the fork. (informal)
+        also:
+          - Ti merr thikën, unë (po marr|do të marr) pirunin.
+          - Ti merr thikën, unë pirunin.
   - id: ltuyrplo
     title: The fight for the bill
     words:
@@ -244,6 +290,17 @@ lessons:
           - Leo (e) kërkon (faturën|llogarinë), (por|po) (e) paguan Arbeni.
           - Leo (e) kërkon (faturën|llogarinë), (por|po) Arbeni (e) paguan.
         gap: faturën / fatura / faturës
+      - id: s5pc1lsw
+        sq: Ata paguajnë gjithmonë me kartë.
+        en: They always pay by card.
+        also:
+          - (Ata) (paguajnë (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) paguajnë) me kartë.
+          - Ato (paguajnë gjithmonë|gjithmonë paguajnë) me kartë.
+      - id: szydra78
+        sq: Paguaj edhe për shokun.
+        en: I'm paying for my friend too. (a male friend)
+        also:
+          - (Unë) (paguaj|po paguaj|do të paguaj) (edhe|dhe) për (shokun|mikun) (tim).
 story:
   title: The bill
   scene: Leo has his first wages and is determined to pay for dinner. So is Arben. The teacher plays the waitress.
@@ -286,7 +343,7 @@ story:
       en: Enjoy your meal. Again.
 forms:
   sjell: { sjell: I bring; you bring; he/she brings }
-  dëshiroj: { dëshiróni: you would like (polite or plural) }
+  dëshiroj: { dëshiróni: you would like (polite or plural), dëshirón: you would like; he/she would like }
   meny: { menýnë: the menu (object) }
   kamerier: { kameriérin: the waiter (object) }
   marr: { merr: you take; he/she takes; take!, márrim: we take, mérrni: you take; take! (polite or plural), márrin: they take }
@@ -295,7 +352,7 @@ forms:
   supë: { súpën: the soup (object) }
   sallatë: { sallátën: the salad (object) }
   porosit: { porosít: I order; you order; he/she orders, porosísim: we order }
-  pulë: { púlën: the chicken (object) }
+  pulë: { púlën: the chicken (object), púle: (of) chicken, púla: the chicken; chickens }
   mace: { mácen: the cat (object) }
   bukë: { búkën: the bread (object) }
   kripë: { krípën: the salt (object) }
@@ -304,6 +361,12 @@ forms:
   llogari: { llogarínë: the account; the bill (object) }
   kartë: { kártën: the card (object) }
   ujë: { újin: the water (object) }
-  paguaj: { pagúan: you pay; he/she pays, pagúajmë: we pay, pagúani: you pay (polite or plural) }
+  paguaj: { pagúan: you pay; he/she pays, pagúajmë: we pay, pagúani: you pay (polite or plural), pagúajnë: they pay }
   ushqim: { ushqímin: the food (object) }
+  tavolinë: { tavolína: tables; the table }
+  grua: { grúan: the woman; the wife (object) }
+  fëmijë: { fëmíjën: the child (object) }
+  thikë: { thíka: the knife; knives, thíkën: the knife (object) }
+  pirun: { pirúnin: the fork (object) }
+  shok: { shókun: the friend (object) }
 names: [ Émën, Arbénin ]

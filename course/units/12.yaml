@@ -54,6 +54,12 @@ lessons:
         also:
           - Këtu (unë) kam (miq|shokë) të mirë.
           - (Unë) kam (miq|shokë) të mirë këtu.
+      - id: s4pif834
+        sq: Vera{wine} këtu është shumë e mirë.
+        en: The wine here is very good.
+        also:
+          - Këtu vera është shumë e mirë.
+          - Vera është shumë e mirë këtu.
   - id: lpnzocbw
     title: "Do you know him?"
     words:
@@ -101,6 +107,17 @@ lessons:
         also:
           - (Kush|Cila) është ajo (vajzë|vajza) e gjatë?
           - Ajo (vajzë|vajza) e gjatë kush është?
+      - id: si4si91i
+        sq: Njohim një mjek shumë të mirë.
+        en: We know a very good doctor.
+        also:
+          - (Ne) njohim një (mjek|mjeke|doktor|doktoreshë) shumë të mirë.
+      - id: ss3d0r66
+        sq: Këtu kemi fqinjë të rinj.
+        en: We have new neighbours here.
+        also:
+          - Këtu (ne) kemi (fqinjë|komshinj) të rinj.
+          - (Ne) kemi (fqinjë|komshinj) të rinj këtu.
   - id: lh8brplb
     title: Her mother's eyes
     words:
@@ -151,6 +168,17 @@ lessons:
           - Vlora i ka flokët të gjatë.
           - Vlora ka flokë të gjata.
           - Vlora i ka flokët e gjatë.
+      - id: sd73juxv
+        sq: Fytyra jote thotë gjithçka.
+        en: Your face says everything. (informal)
+        also:
+          - Fytyra jote (thotë|tregon) (gjithçka|çdo gjë).
+          - Fytyra jote i thotë të gjitha.
+      - id: syee9bzi
+        sq: Kemi dy mace të bardha.
+        en: We have two white cats.
+        also:
+          - Ne kemi dy mace të bardha.
   - id: l9hr6m41
     title: Tired but happy
     words:
@@ -199,6 +227,17 @@ lessons:
           - (Ata) duken të lumtur (bashkë|së bashku).
           - (Ato) duken të lumtura (bashkë|së bashku).
         gap: duken / duket / dukem
+      - id: sethihdy
+        sq: Mami dhe gjyshja janë të lodhura.
+        en: Mum and Grandma are tired.
+        also:
+          - (Mami|Mamaja|Nëna) (dhe|e) gjyshja janë të lodhura.
+      - id: shka4mfw
+        sq: Vajza, a jeni të sigurta?
+        en: Girls, are you sure?
+        also:
+          - Vajza, (ju) jeni të sigurta?
+          - (A) jeni të sigurta, vajza?
   - id: l20w09v0
     title: "What is she like?"
     words:
@@ -244,6 +283,14 @@ lessons:
         also:
           - Të gjithë (më) pyesin (a|nëse|në) jam i martuar.
           - Të gjithë (më) pyesin nëse unë jam i martuar.
+      - id: sc7ikb3y
+        sq: Era{name} bën pyetje të vështira.
+        en: Era asks difficult questions.
+      - id: su9mc18c
+        sq: Ne nuk themi fjalë të këqija.
+        en: We don't say bad words.
+        also:
+          - Nuk themi fjalë të këqija.
 story:
   title: A small girl with short hair
   scene: Leo is meeting his cousin off the Prishtina bus. All he has is his mother's description, so he asks a stranger for help.
@@ -293,6 +340,13 @@ forms:
   i ri: { të rinj: young; new (masculine plural), të réja: young; new (feminine plural) }
   i zi: { të zinj: black (masculine plural), të zéza: black (feminine plural) }
   i bukur: { të búkura: beautiful (feminine plural) }
+  njoh: { njóhim: we know }
+  fytyrë: { fytýra: the face; faces }
+  i bardhë: { të bárdha: white (feminine plural) }
+  i lodhur: { të lódhura: tired (feminine plural) }
+  i sigurt: { të sígurta: sure; safe (feminine plural) }
+  i vështirë: { të vështíra: difficult (feminine plural) }
+  i keq: { të këqíja: bad (feminine plural) }
 glosses:
   - { id: wehzvdi5, sq: mashalláh, en: bless him; bless her (said with a compliment), pos: interjection }
 names: [ Prishtínë, Prishtína ]

@@ -57,6 +57,13 @@ lessons:
         also:
           - Kush i lan rrobat në këtë shtëpi?
           - Në këtë shtëpi kush (i) lan rrobat?
+      - id: slbtxca8
+        sq: Çfarë veshim sonte?
+        en: What shall we wear tonight?
+        also:
+          - (Ne) çfarë (veshim|të veshim|do të veshim) sonte?
+          - Sonte çfarë (veshim|të veshim|do të veshim)?
+          - Ç'të veshim sonte?
   - id: llqqogrh
     title: Colours
     words:
@@ -103,6 +110,17 @@ lessons:
           - (Çfarë ngjyre|Ç'ngjyrë) (është|ka) macja jote?
           - Macja jote çfarë ngjyre (është|ka)?
           - Çfarë ngjyre e ke macen?
+      - id: sykxirek
+        sq: Sa të bukura janë ngjyrat!
+        en: How beautiful the colours are!
+        also:
+          - Sa të bukura që janë ngjyrat!
+      - id: s50bb5q2
+        sq: Këtu shesin vetëm këmisha blu.
+        en: They sell only blue shirts here.
+        also:
+          - Këtu (ata) shesin vetëm këmisha blu.
+          - (Ata) shesin vetëm këmisha blu këtu.
   - id: l3rzeeun
     title: Two of each
     words:
@@ -151,6 +169,17 @@ lessons:
         also:
           - Këpucët e reja janë poshtë divanit.
         gap: Këpucët / Këpuca / Këpucën
+      - id: syatjsmu
+        sq: Këto këpucë janë të forta.
+        en: These shoes are strong.
+        also:
+          - Këto këpucët janë të forta.
+          - Janë të forta këto këpucë.
+      - id: sq8q7zk1
+        sq: Dua këto syze, jo të tjerat.
+        en: I want these glasses, not the others.
+        also:
+          - (Unë) dua këto (syze|syzet), jo (ato) të tjerat.
   - id: lz5a4vtm
     title: Dressed up
     words:
@@ -197,6 +226,17 @@ lessons:
           - Goni, sa elegant (që) dukesh sot!
           - Sa elegant që dukesh sot, Goni!
           - Sa elegant (që) je sot, Goni!
+      - id: supu0a9v
+        sq: A mbani syze, zotëri?
+        en: Do you wear glasses, sir?
+        also:
+          - (Ju) mbani syze, zotëri?
+          - Zotëri, (a) mbani syze?
+      - id: sj5ggz7r
+        sq: Këto dy kapela janë të njëjta.
+        en: These two hats are the same.
+        also:
+          - Këto dy (kapela|kapele) janë (të njëjta|njësoj|njëlloj).
   - id: ldypqhlo
     title: The right size
     words:
@@ -250,6 +290,12 @@ lessons:
         en: I don't wear black clothes any more.
         also:
           - (Unë) nuk (vesh|mbaj) më rroba të zeza.
+      - id: sp9x1jx2
+        sq: Cilën ngjyrë zgjidhni?
+        en: Which colour do you choose? (polite)
+        also:
+          - (Ju) (cilën ngjyrë|çfarë ngjyre) zgjidhni?
+          - Cilën ngjyrë zgjidhni ju?
 story:
   title: Red and black
   scene: Ema is tired of being greeted in English. She takes Era to a clothes shop as her stylist.
@@ -270,19 +316,23 @@ glosses:
   - { id: wxcxuof0, sq: tésha, en: clothes (Kosovo), pos: noun, gender: f, def: téshat }
 forms:
   orë: { óre: time; hour (after çfarë) }
-  vesh: { vesh: you put on; he/she puts on }
+  vesh: { vesh: you put on; he/she puts on, véshim: we put on; we wear }
   këmishë: { këmíshën: the shirt (object), këmíshat: the shirts }
   laj: { lan: you wash; he/she washes }
-  ngjyrë: { ngjýre: colour (after çfarë), ngjýra: colours; the colour }
+  ngjyrë: { ngjýre: colour (after çfarë), ngjýra: colours; the colour, ngjýrat: the colours }
   i gjatë: { të gjáta: long; tall (feminine plural) }
   këpucë: { këpúcët: the shoes }
-  mbaj: { mban: you hold; he/she holds; wears }
-  i njëjtë: { të një́jtën: the same (feminine object) }
+  mbaj: { mban: you hold; he/she holds; wears, mbáni: you hold; you wear; hold! (polite or plural) }
+  i njëjtë: { të një́jtën: the same (feminine object), të një́jta: the same (feminine plural) }
   dukem: { dúkesh: you look }
-  cili: { cíla: which (feminine) }
+  cili: { cíla: which (feminine), cílën: which (feminine object) }
   bluzë: { blúzën: the top (object) }
-  kapelë: { kapélën: the hat (object) }
+  kapelë: { kapélën: the hat (object), kapéla: hats; the hat }
   fustan: { fustánet: the dresses }
   djalë: { djémtë: the boys }
   sy: { sýtë: the eyes }
   burrë: { búrrat: the men }
+  shes: { shésin: they sell }
+  i fortë: { të fórta: strong (feminine plural) }
+  tjetër: { të tjérat: the others (feminine) }
+  zgjedh: { zgjídhni: you choose; choose! (polite or plural) }

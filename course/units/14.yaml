@@ -61,6 +61,11 @@ lessons:
         also:
           - (Ju) kur (do të|po|do) vini në Shqipëri?
           - Ju kur vini në Shqipëri?
+      - id: slxkx13w
+        sq: Tirana dhe Berati janë qytete të bukura.
+        en: Tirana and Berat are beautiful cities.
+        also:
+          - Tirana e Berati janë qytete të bukura.
   - id: l6lx4pwo
     title: Errands
     words:
@@ -109,6 +114,17 @@ lessons:
         en: The shops are open until late.
         also:
           - Dyqanet (janë|rrinë) (hapur|të hapura) deri vonë.
+      - id: st0n2jzm
+        sq: Më falni, kërkoj bankën.
+        en: Excuse me, I'm looking for the bank.
+        also:
+          - (Më falni|Më fal), (unë) (po) kërkoj bankën.
+      - id: saews7do
+        sq: Kush hap dyqanin nesër?
+        en: Who is opening the shop tomorrow?
+        also:
+          - Kush (e hap|do të hapë|do ta hapë) dyqanin nesër?
+          - Nesër kush (e) hap dyqanin?
   - id: l8znemp6
     title: Seeing the sights
     words:
@@ -157,6 +173,17 @@ lessons:
         also:
           - Të hënën muzeu është (i) mbyllur.
           - Muzeu është (i) mbyllur (të hënën|ditën e hënë).
+      - id: sx5jm32e
+        sq: Gjyshja shkon në kishë çdo të diel.
+        en: Grandma goes to church every Sunday.
+        also:
+          - Çdo të diel gjyshja shkon në kishë.
+          - Gjyshja shkon çdo të diel në kishë.
+      - id: s29w2cef
+        sq: Sot vizitoj qendrën, nesër parkun.
+        en: Today I'm visiting the centre, tomorrow the park.
+        also:
+          - Sot (unë) (vizitoj|po vizitoj|do të vizitoj) qendrën, nesër parkun.
   - id: lr2u7uoe
     title: Quicker on foot
     words:
@@ -209,6 +236,12 @@ lessons:
         also:
           - Kjo rrugë si quhet?
           - Si e ka emrin kjo rrugë?
+      - id: szlerbzi
+        sq: Spitali është në këtë rrugë.
+        en: The hospital is on this street.
+        also:
+          - Spitali ndodhet në këtë rrugë.
+          - Në këtë rrugë është spitali.
   - id: lgyltrml
     title: Somewhere nice
     words:
@@ -259,6 +292,17 @@ lessons:
         en: Albania is a beautiful country.
         also:
           - Shqipëria është vend i bukur.
+      - id: s85bfgsx
+        sq: Vendet këtu janë të zëna.
+        en: The seats here are taken.
+        also:
+          - Këtu vendet janë të zëna.
+      - id: s8ttu1sa
+        sq: Ka ndonjë tualet këtu?
+        en: Is there a toilet here?
+        also:
+          - (A) ka (ndonjë|një) (tualet|banjë) këtu?
+          - (A) ka (tualet|banjë) këtu?
 story:
   title: Where the bakery was
   scene: Ema is meeting Leo "at the cinema". She asks Goni the way, and learns that in Tirana places keep their old names.
@@ -279,7 +323,7 @@ forms:
   fle: { fle: you sleep; he/she/it sleeps }
   shkoj: { shkon: you go; he/she/it goes, shkójmë: we go, shkóni: you go; go! (polite or plural), shkójnë: they go }
   vij: { vjen: you come; he/she/it comes, víjmë: we come, víni: you come (polite or plural), víjnë: they come }
-  dyqan: { dyqánet: the shops }
+  dyqan: { dyqánet: the shops, dyqánin: the shop (object) }
   i hapur: { të hápura: open (feminine plural) }
   fëmijë: { fëmíjët: the children }
   vizitoj: { vizitójmë: we visit, vizitójnë: they visit }
@@ -288,4 +332,9 @@ forms:
   xhami: { xhamínë: the mosque (object) }
   makinë: { makínën: the car (object) }
   qytet: { qytétin: the town (object) }
+  bankë: { bánkën: the bank (object) }
+  qendër: { qéndrën: the centre (object) }
+  park: { párkun: the park (object) }
+  vend: { véndet: the places; the seats }
+  i zënë: { të zë́na: busy; taken (feminine plural) }
 names: [ Léon ]

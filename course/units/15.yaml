@@ -58,6 +58,12 @@ lessons:
         also:
           - Të lutem, ec më (ngadalë|avash)!
           - Ec më avash, të lutem!
+      - id: sc4wnsmf
+        sq: Kthehemi apo vazhdojmë?
+        en: Shall we turn back or carry on?
+        also:
+          - Të kthehemi (mbrapsht) apo të vazhdojmë?
+          - Kthehemi (pas|prapa|mbrapsht) apo vazhdojmë?
   - id: lv1clmnf
     title: Mind the road
     words:
@@ -111,6 +117,12 @@ lessons:
         also:
           - (Ndalo|Ndal|Prit) (pak|një moment|një çast|një minutë), jam (i|e) lodhur!
           - Ndalu (pak|një moment|një çast), jam (i|e) lodhur!
+      - id: s5ua0qxi
+        sq: Kaloj këtu çdo ditë.
+        en: I pass by here every day.
+        also:
+          - (Unë) kaloj (këtu|këtej|nga këtu) (çdo ditë|përditë).
+          - (Çdo ditë|Përditë) (unë) kaloj (këtu|këtej).
   - id: lmwh28am
     title: Second on the left
     words:
@@ -156,6 +168,17 @@ lessons:
         also:
           - Goni, kjo është kafja e katërt!
           - Kjo është (kafeja|kafja) e katërt, Goni!
+      - id: snngl9fy
+        sq: Në cilin kat jeton?
+        en: Which floor do you live on? (informal)
+        also:
+          - (Ti) (në cilin kat|në çfarë kati|në ç'kat) (jeton|banon)?
+          - Në cilin kat (jeton|banon) ti?
+      - id: s7hw9ekq
+        sq: Ky është djali i parë, ai është i dyti.
+        en: This is the first son, that is the second.
+        also:
+          - Ky është djali i parë, ai i dyti.
   - id: lqigmarw
     title: Landmarks
     words:
@@ -202,6 +225,14 @@ lessons:
         en: Don't stop in front of the block of flats. (informal)
         also:
           - Mos (ndalo|qëndro) (para|përpara) pallatit.
+      - id: s3x8gjkk
+        sq: Pallati përballë ka dhjetë kate.
+        en: The block of flats opposite has ten floors.
+      - id: sq42wccg
+        sq: Kaloni sheshin, banka është përballë.
+        en: Cross the square, the bank is opposite. (polite)
+        also:
+          - (Kaloni|Kalojeni) sheshin, (banka është përballë|përballë është banka).
   - id: lkhsh5g2
     title: Lost
     words:
@@ -249,6 +280,18 @@ lessons:
         also:
           - Mos (shko|ik) andej, (eja|hajde) këtej!
         gap: eja / ejani / vij
+      - id: scjr43ne
+        sq: Polici{polic} tregon rrugën në hartë.
+        en: The police officer shows the way on the map.
+        also:
+          - Polici (e tregon|po tregon) rrugën në hartë.
+          - Polici tregon në hartë rrugën.
+      - id: s2rmkg2y
+        sq: Turistët nuk gjejnë adresën.
+        en: The tourists can't find the address.
+        also:
+          - Turistët nuk (po) (e) gjejnë (dot) adresën.
+          - Turistët nuk mund (ta|të) gjejnë adresën.
 story:
   title: Straight on
   scene: Leo has talked all morning, so Goni has sent him out with an urgent parcel. The teacher plays a police officer.
@@ -266,8 +309,8 @@ story:
     - { who: leo, sq: "Unë? Unë nuk flas shumë. Ndoshta pak në mëngjes, kur pi kafe{coffee}, ose kur…", en: "Me? I don't talk a lot. Maybe a little in the morning, when I drink coffee, or when…" }
     - { who: teacher, sq: "Kuptoj. Kaloni edhe nga parku. Dhe ecni ngadalë, ju lutem.", en: "I see. Go round by the park as well. And walk slowly, please." }
 forms:
-  vazhdoj: { vazhdó: carry on!, vazhdóni: you carry on; carry on! (polite or plural) }
-  kthehem: { kthéhu: turn!; come back!, kthéhuni: turn!; come back! (polite or plural), u kthe: turn; come back (after mos) }
+  vazhdoj: { vazhdó: carry on!, vazhdóni: you carry on; carry on! (polite or plural), vazhdójmë: we carry on }
+  kthehem: { kthéhu: turn!; come back!, kthéhuni: turn!; come back! (polite or plural), u kthe: turn; come back (after mos), kthéhemi: we turn; we come back }
   vij: { éja: come!, éjani: come! (polite or plural) }
   shkoj: { shko: go! }
   eci: { ec: walk!, écni: you walk; walk! (polite or plural) }
@@ -285,7 +328,10 @@ forms:
   adresë: { adrésën: the address (object) }
   tregoj: { tregón: you show; he/she/it shows; tells }
   dëgjoj: { dëgjóni: you listen; listen! (polite or plural) }
-  gjej: { gjéni: you find; find! (polite or plural) }
+  gjej: { gjéni: you find; find! (polite or plural), gjéjnë: they find }
   harroj: { harró: forget! }
   hartë: { hártën: the map (object) }
   bankë: { bánkës: (of) the bank }
+  cili: { cílin: which (masculine object) }
+  i dytë: { i dýti: the second one }
+  shesh: { shéshin: the square (object) }

@@ -55,6 +55,17 @@ lessons:
         en: Wait a bit, I can't see anything! (informal)
         also:
           - Prit pak, (unë) nuk (po) (shoh|shikoj) (dot) (asgjë|gjë)!
+      - id: s119kw2j
+        sq: Shih kush po{ing} vjen!
+        en: Look who's coming! (informal)
+        also:
+          - (Shih|Shiko) (se) kush (po) vjen!
+      - id: ss9p9iiv
+        sq: Po{ing} pres babin te shkolla.
+        en: I'm waiting for Dad at the school.
+        also:
+          - (Unë) po (e) pres (babin|babanë) (te shkolla|tek shkolla|në shkollë).
+          - (Unë) jam duke pritur babin (te shkolla|në shkollë).
   - id: lbrb94d5
     title: On my way
     words:
@@ -103,6 +114,17 @@ lessons:
           - (Ti) ((prapë|përsëri) po ha|po ha (prapë|përsëri))?
           - A po ha (prapë|përsëri)?
           - Prapë po ha ti?
+      - id: shh58n7p
+        sq: Nxitoni, ne po{ing} ikim!
+        en: Hurry, we're leaving! (plural)
+        also:
+          - (Nxitoni|Shpejtoni|Shpejt), (ne) po (ikim|nisemi)!
+      - id: se38pqim
+        sq: Për momentin nuk po{ing} lëvizim.
+        en: We aren't moving at the moment.
+        also:
+          - (Për momentin|Tani|Në këtë moment) (ne) nuk po lëvizim.
+          - (Ne) nuk po lëvizim (për momentin|tani|në këtë moment).
   - id: ls28bdzh
     title: "Come in, sit down"
     words:
@@ -154,6 +176,11 @@ lessons:
           - Macja po (hyn|futet) (brenda) nga dritarja.
           - Po hyn macja nga dritarja.
         gap: hyn / hyj / hyjnë
+      - id: smvampaq
+        sq: Zbrit shpejt, jam poshtë!
+        en: Come down quickly, I'm downstairs! (informal)
+        also:
+          - Zbrit shpejt, (unë jam|se jam) poshtë!
   - id: loedyqqq
     title: "What's going on?"
     words:
@@ -201,6 +228,16 @@ lessons:
         also:
           - Mos qesh, (unë po mësoj|jam duke mësuar|se po mësoj)!
         gap: Mos / Nuk / Po
+      - id: skmkp2qp
+        sq: Këto gjëra ndodhin.
+        en: These things happen.
+        also:
+          - Ndodhin këto gjëra.
+      - id: sa8ahts3
+        sq: Mos besoni gjithçka që lexoni.
+        en: Don't believe everything that you read. (polite)
+        also:
+          - Mos besoni (gjithçka|gjithçka që|çdo gjë që) lexoni.
   - id: lil12d9p
     title: Catching up
     words:
@@ -249,6 +286,17 @@ lessons:
         also:
           - (Ashtu|Vërtet)? (Unë) (po) vij menjëherë!
           - Ashtu? Erdha menjëherë!
+      - id: s2p268b2
+        sq: Po{ing} rregullojnë rrugën prapë.
+        en: They're fixing the road again.
+        also:
+          - (Ata) po (e) (rregullojnë|ndreqin|riparojnë) (rrugën (prapë|përsëri)|(prapë|përsëri) rrugën).
+          - (Prapë|Përsëri) po (e) rregullojnë rrugën.
+      - id: stgxje1w
+        sq: Hej, si po{ing} shkojnë punët?
+        en: Hey, how are things going?
+        also:
+          - (Hej|Ej), si (po) (shkojnë|ecin) (punët|gjërat)?
 story:
   title: Five minutes away
   scene: Arben is late for a date with Ema, as usual. She phones to ask how he is getting on.
@@ -269,12 +317,12 @@ story:
 forms:
   ha: { ha: you eat; he/she eats }
   dal: { del: you go out; he/she goes out, dálim: we go out, dílni: you go out; go out! (polite or plural), dálin: they go out, dil: go out! }
-  shoh: { sheh: you see; he/she sees, shóhim: we see, shíhni: you see (polite or plural), shóhin: they see }
+  shoh: { sheh: you see; he/she sees, shóhim: we see, shíhni: you see (polite or plural), shóhin: they see, shih: look!; see! }
   pres: { pret: you wait; he/she waits; cuts, présim: we wait, prísni: you wait; wait! (polite or plural), présin: they wait, prit: wait! }
   rri: { rri: you stay; he/she stays, rrímë: we stay, rríni: you stay; stay! (polite or plural), rrínë: they stay }
-  nxitoj: { nxitó: hurry! }
+  nxitoj: { nxitó: hurry!, nxitóni: you hurry; hurry! (polite or plural) }
   makinë: { makínat: the cars }
-  lëviz: { lëvízin: they move }
+  lëviz: { lëvízin: they move, lëvízim: we move }
   hyj: { hýni: you go in; come in! (polite or plural), hyn: you go in; he/she/it goes in }
   ulem: { úlu: sit down!, úluni: sit down! (polite or plural) }
   kafe/coffee: { káfen: the coffee (object) }
@@ -284,10 +332,15 @@ forms:
   vë: { vë: you put; he/she puts }
   fut: { fut: you put in; he/she puts in }
   bisedoj: { bisedójmë: we chat }
-  punë: { púnën: the work (object) }
-  rregulloj: { rregullón: you fix; he/she fixes }
+  punë: { púnën: the work (object), púnët: things; the jobs }
+  rregulloj: { rregullón: you fix; he/she fixes, rregullójnë: they fix; they tidy }
   kompjuter: { kompjúterin: the computer (object) }
   lajm: { lájmet: the news }
   byrek: { byrékun: the byrek (object) }
   divan: { divánin: the sofa (object) }
+  babi: { bábin: Dad (object) }
+  moment: { moméntin: the moment (object) }
+  zbres: { zbrit: come down!; get off! }
+  ndodh: { ndódhin: they happen }
+  besoj: { besóni: you believe; believe! (polite or plural) }
 names: [ Drítën ]

@@ -54,6 +54,18 @@ lessons:
         en: I love you, but don't sing. (informal)
         also:
           - (Unë) të dua, (por|po|ama) mos këndo.
+      - id: spmyerne
+        sq: Hajde, këndojmë një këngë bashkë!
+        en: Come on, let's sing a song together!
+        also:
+          - (Hajde|Hajdeni|Eja|Ejani), (këndojmë|të këndojmë|le të këndojmë) (një këngë (bashkë|së bashku)|bashkë një këngë)!
+      - id: sarzlwaf
+        sq: Më{me} pëlqejnë filmat e vjetër.
+        en: I like old films.
+        also:
+          - Mua më pëlqejnë filmat e vjetër.
+          - Filmat e vjetër më pëlqejnë.
+          - (Unë) (i) pëlqej filmat e vjetër.
   - id: l3r1w0m4
     title: Winning and losing
     words:
@@ -104,6 +116,17 @@ lessons:
           - Kur fitojmë, më pëlqen futbolli.
           - (Unë) e pëlqej futbollin kur fitojmë.
         gap: futbolli / futbollin / futbollit
+      - id: ssblb0xg
+        sq: Luaj futboll çdo të shtunë.
+        en: I play football every Saturday.
+        also:
+          - Unë luaj futboll çdo të shtunë.
+          - Çdo të shtunë (unë) luaj futboll.
+      - id: snj5yuld
+        sq: Po{ing} humbim lojën!
+        en: We're losing the game!
+        also:
+          - (Ne) po (e) (humbim|humbasim) (lojën|ndeshjen)!
   - id: lyl8vlzt
     title: On the move
     words:
@@ -160,6 +183,11 @@ lessons:
           - Mua më pëlqejnë shëtitjet e gjata.
           - (Unë) (i) (pëlqej|kam qejf) shëtitjet e gjata.
         gap: shëtitjet / shëtitja / shëtitjen
+      - id: sdcn0b9a
+        sq: Vraponi, fëmijë, po{ing} fillon mësimi!
+        en: Run, children, the lesson is starting!
+        also:
+          - (Vraponi, fëmijë|Fëmijë, vraponi), (po fillon mësimi|mësimi po fillon)!
   - id: lsgnsycq
     title: "How often?"
     words:
@@ -207,6 +235,17 @@ lessons:
         also:
           - (Mua) më pëlqen byreku, (sidomos|veçanërisht) (ai) me djathë.
           - (Unë) e pëlqej byrekun, sidomos me djathë.
+      - id: sjpqc2w0
+        sq: Luaj shpesh, por fitoj rrallë.
+        en: I play often, but I rarely win.
+        also:
+          - (Unë) luaj shpesh, (por|po) (fitoj rrallë|rrallë fitoj).
+      - id: sr02r00i
+        sq: Sa herë në javë notoni?
+        en: How many times a week do you swim? (polite)
+        also:
+          - (Ju) sa herë në javë (notoni|bëni not)?
+          - (Ju) sa herë notoni në javë?
   - id: ll81799h
     title: Free time
     words:
@@ -257,6 +296,17 @@ lessons:
           - Sporti nuk më pëlqen (edhe|dhe) aq (shumë).
           - (Unë) nuk e pëlqej (sportin aq shumë|aq shumë sportin).
           - (Mua) nuk më pëlqen (aq|dhe aq|edhe aq) sporti.
+      - id: sbsw4p8k
+        sq: Macja ime urren ujin.
+        en: My cat hates water.
+        also:
+          - Macja ime e urren ujin.
+      - id: sybvbec3
+        sq: Kjo lojë është pak e mërzitshme.
+        en: This game is a bit boring.
+        also:
+          - Kjo lojë është (paksa|pakëz) e mërzitshme.
+          - Është pak e mërzitshme kjo lojë.
 story:
   title: Beginner's luck
   scene: Grandad Sokol is visiting Tirana with his box of dominoes. He needs someone to beat.
@@ -278,22 +328,25 @@ glosses:
   - { id: wjecvpg2, sq: dominó, en: dominoes, pos: noun, gender: f, def: dominója }
 forms:
   qaj: { qaj: cry (command) }
-  humb: { humb: you lose; he/she loses }
+  humb: { humb: you lose; he/she loses, húmbim: we lose }
   pëlqej: { pëlqén: it pleases; you like; he/she likes, pëlqéjnë: they please; they like }
   shqiptar: { shqiptáre: Albanian (feminine) }
   këngë: { kë́ngët: the songs }
   i vjetër: { të vjétra: old (feminine plural) }
-  këndoj: { këndón: you sing; he/she sings, këndó: sing! }
+  këndoj: { këndón: you sing; he/she sings, këndó: sing!, këndójmë: we sing }
   luaj: { lúan: you play; he/she plays, lúajmë: we play, lúani: you play (polite or plural), lúajnë: they play }
   fitoj: { fitón: you win; he/she wins; earns, fitójmë: we win }
-  notoj: { notón: you swim; he/she swims }
+  notoj: { notón: you swim; he/she swims, notóni: you swim; swim! (polite or plural) }
   kërcej: { kërcén: you dance; he/she dances }
   shëtitje: { shëtítjet: the walks }
   kohë: { kóhën: the time (object) }
   trafik: { trafíkun: the traffic (object) }
-  lojë: { lójërat: the games }
+  lojë: { lójërat: the games, lójën: the game (object) }
   filloj: { filló: start! }
   i parë: { i pári: the first one }
   televizor: { televizórin: the television (object) }
   libër: { líbrat: the books }
   muzikë: { muzíkën: the music (object) }
+  film: { fílmat: the films }
+  vrapoj: { vrapóni: you run; run! (polite or plural) }
+  urrej: { urrén: you hate; he/she hates }

@@ -54,6 +54,18 @@ lessons:
           - (A|Mos) ke ftohtë? (Merr|Merre) pallton.
           - Ke ftohtë? Merre pallton.
         gap: Ke / Je / Bën
+      - id: sjh8c15t
+        sq: Sa mot i bukur!
+        en: What lovely weather!
+        also:
+          - (Çfarë moti|Ç'mot) i (bukur|mirë)!
+          - Sa mot i mirë!
+          - (Sa kohë|Çfarë kohe|Ç'kohë) e (bukur|mirë)!
+      - id: sp6jyk6z
+        sq: Unë dua diellin, Ema do{dua} shiun.
+        en: I love the sun, Ema loves the rain.
+        also:
+          - (Unë) (e) dua diellin, Ema (e) do shiun.
   - id: lclfxqu1
     title: Four seasons
     words:
@@ -102,6 +114,18 @@ lessons:
         also:
           - (Mbaj|Mbaje) (kapelën|kapelen), (se|sepse) (ka|fryn|po fryn|bën) erë!
         gap: erë / shi / borë
+      - id: s698o0bz
+        sq: Në dimër ditët janë të shkurtra.
+        en: In winter the days are short.
+        also:
+          - Ditët janë të shkurtra në dimër.
+          - (Dimrit|Gjatë dimrit) ditët janë të shkurtra.
+      - id: s9bqd5yr
+        sq: Vera{summer} këtu është e gjatë.
+        en: Summer is long here.
+        also:
+          - Këtu vera është e gjatë.
+          - Vera është e gjatë këtu.
   - id: lrsf0qzu
     title: January to April
     words:
@@ -148,6 +172,16 @@ lessons:
         en: Come inside, it's warm here. (informal)
         also:
           - (Hyr|Eja|Hajde|Futu) brenda, (këtu (është|bën) ngrohtë|(është|bën) ngrohtë këtu).
+      - id: shzgqbpd
+        sq: Sa shpejt kalojnë muajt!
+        en: How quickly the months pass!
+        also:
+          - Sa shpejt (që) (kalojnë|ikin) muajt!
+      - id: s65bp1uu
+        sq: Në janar netët janë të gjata.
+        en: In January the nights are long.
+        also:
+          - Netët janë të gjata në janar.
   - id: lj4bn910
     title: The long summer
     words:
@@ -193,6 +227,18 @@ lessons:
           - (Ata) thonë (se|që) (ka (ende|akoma)|(ende|akoma) ka) borë në mal.
           - Thonë (se|që) në mal ka (ende|akoma) borë.
         gap: se / por / pse
+      - id: sx76ftvk
+        sq: Pushimet fillojnë në korrik.
+        en: The holidays start in July.
+        also:
+          - Pushimet nisin në korrik.
+          - Në korrik (fillojnë|nisin) pushimet.
+      - id: suzkwg5f
+        sq: Nga dritarja shohim malin.
+        en: From the window we see the mountain.
+        also:
+          - Nga dritarja (ne) (shohim|shikojmë) malin.
+          - (Ne) (e) (shohim|shikojmë) malin nga dritarja.
   - id: l1ji8amx
     title: "What's the date?"
     words:
@@ -242,6 +288,16 @@ lessons:
         en: In September the sea is calm.
         also:
           - Deti është i qetë në shtator.
+      - id: ssi08dvf
+        sq: Në cilën datë vini?
+        en: On which date are you coming? (plural)
+        also:
+          - (Ju) në (cilën datë|çfarë date|ç'datë) (vini|do të vini|po vini)?
+      - id: suiqonv2
+        sq: Tetori është muaj i bukur për shëtitje.
+        en: October is a lovely month for walks.
+        also:
+          - Tetori është një muaj i bukur për shëtitje.
 story:
   title: Lovely weather
   scene: It has not rained for weeks, and Ema sits sighing at Drita's window. The family is worried.
@@ -271,3 +327,12 @@ forms:
   xhaketë: { xhakétën: the jacket (object) }
   bie: { bíe: it falls }
   mbaj: { mbaj: hold!; keep! }
+  diell: { díellin: the sun (object) }
+  shi: { shíun: the rain (object) }
+  ditë: { dítët: the days }
+  i shkurtër: { të shkúrtra: short (feminine plural) }
+  muaj: { múajt: the months }
+  kaloj: { kalójnë: they pass; they cross }
+  natë: { nétët: the nights }
+  pushim: { pushímet: the holidays }
+  mal: { málin: the mountain (object) }

@@ -57,6 +57,11 @@ lessons:
         en: What do you want to drink? (polite)
         also:
           - (Ju) çfarë (doni|dëshironi) (të pini|për të pirë)?
+      - id: swpsx5hn
+        sq: Dua të{to} vij, por nuk mundem.
+        en: I want to come, but I can't.
+        also:
+          - (Unë) dua të vij, (por|po) nuk (mundem|mund|vij dot|kam mundësi).
   - id: lv4hesdf
     title: A good idea
     words:
@@ -104,6 +109,18 @@ lessons:
           - (Është e rëndësishme|Ka rëndësi) (që|që ti) të jesh këtu.
           - Ka rëndësi të jesh këtu.
         gap: jesh / je / jem
+      - id: s771uuzi
+        sq: Kjo është mënyra më{more} e lehtë.
+        en: This is the easiest way.
+        also:
+          - Kjo është (mënyra|rruga) më e (lehtë|thjeshtë).
+          - Mënyra më e lehtë është kjo.
+      - id: sotz6q65
+        sq: Mund të{to} përdorësh këtë kompjuter.
+        en: You can use this computer. (informal)
+        also:
+          - (Ti) mund (të|ta) përdorësh këtë kompjuter.
+          - Këtë kompjuter mund ta përdorësh.
   - id: l45780s0
     title: Hopes and dreams
     words:
@@ -150,6 +167,16 @@ lessons:
         also:
           - (Ti) çfarë (do|dëshiron) të bësh në jetë?
         gap: bësh / bën / bëjë
+      - id: sche9piv
+        sq: Arbeni nuk mundet, duhet të{to} ndryshojmë planin.
+        en: Arben can't, we have to change the plan.
+        also:
+          - Arbeni nuk (mundet|mund|ka mundësi), (ne) duhet (të|ta) (ndryshojmë|ndërrojmë) planin.
+      - id: sxyrox7x
+        sq: Shpresojmë të{to} vendosim sot.
+        en: We hope to decide today.
+        also:
+          - (Ne) shpresojmë (që) (të|ta) vendosim sot.
   - id: ls0lzdgz
     title: Don't be afraid
     words:
@@ -201,6 +228,11 @@ lessons:
         en: The dog is afraid to go outside.
         also:
           - Qeni ka frikë të dalë (përjashta).
+      - id: s66jln4d
+        sq: Kjo këngë më{me} kujton Beratin.
+        en: This song reminds me of Berat.
+        also:
+          - Kjo këngë (ma kujton|më sjell ndër mend) Beratin.
   - id: lj3tzryj
     title: Homework
     words:
@@ -250,6 +282,16 @@ lessons:
           - Prit, (unë) mund (të|ta|të të) shpjegoj (gjithçka|çdo gjë)!
           - Prit, mund t'i shpjegoj të gjitha!
         gap: mund / duhet / dua
+      - id: s28axsib
+        sq: Kjo detyrë nuk është e vështirë.
+        en: This task isn't difficult.
+        also:
+          - Nuk është e vështirë kjo detyrë.
+      - id: sctru56g
+        sq: Nuk duhet të{to} shikosh përgjigjet!
+        en: You mustn't look at the answers! (informal)
+        also:
+          - (Ti) nuk duhet (të|t'i) (shikosh|shohësh) përgjigjet!
 story:
   title: I can't, I must study
   scene: Leo has promised his mother a letter in Albanian. He has been sitting in the café with a blank page since morning.
@@ -279,15 +321,15 @@ forms:
   jap: { jápësh: you give (after të), jep: you give; he/she gives; give! }
   ndihmoj: { ndihmósh: you help (after të) }
   fundjavë: { fundjávën: the weekend (object) }
-  vendos: { vendósësh: you decide (after të) }
-  ndryshoj: { ndryshón: you change; he/she/it changes, ndryshójë: he/she/it changes (after të) }
+  vendos: { vendósësh: you decide (after të), vendósim: we decide; we place }
+  ndryshoj: { ndryshón: you change; he/she/it changes, ndryshójë: he/she/it changes (after të), ndryshójmë: we change }
   bëj: { bësh: you do; you make (after të), bë́jë: he/she does; makes (after të) }
-  kujtoj: { kujtó: remind!; remember! }
+  kujtoj: { kujtó: remind!; remember!, kujtón: you remember; he/she/it reminds (also remembers) }
   dal: { dálë: he/she goes out (after të); gone out }
   përsërit: { përsërítni: you repeat; repeat! (polite or plural) }
   detyrë: { detýrat: the homework; the tasks }
   shkruaj: { shkrúash: you write (after të) }
-  përgjigje: { përgjígjen: the answer (object) }
+  përgjigje: { përgjígjen: the answer (object), përgjígjet: the answers }
   letër: { létra: letters; the letter, létrën: the letter (object) }
   laj: { lash: you wash (after të) }
   gotë: { gótat: the glasses }
@@ -297,3 +339,9 @@ forms:
   lexoj: { lexósh: you read (after të) }
   njoh: { njeh: you know; he/she knows }
   besoj: { besón: you believe; he/she believes }
+  mund: { múndem: I can; I am able, múndet: he/she can; it is possible }
+  mënyrë: { mënýra: the way; ways }
+  përdor: { përdórësh: you use (after të) }
+  plan: { plánin: the plan (object) }
+  shpresoj: { shpresójmë: we hope }
+  shikoj: { shikósh: you look (after të) }

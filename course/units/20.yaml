@@ -53,6 +53,16 @@ lessons:
           - (Edhe|Dhe) ti do (të) vish?
           - (A) vjen edhe ti?
         gap: vish / vjen / vijë
+      - id: s6grfbah
+        sq: Po{ing} kërkoj stacionin, a është larg?
+        en: I'm looking for the station, is it far?
+        also:
+          - (Unë) (po) kërkoj stacionin, (a është larg|është larg|larg është)?
+      - id: sqyslz7s
+        sq: Vlora udhëton shpesh për punë.
+        en: Vlora often travels for work.
+        also:
+          - Vlora shpesh udhëton për punë.
   - id: locnouxs
     title: "When does it leave?"
     words:
@@ -102,6 +112,16 @@ lessons:
         also:
           - (Unë) (do të të|do të|të) (telefonoj|marr|marr në telefon) kur të (arrij|mbërrij).
           - Kur të (arrij|mbërrij), (do të të|të) (telefonoj|marr|marr në telefon).
+      - id: s1iext3m
+        sq: Furgoni arrin rreth orës tetë.
+        en: The minibus arrives at about eight o'clock.
+        also:
+          - Furgoni (arrin|mbërrin) (rreth orës tetë|nga ora tetë|aty nga ora tetë).
+      - id: sgwq3eji
+        sq: Pyet shoferin ku do të zbresim.
+        en: Ask the driver where we'll get off. (informal)
+        also:
+          - (Pyet|Pyete) shoferin (se) ku (do të|do) zbresim.
   - id: lj6kpdum
     title: "Land, sea and air"
     words:
@@ -152,6 +172,11 @@ lessons:
         en: Drita will put byrek in the suitcase.
         also:
           - Drita do (të) (fusë|vërë|vendosë) byrek në valixhe.
+      - id: sv18vikb
+        sq: Nxito, do të humbësh trenin!
+        en: Hurry, you'll miss the train! (informal)
+        also:
+          - (Nxito|Shpejt|Shpejto), (se) do (të|ta) (humbësh|humbasësh) trenin!
   - id: lit1ijjd
     title: At the ticket window
     words:
@@ -200,6 +225,17 @@ lessons:
         also:
           - (Na falni|Më vjen keq|Kërkoj ndjesë) për vonesën!
           - Ju kërkoj (ndjesë|falje) për vonesën!
+      - id: snqdl2sj
+        sq: Ku mund të{to} gjej orarin?
+        en: Where can I find the timetable?
+        also:
+          - Ku (mund ta gjej|e gjej|ta gjej) orarin?
+          - Orarin ku mund ta gjej?
+      - id: sifpcmpy
+        sq: Do të rrish një orë në radhë.
+        en: You'll stand in the queue for an hour. (informal)
+        also:
+          - (Ti) do (të) (rrish|qëndrosh|presësh) ((për) një orë në radhë|në radhë (për) një orë).
   - id: livzt11v
     title: Safe journey
     words:
@@ -244,24 +280,42 @@ lessons:
         also:
           - Fëmijët do (të) (qëndrojnë|rrinë) (te|tek) gjyshja.
         gap: qëndrojnë / qëndrojmë / qëndrojë
+      - id: s66yvnxc
+        sq: Qëndro edhe pak, është herët!
+        en: Stay a little longer, it's early! (informal)
+        also:
+          - (Qëndro|Rri) (edhe pak|pak më shumë|pak më gjatë), është herët!
+      - id: srk0cqcv
+        sq: Do të qëndrojmë një javë në fshat.
+        en: We'll stay in the village for a week.
+        also:
+          - (Ne) do (të) (qëndrojmë|rrimë) ((për) një javë në fshat|në fshat (për) një javë).
 forms:
+  pyes: { pýet: you ask; he/she asks; ask! }
   hyj: { hyn: you go in; he/she/it goes in; it fits }
-  udhëtoj: { udhëtójmë: we travel }
+  udhëtoj: { udhëtójmë: we travel, udhëtón: you travel; he/she travels }
   blej: { bléjë: he/she buys (after të) }
   biletë: { bilétat: the tickets, biléta: tickets; the ticket }
   nisem: { níset: he/she/it sets off; leaves, nísemi: we set off }
-  arrij: { arríjmë: we arrive }
+  arrij: { arríjmë: we arrive, arrín: you arrive; he/she/it arrives }
   ndaloj: { ndalójë: he/she stops (after të) }
   fut: { fúsë: he/she puts in (after të) }
   vonesë: { vonésën: the delay (object) }
-  qëndroj: { qëndróni: you stay; stay! (polite or plural), qëndrójnë: they stay, qëndrójë: he/she/it stays (after të) }
+  qëndroj: { qëndróni: you stay; stay! (polite or plural), qëndrójnë: they stay, qëndrójë: he/she/it stays (after të), qëndró: stay!; stop!, qëndrójmë: we stay; we stop }
   çoj: { çójë: he/she takes (after të) }
   hip: { hípni: you get on; get on! (polite or plural) }
   valixhe: { valíxhen: the suitcase (object) }
   ulem: { úlet: he/she sits down }
-  zbres: { zbrésë: he/she gets off (after të) }
+  zbres: { zbrésë: he/she gets off (after të), zbrésim: we go down; we get off }
   fshat: { fshátin: the village (object) }
   do të: { do ta: "will … it (do të + e)" }
+  stacion: { staciónin: the station (object) }
+  orë: { órës: (of) the hour; o'clock }
+  shofer: { shoférin: the driver (object) }
+  humb: { húmbësh: you lose; you miss (after të) }
+  tren: { trénin: the train (object) }
+  orar: { orárin: the timetable (object) }
+  rri: { rrish: you stay (after të) }
 story:
   title: When it's full
   scene: Ema and Leo have found the minibus to Berat. The teacher plays the driver.
