@@ -19,6 +19,7 @@ lessons:
         en: I was sleeping when someone knocked at the door.
         also:
           - (Unë) (po flija|isha duke fjetur|flija|isha në gjumë) kur (dikush trokiti|trokiti dikush) në derë.
+          - (Unë) (po flija|isha duke fjetur|flija|isha në gjumë) kur (dikush trokiti|trokiti dikush) te dera.
         gap: flija / fjeta / fle
       - id: sbq1pngq
         sq: Pikërisht në atë çast ra telefoni.
@@ -32,6 +33,7 @@ lessons:
         en: Don't be scared, it's me!
         also:
           - Mos (u tremb|u trembni|ki frikë|kini frikë), (jam unë|unë jam)!
+          - Mos u (frikëso|frikësoni), (jam unë|unë jam)!
       - id: svvxuqyz
         sq: Nuk e{it} vura re që po{ing} binte shi.
         en: I didn't notice that it was raining.
@@ -43,17 +45,25 @@ lessons:
         en: Meanwhile, Arben was looking for the keys.
         also:
           - Ndërkohë, Arbeni (po kërkonte|po i kërkonte|kërkonte|ishte duke kërkuar) çelësat.
+          - Ndërkaq, Arbeni (po kërkonte|po i kërkonte|kërkonte|ishte duke kërkuar) çelësat.
       - id: s1a9h2ag
         sq: Po{ing} flisnim pikërisht për ty kur hyre.
         en: We were just talking about you when you came in.
         also:
           - (Ne) po flisnim (pikërisht|tamam) për (ty kur hyre|ju kur hytë).
           - Kur hyre, (ne) po flisnim (pikërisht|tamam) për ty.
+          - (Pikërisht|Tamam) për (ty po flisnim kur hyre|ju po flisnim kur hytë) (brenda).
+          - (Ne) po flisnim (pikërisht|tamam) për (ty kur hyre|ju kur hytë) brenda.
       - id: sh0qm7nm
         sq: Për një çast mendova se ishe ti.
         en: For an instant I thought it was you.
         also:
           - Për një (çast|moment) (unë) (mendova|kujtova) (se|që) (ishe ti|ishit ju).
+      - id: sp75eclu
+        sq: U tremba, sepse nuk e{it} dija çfarë po{ing} ndodhte.
+        en: I got a fright because I didn't know what was happening.
+        also:
+          - (Unë) u (tremba|frikësova), (sepse|se) nuk (e) dija (se) (çfarë po|ç'po) ndodhte.
   - id: lwdiiron
     title: The accident
     words:
@@ -62,7 +72,7 @@ lessons:
       - { id: wg8rovky, sq: godás, en: I hit, pos: verb, past: godíta, part: godítur, pic: oncoming-fist, also: [ godit ] }
       - { id: w9sgypby, sq: motór, en: motorbike; engine, pos: noun, gender: m, def: motóri, pl: motórë, pic: motorcycle }
       - { id: wa62utu1, sq: xham, en: glass; window pane, pos: noun, gender: m, def: xhámi, pl: xháma }
-      - { id: wid8kycp, sq: djalósh, en: young man; lad, pos: noun, gender: m, def: djalóshi, pl: djalósha }
+      - { id: wid8kycp, sq: djalósh, en: young man; lad, pos: noun, gender: m, def: djalóshi, pl: djelmósha }
     sentences:
       - id: soz36sp2
         sq: Çfarë po{ing} bënit kur ndodhi aksidenti?
@@ -70,6 +80,7 @@ lessons:
         also:
           - (Ju) çfarë (po bënit|bënit|ishit duke bërë) kur ndodhi aksidenti?
           - Kur ndodhi aksidenti, çfarë po bënit (ju)?
+          - (Ju) (ç'po bënit|ç'bënit) kur ndodhi aksidenti?
         gap: bënit / bëtë / bëni
       - id: sp1e2kkj
         sq: Një djalosh po{ing} kalonte me motor.
@@ -82,6 +93,7 @@ lessons:
         en: We were playing when the ball hit the window pane.
         also:
           - (Ne) (po luanim|luanim|ishim duke luajtur) kur topi (e) goditi xhamin.
+          - (Ne) (po luanim|luanim|ishim duke luajtur) kur topi i ra xhamit.
         gap: goditi / godita / godasim
       - id: syv96x8w
         sq: Shoferi po{ing} shikonte telefonin dhe përplasi makinën.
@@ -105,6 +117,11 @@ lessons:
         en: I was going to work when I saw an accident.
         also:
           - (Unë) (po shkoja|shkoja|isha duke shkuar) në punë kur pashë një aksident.
+      - id: sxf7u6r6
+        sq: Një polic po{ing} kthehej nga puna kur pa{shoh} aksidentin.
+        en: A policeman was returning from work when he saw the accident.
+        also:
+          - Një polic (po kthehej|kthehej|ishte duke u kthyer|po vinte) nga puna kur (e) pa aksidentin.
   - id: ll2d7t9x
     title: "Stop, thief!"
     words:
@@ -146,6 +163,7 @@ lessons:
         also:
           - Çdo natë një copë (tortë|torte) zhdukej.
           - Një copë (tortë|torte) zhdukej çdo natë.
+          - Çdo natë zhdukej një copë (torte|ëmbëlsirë).
         gap: zhdukej / zhdukesha / zhdukeshin
       - id: spz79uwi
         sq: E{it} kapëm macen kur po{ing} vidhte peshkun.
@@ -158,6 +176,13 @@ lessons:
         en: We called the police, but they didn't find a single trace.
         also:
           - (Ne) (e) thirrëm policinë, (por|po) (nuk gjetën|ata nuk gjetën|nuk gjeti) asnjë gjurmë.
+          - (Ne) (i telefonuam policisë|morëm policinë|morëm në telefon policinë), (por|po) (ata) nuk gjetën asnjë gjurmë.
+      - id: s2d57z07
+        sq: Policia e{it} ka kapur, por ku i{them} ka fshehur{fsheh} paratë?
+        en: The police have caught him, but where has he hidden the money?
+        also:
+          - Policia e (ka kapur|kapi|ka zënë) (atë), (por|po) (ai) ku i (ka fshehur|fshehu) (paratë|lekët)?
+          - E (ka kapur|kapi) policia, (por|po) ku i (ka fshehur|fshehu) (paratë|lekët)?
   - id: l64a5d4x
     title: Smoke on the roof
     words:
@@ -174,6 +199,7 @@ lessons:
         also:
           - (Po) dilte tym nga çatia.
           - Nga çatia dilte tym.
+          - Tymi (po) dilte nga çatia.
         gap: dilte / doli / dilja
       - id: s6mvq3ss
         sq: Pse po{ing} bërtiste fqinji mbrëmë?
@@ -210,6 +236,13 @@ lessons:
         also:
           - Faleminderit, (ti) (më|ma) shpëtove jetën!
           - Faleminderit, (ju) (më|ma) shpëtuat jetën!
+          - Të faleminderit, (ti) (më|ma) shpëtove jetën!
+          - Ju faleminderit, (ju) (më|ma) shpëtuat jetën!
+      - id: sbw05tab
+        sq: Fqinjët panë tymin dhe sollën ujë.
+        en: The neighbours saw the smoke and brought water.
+        also:
+          - (Fqinjët|Komshinjtë) (e) panë tymin (dhe|e) sollën ujë.
   - id: lq3vwjts
     title: The ground shook
     words:
@@ -239,6 +272,7 @@ lessons:
         also:
           - (Unë) isha (e|i) (frikësuar|trembur) (dhe|e) nuk dija (çfarë të|ç'të) bëja.
           - (Unë) kisha frikë (dhe|e) nuk dija (çfarë të|ç'të) bëja.
+          - (Unë) u (tremba|frikësova) (dhe|e) nuk dija (çfarë të|ç'të) bëja.
       - id: sbhwfptx
         sq: Ngrita kokën dhe të gjithë po{ing} më{me} shikonin.
         en: I raised my head and everyone was looking at me.
@@ -251,6 +285,7 @@ lessons:
         also:
           - Një tip i çuditshëm (po) priste (te dera|në derë).
           - Te dera (po) priste një tip i çuditshëm.
+          - Një (djalë|burrë|njeri) i çuditshëm (po) priste (te dera|në derë).
       - id: sxcxeel8
         sq: Situata po{ing} bëhej qesharake.
         en: The situation was getting ridiculous.
@@ -261,6 +296,12 @@ lessons:
         en: I didn't pick up the phone because I was having a wash.
         also:
           - (Unë) nuk e (ngrita|hapa) telefonin, (sepse|se) (po lahesha|isha duke u larë).
+          - (Unë) nuk iu përgjigja telefonit, (sepse|se) (po lahesha|isha duke u larë).
+      - id: swxxvo8q
+        sq: Toka dridhej dhe ne nuk i{them} hapnim dot dyert.
+        en: The ground was shaking and we couldn't open the doors.
+        also:
+          - Toka (po) dridhej (dhe|e) (ne) nuk (i hapnim dot|hapnim dot|mund t'i hapnim|mund të hapnim) dyert.
   - id: lxeeype6
     title: Tell the truth
     words:
@@ -289,6 +330,7 @@ lessons:
         en: The witness said that he didn't remember anything.
         also:
           - Dëshmitari tha (se|që) nuk (mbante mend|mban mend|i kujtohej) (asgjë|gjë).
+          - Dëshmitari tha (se|që) nuk kujtonte (asgjë|gjë).
       - id: sxj7ovim
         sq: Në fund Goni e{it} pranoi gabimin.
         en: In the end Goni admitted the mistake.
@@ -306,11 +348,17 @@ lessons:
         en: The witness was telling the truth.
         also:
           - (Dëshmitari|Dëshmitarja) (po) (thoshte|tregonte) të vërtetën.
+          - (Dëshmitari|Dëshmitarja) po e (thoshte|tregonte) të vërtetën.
       - id: sjdvn20c
         sq: Kjo ishte arsyeja përse të{you} kërkoja.
         en: That was the reason why I was looking for you.
         also:
           - (Kjo|Ajo) ishte arsyeja (përse|pse|që) (po) (të|ju) kërkoja.
+      - id: sdcd19vo
+        sq: Përse nuk më{me} besoni? Po{ing} thosha të vërtetën!
+        en: Why don't you believe me? I was telling the truth!
+        also:
+          - (Përse|Pse) nuk më (besoni|beson)? (Unë) (po) (thosha|thoja|tregoja) të vërtetën!
 story:
   title: The witnesses
   scene: Three of Goni's tables are lying in the street. The teacher plays a police officer.
@@ -369,8 +417,8 @@ forms:
   flas: { fólët: you spoke (polite or plural), flísnim: we used to speak; we were speaking }
   vij: { víja: I used to come; I was coming }
   gjej: { gjétën: they found }
-  them: { thóshte: he/she was saying; he/she was telling }
-  shoh: { pátë: you saw (polite or plural) }
+  them: { thóshte: he/she was saying; he/she was telling, thósha: I was saying; I was telling }
+  shoh: { pátë: you saw (polite or plural), pánë: they saw }
   bie: { bínte: it was falling; it was ringing }
   fle: { flínte: he/she used to sleep; he/she was sleeping }
   shikoj: { shikónte: he/she used to look; he/she was looking, shikónin: they used to look; they were looking }
@@ -386,7 +434,7 @@ forms:
   përplas: { përplási: he/she crashed; it slammed }
   vjedh: { vódhën: they stole, vídhte: he/she used to steal; he/she was stealing }
   zhdukem: { zhdúkej: he/she/it used to disappear; it was disappearing }
-  kap: { kápëm: we caught }
+  kap: { kápëm: we caught, kápën: they caught }
   shpëtoj: { shpëtúan: they rescued; they escaped, shpëtóve: you saved; you escaped }
   lëviz: { lëvízte: he/she/it was moving }
   zbres: { zbríti: he/she came down; he/she got off }
@@ -394,7 +442,7 @@ forms:
   vrapoj: { vrapónit: you used to run; you were running (polite or plural) }
   pranoj: { pranói: he/she admitted; he/she accepted }
   pyes: { pýetët: you asked (polite or plural) }
-  derë: { dérën: the door (object) }
+  derë: { dérën: the door (object), dýert: the doors }
   i vërtetë: { të vërtétën: the truth (object) }
   gotë: { gótat: the glasses }
   dritë: { drítat: the lights; the electricity }
@@ -410,3 +458,7 @@ forms:
   aksident: { aksidéntin: the accident (object) }
   tavolinë: { tavolínat: the tables }
   sy: { sýtë: the eyes }
+  ndodh: { ndódhte: it was happening; it used to happen }
+  kthehem: { kthéhej: he/she was returning; he/she used to return }
+  sjell: { sóllën: they brought }
+  thyej: { thýen: they broke; you break; he/she breaks }

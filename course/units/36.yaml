@@ -19,6 +19,7 @@ lessons:
         en: I caught a cold and now I'm coughing.
         also:
           - (Unë) u ftoha (dhe|e) tani (po) kollitem.
+          - (Unë) (u ftoha|jam ftohur) (dhe|e) tani (kollitem|po kollitem|kam kollë).
         gap: ftoha / ftohe / ftohëm
       - id: smf7vvra
         sq: Era{name} u sëmur të hënën.
@@ -32,6 +33,7 @@ lessons:
         en: The patient coughed all night.
         also:
           - (Pacienti|Pacientja) (u kollit|është kollitur) (gjithë|tërë) natën.
+          - (I sëmuri|E sëmura) (u kollit|është kollitur) (gjithë|tërë) natën.
       - id: s79ctcxf
         sq: Këtë dimër jam sëmurë dy herë.
         en: This winter I have fallen ill twice.
@@ -57,6 +59,14 @@ lessons:
         also:
           - (Unë) u zgjova (me temperaturë sot|sot me temperaturë).
           - Sot unë u zgjova me temperaturë.
+          - Sot (unë) u gdhiva me temperaturë.
+      - id: sbu6jwcz
+        sq: Pacienti rri shtrirë shumicën e{of} kohës.
+        en: The patient stays lying down most of the time.
+        also:
+          - (Pacienti|Pacientja|I sëmuri) (rri|qëndron) shtrirë (shumicën e|pjesën më të madhe të) kohës.
+          - Shumicën e kohës (pacienti|pacientja|i sëmuri) (rri|qëndron) shtrirë.
+          - (Pacienti (rri|qëndron) i|Pacientja (rri|qëndron) e) shtrirë shumicën e kohës.
   - id: l6krtwkh
     title: I fell over
     words:
@@ -90,6 +100,7 @@ lessons:
         en: Put a little ice on your knee.
         also:
           - (Vër|Vini|Vendos|Vendosni) (pak|ca) akull (te gjuri|në gju|mbi gju).
+          - Vëri (pak|ca) akull gjurit.
       - id: sf3ban5c
         sq: Nuk e{it} lëviz dot qafën.
         en: I can't move my neck.
@@ -103,6 +114,7 @@ lessons:
           - Gishti (im) u bë blu nga akulli.
           - M'u bë gishti blu nga akulli.
           - Nga akulli gishti m'u bë blu.
+          - (Gishti m'u mavijos|M'u mavijos gishti) nga akulli.
       - id: sxbo4z9r
         sq: A jeni rrëzuar edhe më parë?
         en: Have you (polite) fallen over before?
@@ -110,6 +122,12 @@ lessons:
           - (A) jeni rrëzuar (edhe|ndonjëherë) më parë?
           - (A) jeni rrëzuar më parë?
           - Ju jeni rrëzuar (edhe) më parë?
+          - (A) keni rënë (edhe më parë|ndonjëherë më parë|më parë)?
+      - id: sisa7sat
+        sq: U rrëzova dje dhe ende më{me} dhemb këmba.
+        en: I fell over yesterday and my leg still hurts.
+        also:
+          - (U rrëzova dje|Unë u rrëzova dje|Dje u rrëzova|Rashë dje|Dje rashë) (dhe|e) ((ende|akoma) më dhemb këmba|më dhemb (ende|akoma) këmba|këmba (ende|akoma) më dhemb|këmba më dhemb (ende|akoma)).
   - id: lr5dk5nu
     title: The examination
     words:
@@ -125,6 +143,8 @@ lessons:
         en: I lay down and the doctor examined me.
         also:
           - (Unë) u shtriva (dhe|e) (mjeku|doktori|mjekja|doktoresha) më (kontrolloi|vizitoi).
+          - (Unë) u shtriva (dhe|e) më (kontrolloi|vizitoi|ekzaminoi) (mjeku|doktori|mjekja|doktoresha).
+          - (Unë) u shtriva (dhe|e) (mjeku|doktori|mjekja|doktoresha) më ekzaminoi.
         gap: shtriva / shtrive / shtrinë
       - id: sgdk8uh4
         sq: Tani do{will} t'ju mas tensionin.
@@ -161,6 +181,13 @@ lessons:
         also:
           - (Unë) jam lodhur shumë (dhe|e) (më është (ngritur|rritur) tensioni|tensioni më është (ngritur|rritur)).
         gap: Jam / Kam / Ka
+      - id: s94mja98
+        sq: A mund të{to} ma kontrolloni edhe gjoksin?
+        en: Can you (polite) examine my chest too?
+        also:
+          - (A) mund të (ma|më) kontrolloni edhe (gjoksin|kraharorin)?
+          - (A) mund (të|ta) kontrolloni edhe (gjoksin|kraharorin) tim?
+          - (A) ma kontrolloni dot edhe (gjoksin|kraharorin)?
   - id: lfb1bc6c
     title: In casualty
     words:
@@ -184,6 +211,7 @@ lessons:
         also:
           - (Ne) u nisëm menjëherë (për në urgjencë|për te urgjenca|drejt urgjencës).
           - (Ne) u nisëm për në urgjencë menjëherë.
+          - Menjëherë u nisëm (për në urgjencë|për te urgjenca).
         gap: nisëm / nisën / nisa
       - id: srke7niz
         sq: Infermierja ma pastroi plagën.
@@ -196,6 +224,7 @@ lessons:
         en: Luckily, the bone hasn't broken.
         also:
           - (Për fat të mirë|Fatmirësisht), kocka nuk (është thyer|u thye|është e thyer).
+          - Për fat, kocka nuk (është thyer|u thye|është e thyer).
         gap: është / ka / janë
       - id: szjkqdaa
         sq: Leo u tremb kur pa{shoh} gjilpërën.
@@ -215,6 +244,12 @@ lessons:
         en: The nurse came back with another needle.
         also:
           - (Infermierja|Infermieri) u kthye me një (gjilpërë tjetër|tjetër gjilpërë).
+      - id: sxz4pi4u
+        sq: Falë Zotit, plagët nuk janë të rënda.
+        en: Thank God, the wounds aren't serious.
+        also:
+          - (Falë Zotit|Shyqyr|Shyqyr Zotit|Lavdi Zotit), plagët nuk janë (të rënda|serioze).
+          - Shyqyr (Zotit) që plagët nuk janë (të rënda|serioze).
   - id: lx936mdo
     title: Don't worry
     words:
@@ -230,6 +265,7 @@ lessons:
         en: Don't worry, it's nothing serious.
         also:
           - Mos u (shqetësoni|shqetëso|bëni merak|bëj merak), nuk është (asgjë|gjë|ndonjë gjë) serioze.
+          - Mos (u shqetësoni|u shqetëso|u bëni merak|u bëj merak|ki merak|kini merak), nuk është (asgjë|gjë) (serioze|e rëndë).
       - id: sda4p2eo
         sq: U shqetësuam shumë për ty.
         en: We got very worried about you.
@@ -260,12 +296,19 @@ lessons:
         en: I was glad that the operation went well.
         also:
           - (Unë) u gëzova që operacioni (shkoi|doli|vajti) mirë.
+          - (Më erdhi mirë|Isha i gëzuar|Isha e gëzuar) që operacioni (shkoi|doli|vajti) mirë.
       - id: sg5n8vti
         sq: Kur u bë kontrolli i fundit?
         en: When was the last check-up done?
         also:
           - Kur është bërë kontrolli i fundit?
           - Kontrolli i fundit kur u bë?
+      - id: sddb8hf9
+        sq: Jam shqetësuar{shqetësohem} shumë kohët e fundit.
+        en: I have worried a lot lately.
+        also:
+          - (Unë) jam (shqetësuar shumë|bërë shumë merak) (kohët e fundit|së fundmi).
+          - (Kohët e fundit|Së fundmi) (unë) jam (shqetësuar shumë|bërë shumë merak).
   - id: lxkt9kpp
     title: Getting better
     words:
@@ -283,6 +326,7 @@ lessons:
           - (A) u (shërove|shëruat) nga gripi?
           - (A) (të|ju) kaloi gripi?
           - Ti u shërove nga gripi?
+          - (A) e (kalove|kaluat) gripin?
         gap: shërove / shërova / shërua
       - id: s5qhjjle
         sq: Mjeku më{me} dha një këshillë të mirë.
@@ -305,6 +349,7 @@ lessons:
         en: I have tried to eat healthy food.
         also:
           - (Unë) jam (përpjekur|munduar) të ha (ushqim të shëndetshëm|ushqime të shëndetshme).
+          - (Unë) kam provuar të ha (ushqim të shëndetshëm|ushqime të shëndetshme).
         gap: Jam / Kam / Është
       - id: samvtdt6
         sq: Fëmijët janë shëruar dhe janë kthyer{kthehem} në shkollë.
@@ -317,6 +362,12 @@ lessons:
         en: Bear it a little longer, we've almost finished.
         also:
           - (Duro|Duroni|Duroje) edhe pak, (pothuajse|thuajse|gati) (mbaruam|kemi mbaruar).
+      - id: suztempl
+        sq: Nuk është e shëndetshme të{to} pish duhan.
+        en: It isn't healthy to smoke.
+        also:
+          - Nuk është e shëndetshme të (pish|pini) (duhan|cigare).
+          - Të pish (duhan|cigare) nuk është e shëndetshme.
 story:
   title: A sports injury
   scene: Leo limps in to see his cousin Vlora, who is in Tirana for the week.
@@ -362,6 +413,8 @@ story:
       en: A hundred patients have got well with this needle. And I haven't used it yet.
 glosses:
   - { id: w6pr56zw, sq: shtýpje, en: pressure, pos: noun, gender: f, def: shtýpja }
+  - { id: w8bqiaor, sq: fálë Zótit, en: thank God, pos: phrase }
+  - { id: wn0up76k, sq: kóhët e fúndit, en: lately, pos: phrase }
 forms:
   lë: { la: he/she left; he/she gave up }
   luaj: { lúanit: you used to play; you were playing (polite or plural), lúanin: they used to play; they were playing }
@@ -379,7 +432,7 @@ forms:
   nisem: { u nísëm: we set off }
   kthehem: { u kthýe: he/she came back }
   qetësohem: { u qetësúam: we calmed down }
-  shtrihem: { shtríhu: lie down (command) }
+  shtrihem: { shtríhu: lie down (command), shtrírë: lying down; lain down (participle) }
   hedh: { u hódha: I jumped }
   ndihem: { u ndíe: he/she felt }
   ftohem: { ftóhesh: you catch a cold }
@@ -387,7 +440,7 @@ forms:
   kollitem: { kollít: coughed (after u), kollíteni: you cough (polite or plural) }
   vritem: { u vráve: you hurt yourself }
   rrëzohem: { u rrëzóve: you fell over, u rrëzúa: he/she fell over }
-  kontrolloj: { kontrollói: he/she examined; he/she checked }
+  kontrolloj: { kontrollói: he/she examined; he/she checked, kontrollóni: you examine; you check (polite or plural) }
   pastroj: { pastrói: he/she cleaned }
   shqetësohem: { u shqetësóni: worry (after mos; polite or plural), u shqetësúam: we got worried }
   shërohem: { u shëróve: you got well }
@@ -399,7 +452,7 @@ forms:
   qafë: { qáfën: the neck (object) }
   tension: { tensiónin: the blood pressure (object) }
   analizë: { analízat: the tests }
-  plagë: { plágën: the wound (object) }
+  plagë: { plágën: the wound (object), plágët: the wounds }
   gjilpërë: { gjilpë́rën: the needle (object) }
   operacion: { operaciónit: "(of, to) the operation" }
   shqip: { shqípja: Albanian (the language) }
@@ -407,4 +460,8 @@ forms:
   cigare: { cigáres: "(of, to) the cigarette" }
   mbyll: { u mbyll: it closed }
   gëzohem: { u gëzóva: I was glad; it was nice to meet you }
+  kohë: { kóhës: "(of, to) the time" }
+  gjoks: { gjóksin: the chest (object) }
+  i rëndë: { të rë́nda: heavy; serious (feminine plural) }
+  pi: { pish: you drink; you smoke (after të) }
 names: [ Italí ]

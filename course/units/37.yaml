@@ -20,6 +20,7 @@ lessons:
         also:
           - Drita është (nëna|mamaja|mami) e Arbenit.
           - (E ëma|Nëna|Mamaja) e Arbenit është Drita.
+          - Drita është mami i Arbenit.
         gap: ëma / bija / shoqja
       - id: s4tf9vgd
         sq: I ati punon në Itali.
@@ -43,12 +44,14 @@ lessons:
         en: Her husband cooks, whereas she washes the dishes.
         also:
           - (I shoqi|Burri i saj) gatuan, (kurse|ndërsa) ajo (i) lan enët.
+          - (I shoqi|Burri i saj) gatuan, (kurse|ndërsa) ajo (i) lan pjatat.
       - id: s5noviio
         sq: Goni i{him} bleu lule së shoqes.
         en: Goni bought his wife flowers.
         also:
           - Goni i bleu lule (gruas|gruas së tij|gruas së vet).
           - Goni i bleu (së shoqes|gruas|gruas së tij) lule.
+          - Goni bleu lule për (të shoqen|gruan|gruan e tij|gruan e vet).
         gap: shoqes / shoqja / shoqen
       - id: sl9axvw8
         sq: Ema flet anglisht me të ëmën.
@@ -58,6 +61,12 @@ lessons:
           - Ema flet anglisht me (nënën|mamanë|mamin).
           - Me të ëmën Ema flet anglisht.
           - Ema flet me të ëmën (në) anglisht.
+      - id: saam7bf6
+        sq: Si e{it} quajnë të birin e{of} mësueses?
+        en: What do they call the teacher's son?
+        also:
+          - Si e (quajnë|thërrasin) (të birin|djalin) e (mësueses|mësuesit)?
+          - Si quhet (i biri|djali) i (mësueses|mësuesit)?
   - id: l32id8ui
     title: All my relatives
     words:
@@ -95,6 +104,7 @@ lessons:
         also:
           - (Që) të dy vëllezërit e mi janë (mjekë|doktorë).
           - Vëllezërit e mi janë (që) të dy (mjekë|doktorë).
+          - (Që) të dy vëllezërit i kam (mjekë|doktorë).
       - id: suqj8i3d
         sq: Të dielën mblidhet gjithë fisi.
         en: On Sunday the whole clan gets together.
@@ -107,6 +117,13 @@ lessons:
         en: Your relatives know our daughters.
         also:
           - Të afërmit (e tu|tuaj) (i) njohin vajzat tona.
+          - Të afërmit (e tu|tuaj) (i) njohin bijat tona.
+      - id: s98wzknl
+        sq: Të dyja shoqet e mia mësojnë shqip.
+        en: Both my friends are learning Albanian. (women)
+        also:
+          - (Që) të (dyja|dy) (shoqet|miket) e mia (po) mësojnë shqip.
+          - (Shoqet|Miket) e mia (po) mësojnë të dyja shqip.
   - id: lyowfhro
     title: The in-laws
     words:
@@ -128,6 +145,7 @@ lessons:
         also:
           - Nusja (dhe|e) dhëndri po (kërcejnë|vallëzojnë).
           - Po (kërcejnë|vallëzojnë) nusja (dhe|e) dhëndri.
+          - Nusja (dhe|e) dhëndri janë duke (kërcyer|vallëzuar).
       - id: sgyg030t
         sq: Vjehrri im e{it} bën vetë rakinë.
         en: My father-in-law makes the raki himself.
@@ -157,6 +175,11 @@ lessons:
         en: Our son-in-law is English, but he speaks Albanian.
         also:
           - Dhëndri ynë është anglez, (por|po) (ai) flet shqip.
+      - id: smsyj3u5
+        sq: Vjehrra ime më{me} quan bukuroshe.
+        en: My mother-in-law calls me a beauty.
+        also:
+          - (Vjehrra ime|Vjehrra|Ime vjehërr) më (quan|thërret) bukuroshe.
   - id: lk5mthwv
     title: "Who married whom?"
     words:
@@ -174,6 +197,7 @@ lessons:
           - (A) (je|jeni) i martuar apo beqar?
           - (A) (je|jeni) e martuar apo beqare?
           - (Ti je|Ju jeni) (i martuar apo beqar|e martuar apo beqare)?
+          - (A) jeni të martuar apo beqarë?
       - id: sfkdzqja
         sq: Prindërit e mi u martuan në Berat.
         en: My parents got married in Berat.
@@ -186,6 +210,8 @@ lessons:
         also:
           - (E bija|Vajza) e (fqinjit|komshiut) u fejua dje.
           - Dje u fejua (e bija|vajza) e (fqinjit|komshiut).
+          - (E bija|Vajza) e (fqinjës|komshies) u fejua dje.
+          - Dje u fejua (e bija|vajza) e (fqinjës|komshies).
         gap: fejua / fejova / fejuan
       - id: sy8igys0
         sq: Jeni një çift shumë i bukur.
@@ -209,6 +235,12 @@ lessons:
         en: My aunts ask when I will get married.
         also:
           - (Hallat|Tezet) (e mia) (më) pyesin (se) kur do (të) martohem.
+      - id: smzy5lmc
+        sq: Çifti i ri u largua nga fshati.
+        en: The young couple left the village.
+        also:
+          - Çifti i ri iku nga fshati.
+          - Çifti i ri (e) la fshatin.
   - id: l2bnh1qr
     title: The new baby
     words:
@@ -231,6 +263,8 @@ lessons:
           - Djali i ngjan (babait|babit) (të tij|të vet).
           - Djali i ngjan (babait|babit).
           - Djali ngjan me (të atin|babanë|babain|babin).
+          - Djali ngjan me (babanë|babain|babin) e (tij|vet).
+          - Djali (duket|ngjan) si (i ati|babai i tij|babi i tij).
         gap: atit / ati / atin
       - id: sc3zbe2e
         sq: Nipërit e mi janë binjakë.
@@ -244,6 +278,7 @@ lessons:
         also:
           - (A) është mashkull apo femër macja (jote|juaj)?
           - Macja juaj është mashkull apo femër?
+          - (A) është macja (jote|juaj) mashkull apo femër?
       - id: s9n4w9wj
         sq: Gjyshja rriti shtatë fëmijë në këtë shtëpi.
         en: Grandma brought up seven children in this house.
@@ -263,6 +298,12 @@ lessons:
         also:
           - Në fisin tonë ka më (shumë|tepër) femra (se|sesa) meshkuj.
           - Ka më shumë femra (se|sesa) meshkuj në fisin tonë.
+      - id: sctx7yxa
+        sq: Gjyshi është i vetmi mashkull në shtëpi.
+        en: Grandad is the only male in the house.
+        also:
+          - Gjyshi është (mashkulli i vetëm|i vetmi mashkull) (në shtëpi|i shtëpisë).
+          - (I vetmi mashkull|Mashkulli i vetëm) në shtëpi është gjyshi.
   - id: lb0x8sxn
     title: Generations
     words:
@@ -285,6 +326,7 @@ lessons:
         en: I am proud of my children.
         also:
           - (Unë) jam (krenar|krenare) (për|me) fëmijët e mi.
+          - (Unë) krenohem (me|për) fëmijët e mi.
         gap: mi / tu / tij
       - id: snmmd8fi
         sq: Në shtëpinë tonë jetojnë tre breza.
@@ -292,6 +334,8 @@ lessons:
         also:
           - Tre breza (jetojnë|banojnë) në shtëpinë tonë.
           - Në shtëpinë tonë banojnë tre breza.
+          - (Tri|Tre) gjenerata (jetojnë|banojnë) në shtëpinë tonë.
+          - Në shtëpinë tonë (jetojnë|banojnë) (tri|tre) gjenerata.
       - id: sx8o5292
         sq: Kam shumë respekt për prindërit e tu.
         en: I have a lot of respect for your parents.
@@ -304,6 +348,7 @@ lessons:
         also:
           - (I ati (i)|Babai i saj|Babai (i)) (vdiq|ka vdekur) kur (ajo) ishte e vogël.
           - Kur (ajo) ishte e vogël, (i) vdiq (i ati|babai).
+          - I (vdiq|ka vdekur) (i ati|babai) kur (ajo) ishte e vogël.
       - id: sl0v86t8
         sq: Pas vdekjes së gjyshit, e{it} shitëm tokën.
         en: After Grandad's death, we sold the land.
@@ -316,6 +361,12 @@ lessons:
         also:
           - Familjet tona kanë mbiemër të njëjtë.
         gap: tona / tanë / jonë
+      - id: sjz7d4dc
+        sq: Ajo është e vetme pas vdekjes së motrës.
+        en: She is alone after her sister's death.
+        also:
+          - (Ajo) (është|ka mbetur) (e vetme|vetëm) (pas|mbas) vdekjes së (motrës|motrës së saj).
+          - (Pas|Mbas) vdekjes së (motrës|motrës së saj), (ajo) (është|ka mbetur) (e vetme|vetëm).
 story:
   title: Who is who
   scene: Sixty relatives are coming to lunch on Sunday. At Goni's café, Era tests Ema on a family photo.
@@ -369,7 +420,7 @@ forms:
   i biri: { të bírin: his/her son (object), të bírit: to or of his/her son }
   e ëma: { të ë́mën: his/her mother (object), së ë́mës: to or of his/her mother }
   e shoqja: { të shóqen: his wife (object), së shóqes: to or of his wife }
-  shoqe: { shóqen: the friend (woman; object) }
+  shoqe: { shóqen: the friend (woman; object), shóqet: the friends (women) }
   e mi: { e mía: my (feminine plural) }
   e tu: { e túa: your (feminine plural) }
   tanë: { tóna: our (feminine plural) }
@@ -410,9 +461,13 @@ forms:
   kafe/coffee: { káfet: the coffees }
   lidhje: { lídhjeje: connection (after çfarë; of or to a) }
   karrige: { karríget: the chairs }
+  quaj: { qúajnë: they call, qúan: you call; he/she calls }
+  largohem: { u largúa: he/she/it left }
+  i vetëm: { i vétmi: the only (masculine), e vétme: alone; only (feminine) }
 glosses:
   - { id: w2kai1b4, sq: véta, en: people (after a number), pos: noun, gender: m, def: vétat }
   - { id: wesikh5x, sq: áxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: áxha }
   - { id: w74atioc, sq: míxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: míxha }
   - { id: wl0hmdj5, sq: bácë, en: "older man, respectfully (Kosovo)", pos: noun, gender: m, def: báca }
+  - { id: wl0csrq0, sq: bukuróshe, en: beauty; pretty girl, pos: noun, gender: f, def: bukuróshja }
 names: [ Fatmíri ]

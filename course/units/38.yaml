@@ -20,6 +20,7 @@ lessons:
         also:
           - (Ti) (pse|përse) nuk (po) më përgjigjesh?
           - (Ju) (pse|përse) nuk (po) më përgjigjeni?
+          - (Pse|Përse) nuk (po) më (kthen|ktheni) përgjigje?
         gap: përgjigjesh / përgjigjem / përgjigjet
       - id: s2wmlt11
         sq: Duhet të{to} bëj një telefonatë urgjente.
@@ -37,12 +38,14 @@ lessons:
         en: Sorry to disturb you so late. (polite)
         also:
           - (Më falni|Më vjen keq) që (po) ju shqetësoj kaq vonë.
+          - (Më falni|Më vjen keq) që (po) ju bezdis kaq vonë.
       - id: s5sec2fp
         sq: Më{me} merr në telefon, është urgjente!
         en: Phone me, it's urgent!
         also:
           - (Më merr|Më merrni|Merrmë) në telefon, është urgjente!
           - Më (telefono|telefononi), është urgjente!
+          - Telefonomë, është urgjente!
       - id: s6sc8gpu
         sq: Biseda me tezen zgjati dy orë.
         en: The conversation with my aunt lasted two hours.
@@ -54,6 +57,11 @@ lessons:
         also:
           - (Unë) (i telefonova Arbenit|e mora Arbenin në telefon|e mora në telefon Arbenin|e telefonova Arbenin), (por|po) (ai) nuk (u|m'u) përgjigj.
         gap: përgjigj / përgjigja / përgjigjën
+      - id: s3wgd6t7
+        sq: Nuk e{it} kam kuptuar pse është kaq urgjente.
+        en: I haven't understood why it is so urgent.
+        also:
+          - (Unë) nuk (e) (kam kuptuar|kuptova) (se) (pse|përse) është (kaq|aq) urgjente.
   - id: l4mai94k
     title: My battery is dying
     words:
@@ -70,6 +78,8 @@ lessons:
         also:
           - Këtu nuk ka (fare|aspak) sinjal.
           - Nuk ka (sinjal fare|fare sinjal|aspak sinjal) këtu.
+          - Këtu nuk ka (valë fare|fare valë|aspak valë).
+          - Nuk ka (valë fare|fare valë|aspak valë) këtu.
       - id: s9npdupc
         sq: M'i dërgo fotot sonte.
         en: Send me the photos tonight.
@@ -90,6 +100,7 @@ lessons:
         also:
           - (A) ma (jep|jepni) (pak karikuesin|karikuesin pak|karikuesin për pak)?
           - (A) mund të ma (japësh|jepni) pak karikuesin?
+          - (A) do (të) ma (japësh|jepni) (pak karikuesin|karikuesin pak|karikuesin për pak)?
         gap: ma / m'i / ta
       - id: syino0qn
         sq: Ekrani i{of} celularit u thye përsëri.
@@ -97,6 +108,7 @@ lessons:
         also:
           - Ekrani i (celularit|telefonit) u thye (përsëri|prapë|sërish).
           - U thye (përsëri|prapë|sërish) ekrani i (celularit|telefonit).
+          - Ekrani i (celularit|telefonit) u prish (përsëri|prapë|sërish).
       - id: sg0bx1cy
         sq: Mesazhet m'i lexon mbesa.
         en: My granddaughter reads the messages to me.
@@ -110,6 +122,15 @@ lessons:
         also:
           - (Do) ta kthej (celularin|telefonin) (pas pesë minutash|për pesë minuta).
           - (Celularin|Telefonin) (do) ta kthej (pas pesë minutash|për pesë minuta).
+          - (Do të ta|Do t'jua|Jua) kthej (celularin|telefonin) (pas pesë minutash|për pesë minuta).
+          - (Celularin|Telefonin) (do të ta|do t'jua|jua) kthej (pas pesë minutash|për pesë minuta).
+      - id: sjseamv3
+        sq: E{it} solle karikuesin apo e{it} harrove përsëri?
+        en: Did you bring the charger or forget it again?
+        also:
+          - (A) e solle karikuesin apo e harrove (përsëri|prapë|sërish)?
+          - (A) e sollët karikuesin apo e harruat (përsëri|prapë|sërish)?
+          - (A) e solle karikuesin apo (përsëri|prapë|sërish) e harrove?
   - id: lllbyjxo
     title: Pass it on
     words:
@@ -140,6 +161,7 @@ lessons:
         also:
           - (Më lajmëro|Lajmëromë|Më njofto|Më thuaj) kur të (arrish|mbërrish).
           - Më (lajmëroni|njoftoni) kur të (arrini|mbërrini).
+          - Njoftomë kur të (arrish|mbërrish).
       - id: sm9xbdxn
         sq: Mesazhin ia nisa gabimisht vjehrrës.
         en: I sent the message to my mother-in-law by mistake.
@@ -147,12 +169,15 @@ lessons:
           - (Unë) ia (nisa|dërgova|çova) (mesazhin gabimisht|gabimisht mesazhin) vjehrrës (sime).
           - (Unë) ia (nisa|dërgova|çova) mesazhin vjehrrës (sime) gabimisht.
           - Mesazhin ia (nisa|dërgova|çova) (gabimisht vjehrrës|vjehrrës gabimisht).
+          - (Gabimisht|Pa dashje) ia (nisa|dërgova|çova) mesazhin vjehrrës (sime).
+          - (Unë) ia (nisa|dërgova|çova) mesazhin vjehrrës (sime) pa dashje.
         gap: ia / ma / m'i
       - id: sdvopmu1
         sq: Nuk të{you} gjej te kontaktet e mia.
         en: I can't find you in my contacts.
         also:
           - (Unë) nuk (po) (të|ju) gjej (dot) (te|në) kontaktet e mia.
+          - (Unë) nuk (mund të të gjej|mund t'ju gjej|të gjej|të gjej dot|po të gjej) (te kontaktet e mia|në kontaktet e mia|te kontaktet|në kontakte).
       - id: s2uypjbs
         sq: Mos ia trego këtë foto mamit!
         en: Don't show this photo to Mum!
@@ -165,6 +190,11 @@ lessons:
         en: Can you send the address to Vlora?
         also:
           - (A) mund (t'ia|t'i) (nisësh|nisni|dërgosh|dërgoni|çosh) (adresën Vlorës|Vlorës adresën)?
+      - id: sky2q8ba
+        sq: Vlora do të ta dërgojë kontaktin e{of} mjekut.
+        en: Vlora will send you the doctor's contact.
+        also:
+          - Vlora (do të ta|do të të|do ta|do t'jua|do t'ju) (dërgojë|nisë|çojë) kontaktin e (mjekut|doktorit|mjekes|doktoreshës).
   - id: lqmuhh35
     title: The family group
     words:
@@ -181,6 +211,8 @@ lessons:
         also:
           - (Hape|Hap|Ndize|Ndiz) kamerën, nuk (po) të (shoh|shikoj) (dot)!
           - (Hapeni|Hapni|Ndizeni|Ndizni) kamerën, nuk (po) ju (shoh|shikoj) (dot)!
+          - (Hape|Hap|Ndize|Ndiz) kamerën, nuk mund të të (shoh|shikoj)!
+          - (Hapeni|Hapni|Ndizeni|Ndizni) kamerën, nuk mund t'ju (shoh|shikoj)!
       - id: slo9amne
         sq: Ua dërgova videon prindërve.
         en: I sent the video to my parents.
@@ -194,6 +226,7 @@ lessons:
         en: The family group never sleeps.
         also:
           - Grupi i familjes (nuk fle asnjëherë|kurrë nuk fle).
+          - Grupi familjar nuk fle (kurrë|asnjëherë).
       - id: sqgs1mou
         sq: E{it} ruajte numrin tim?
         en: Did you save my number?
@@ -207,6 +240,7 @@ lessons:
         also:
           - Në telefon zëri (yt|juaj) tingëllon ndryshe.
           - Zëri (juaj|të) tingëllon ndryshe në telefon.
+          - Zëri (yt|juaj) (dëgjohet|duket) ndryshe në telefon.
       - id: s535qipv
         sq: Kush ua tha lajmin kushërinjve?
         en: Who told the cousins the news?
@@ -219,6 +253,12 @@ lessons:
         also:
           - Drita (i) ruan videot (dhe|e) ua tregon (shoqeve|miqve|mikeve) (të saj).
           - Drita (i) ruan videot (dhe|e) ua tregon ((shoqeve|mikeve) të veta|miqve të vet).
+      - id: sgoddlpx
+        sq: Ia nisa videon grupit dhe të gjithë po{ing} e{it} shikojnë.
+        en: I sent the video to the group and everyone is watching it.
+        also:
+          - (Unë) (ia|i) (nisa|dërgova|çova) (videon grupit|grupit videon) (dhe|e) të gjithë po e (shikojnë|shohin).
+          - (Unë) (e) (nisa|dërgova|çova) videon (në grup|te grupi) (dhe|e) të gjithë po e (shikojnë|shohin).
   - id: lm5rhocv
     title: Press this button
     words:
@@ -272,6 +312,13 @@ lessons:
         en: I pressed a button and everything disappeared.
         also:
           - (Unë) shtypa një buton (dhe|e) (gjithçka u zhduk|çdo gjë u zhduk|u zhduk çdo gjë|u zhduk gjithçka).
+          - (Unë) shtypa një buton (dhe|e) (u zhdukën të gjitha|të gjitha u zhdukën).
+      - id: s9wurgh6
+        sq: E{it} kam shtypur butonin, por nuk shoh asnjë ndryshim.
+        en: I have pressed the button, but I don't see any change.
+        also:
+          - (Unë) (e) (kam shtypur|shtypa) butonin, (por|po) nuk (po) (shoh|shikoj) (asnjë|ndonjë) ndryshim.
+          - (Unë) (e) (kam shtypur|shtypa) butonin, (por|po) nuk (po) (shoh|shikoj) ndryshim.
   - id: ln3onulj
     title: Speak soon
     words:
@@ -298,6 +345,8 @@ lessons:
         also:
           - Mos u (shqetëso|bëj merak), (ti) (do t'ia dalësh|do ia dalësh|ia del)!
           - Mos u shqetësoni, (ju) do t'ia dilni!
+          - Mos (u shqetëso|u bëj merak|ki merak), do t'ia dalësh (mbanë)!
+          - Mos (u shqetësoni|u bëni merak|kini merak), do t'ia dilni (mbanë)!
         gap: dalësh / dalë / dalim
       - id: ssqc2vvv
         sq: Nuk të{you} marr vesh, fol më{more} ngadalë.
@@ -305,6 +354,7 @@ lessons:
         also:
           - Nuk (po) të (marr vesh|kuptoj), fol më ngadalë.
           - Nuk (po) ju (marr vesh|kuptoj), flisni më ngadalë.
+          - Nuk (po) të (marr vesh|kuptoj), fol më avash.
       - id: sugxq1nq
         sq: Pse nuk ia thua direkt?
         en: Why don't you say it to her directly?
@@ -317,6 +367,7 @@ lessons:
         en: How did you find out so quickly?
         also:
           - Si (e) (more|morët) vesh (kaq|aq) shpejt?
+          - Si e (mësove|mësuat|zbulove|zbuluat) (kaq|aq) shpejt?
         gap: more / mora / mori
       - id: s20rooul
         sq: Ia dola, fola shqip në telefon!
@@ -325,6 +376,12 @@ lessons:
           - (Unë) ia (dola|arrita), fola në telefon (në) shqip!
           - Ia (dola|arrita), fola (në) shqip në telefon!
           - Unë ia dola, fola shqip në telefon!
+          - Ia dola mbanë, fola (në) shqip në telefon!
+      - id: surr3hx2
+        sq: Nuk më{me} more vesh? Po{ing} e{it} përsëris.
+        en: Didn't you understand me? I'll repeat it.
+        also:
+          - (A) nuk më (more vesh|morët vesh|kuptove|kuptuat)? (Po e|Do ta|E) (përsëris|përsërit).
 story:
   title: The wrong group
   scene: Leo is on the phone to Vlora about the old photo of the door. Era is doing her homework at the next table.
@@ -371,7 +428,7 @@ story:
 forms:
   fshij: { fshij: "I delete" }
   marr vesh: { móre vesh: "you found out; you understood" }
-  dërgoj: { dërgó: send! }
+  dërgoj: { dërgó: send!, dërgójë: he/she sends (after të) }
   përgjigjem: { përgjígjesh: you answer, u përgjígj: he/she answered }
   teze: { tézen: the aunt (mother's sister; object) }
   karikues: { karikúesin: the charger (object) }
@@ -382,7 +439,7 @@ forms:
   yt: { tënd: "your (masculine; object, to or of)" }
   lajmëroj: { lajmëró: let (someone) know! }
   vjehërr/woman: { vjéhrrës: to or of the mother-in-law }
-  kontakt: { kontáktet: the contacts }
+  kontakt: { kontáktet: the contacts, kontáktin: the contact (object) }
   mami: { mámit: to Mum; Mum's }
   nis: { nísësh: you send (after të), níse: you sent; send it! }
   kamerë: { kamérën: the camera (object) }
@@ -399,13 +456,18 @@ forms:
   shqetësohem: { u shqetësó: worry (after mos) }
   ia dal: { t'iá dálësh: you manage (after do or të), iá dóle: you managed it }
   foto: { fóton: the photo (object) }
-  grup: { grúpin: the group (object) }
+  grup: { grúpin: the group (object), grúpit: of or to the group }
   shkruaj: { shkrúajnë: they write }
   cili: { cílin: which (masculine object) }
   martohem: { martóhesh: you get married }
   i humbur: { të húmbura: lost; missed (feminine plural) }
   thërras: { thirr: I call (Kosovo) }
   t'i: { t'i: them to you; to … them (të + i) }
+  sjell: { sólle: you brought }
+  harroj: { harróve: you forgot }
+  mjek: { mjékut: of or to the doctor }
+  përsërit: { përsërís: I repeat }
+  kthej: { kthéni: give back! (polite or plural); you give back }
 glosses:
   - { id: wqdjmnfo, sq: i húmbur, en: lost; missed, pos: adjective, fem: e húmbur }
 names: [ Vlórës ]

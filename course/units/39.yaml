@@ -39,6 +39,7 @@ lessons:
         also:
           - (Unë) gjeta një guaskë duke (ecur|shëtitur) në breg.
           - (Ndërsa|Kur|Teksa) (po) ecja në breg, gjeta një guaskë.
+          - Duke (ecur|shëtitur) (në breg|buzë detit|në breg të detit), gjeta një guaskë.
         gap: Duke / Pa / Nga
       - id: skg7kl0h
         sq: Era{name} erdhi duke vrapuar nga plazhi.
@@ -51,12 +52,17 @@ lessons:
         en: The sand is very hot at lunchtime.
         also:
           - Në drekë rëra është shumë e nxehtë.
+          - Rëra është shumë e nxehtë në kohën e drekës.
+          - Në kohën e drekës rëra është shumë e nxehtë.
       - id: s7vu3gqk
         sq: E{it} kaluam mëngjesin duke mbledhur{mbledh} guaska.
         en: We spent the morning collecting shells.
         also:
           - (Ne) (e) kaluam (mëngjesin|paraditen) duke mbledhur guaska.
           - Mëngjesin e kaluam duke mbledhur guaska.
+      - id: syiiuigw
+        sq: Plazhi i{of} hotelit është privat.
+        en: The hotel's beach is private.
   - id: lboh410d
     title: Sun and shade
     words:
@@ -89,6 +95,7 @@ lessons:
         also:
           - (Mua) më duhen (një palë) rroba (banje|banjoje) të reja.
           - (Unë) kam nevojë për (një palë) rroba banje të reja.
+          - (Mua) më duhet një (kostum banje i ri|kostum i ri banje).
       - id: s269izv8
         sq: Gjyshi rri në hije duke lexuar gazetën.
         en: Grandad sits in the shade reading the newspaper.
@@ -108,6 +115,11 @@ lessons:
         also:
           - Arbeni nxihet (dhe|madje edhe) në hije.
           - Edhe në hije Arbeni nxihet.
+      - id: s6s966jt
+        sq: Më{me} është djegur{digjem} fytyra, a ke pak krem?
+        en: My face has got burnt, have you got a little cream?
+        also:
+          - (Më është djegur fytyra|Fytyra më është djegur|M'u dogj fytyra|Fytyra ime është djegur), (a) (ke|keni) (pak|ca) krem?
   - id: l735ttwz
     title: In the water
     words:
@@ -135,6 +147,7 @@ lessons:
         en: Don't dive without seeing where the stones are.
         also:
           - Mos u (zhyt|zhytni) pa (parë|shikuar) (se) ku janë gurët.
+          - Mos u (hidh|hidhni) (në ujë) pa (parë|shikuar) (se) ku janë gurët.
         gap: parë / sheh / pashë
       - id: s10ag5zb
         sq: Drita{name} noton pa{pa} i{them} lagur flokët.
@@ -160,6 +173,12 @@ lessons:
         also:
           - (Ne) u lagëm (duke pritur|kur po prisnim|ndërsa prisnim) autobusin.
           - Duke pritur autobusin, u lagëm.
+      - id: so3evs1z
+        sq: Hajde të{to} futemi, uji nuk është i thellë.
+        en: Come on, let's get in, the water isn't deep.
+        also:
+          - (Hajde|Hajdeni|Eja|Ejani) (të) (futemi|hyjmë), uji nuk është i thellë.
+          - (Hajde|Hajdeni|Eja|Ejani) (të) (futemi|hyjmë), nuk është i thellë uji.
   - id: l4h4o6u9
     title: A boat trip
     words:
@@ -211,6 +230,13 @@ lessons:
         en: We went down to the port to see the ships.
         also:
           - (Ne) zbritëm (në port|te porti) (për të parë|për të shikuar|që të shihnim|të shihnim) anijet.
+          - (Ne) zbritëm (në port|te porti) për t'i (parë|shikuar) anijet.
+      - id: s3tawt1r
+        sq: Anija largohet nga porti pas dy orësh.
+        en: The ship leaves the port in two hours.
+        also:
+          - Anija (largohet|niset|del|ikën) nga porti (pas dy orësh|mbas dy orësh|për dy orë).
+          - Pas dy orësh anija (largohet|niset|del|ikën) nga porti.
   - id: lhd0xq4l
     title: Fresh from the grill
     words:
@@ -227,6 +253,7 @@ lessons:
         also:
           - Një oktapod (në zgarë|zgare|në skarë), (ju|të) lutem.
           - (Ju|Të) lutem, një oktapod (në zgarë|zgare).
+          - Një oktapod (të|i) pjekur në (zgarë|skarë), (ju|të) lutem.
       - id: s3tsujuh
         sq: Mos ik nga Saranda pa{pa} provuar midhjet.
         en: Don't leave Saranda without trying the mussels.
@@ -238,6 +265,7 @@ lessons:
         en: I am peeling the prawns.
         also:
           - (Unë) (jam duke qëruar|po qëroj|po i qëroj) karkalecat.
+          - (Unë) jam duke i qëruar karkalecat.
         gap: qëruar / qëroj / qërova
       - id: sifs33zv
         sq: Më{me} duhet një thikë për të prerë shalqirin.
@@ -250,6 +278,7 @@ lessons:
         also:
           - Ha ngadalë që ta shijosh.
           - Hani ngadalë (për ta shijuar|që ta shijoni).
+          - Haje ngadalë (për ta shijuar|që ta shijosh).
         gap: shijuar / shijoj / shijova
       - id: sfz7obne
         sq: Në verë{summer} hamë shalqi me djathë.
@@ -262,6 +291,12 @@ lessons:
         en: Leo ordered prawns without asking about the price.
         also:
           - Leo porositi karkaleca (deti) pa pyetur (për çmimin|sa kushtojnë|sa kushtonin).
+      - id: sg081iev
+        sq: Ku t'i hedh guaskat e{of} midhjeve?
+        en: Where shall I throw the mussel shells?
+        also:
+          - Ku (duhet) (t'i|të) hedh guaskat e midhjeve?
+          - Guaskat e midhjeve ku t'i hedh?
   - id: l95gfuc5
     title: After sunset
     words:
@@ -291,6 +326,7 @@ lessons:
         also:
           - Hëna po del mbi det.
           - Mbi det (po del|është duke dalë) hëna.
+          - (Po del|Është duke dalë) hëna mbi det.
         gap: dalë / del / doli
       - id: sh2oolvg
         sq: Pamja nga këtu është e mahnitshme.
@@ -298,6 +334,7 @@ lessons:
         also:
           - Pamja (nga këtu|prej këtu|që këtej|prej këtej) është (e mahnitshme|mahnitëse).
           - (Nga këtu|Që këtej) pamja është (e mahnitshme|mahnitëse).
+          - Pamja (nga këtu|prej këtu|që këtej|prej këtej) është e mrekullueshme.
       - id: sxs4szhq
         sq: Mushkonjat më{me} kanë lënë pa{pa} gjumë.
         en: The mosquitoes have left me without sleep.
@@ -316,6 +353,13 @@ lessons:
         en: It was a stunning sunset.
         also:
           - (Ishte|Qe) (një) perëndim (dielli) (i mahnitshëm|mahnitës).
+          - (Ishte|Qe) (një) perëndim (dielli) i mrekullueshëm.
+      - id: sfkgjw4z
+        sq: Perëndimi është momenti më{more} i bukur i{of} ditës.
+        en: Sunset is the most beautiful moment of the day.
+        also:
+          - Perëndimi (i diellit) është (momenti|çasti) më i bukur i ditës.
+          - (Momenti|Çasti) më i bukur i ditës është perëndimi (i diellit).
 story:
   title: Two sunloungers
   scene: August on the coast. Ema and Arben can't find a patch of sand, but they do find Goni.
@@ -374,7 +418,7 @@ forms:
   peshkatar: { peshkatárët: the fishermen }
   zbres: { zbrítëm: we went down }
   anije: { aníjet: the ships }
-  midhje: { mídhjet: the mussels }
+  midhje: { mídhjet: the mussels, mídhjeve: of the mussels }
   karkalec: { karkalécat: the prawns }
   pres: { prérë: cut (participle) }
   shalqi: { shalqírin: the watermelon (object) }
@@ -385,6 +429,12 @@ forms:
   rërë: { rë́rën: the sand (object) }
   iki: { íkni: leave! (polite or plural); you leave }
   shikoj: { shikóni: look! (polite or plural); you look }
+  hotel: { hotélit: of or to the hotel }
+  futem: { fútemi: we get in }
+  largohem: { largóhet: he/she/it leaves }
+  orë: { órësh: "hours (after pas, para or prej)" }
+  guaskë: { guáskat: the shells }
 glosses:
   - { id: weatez1y, sq: túe, en: while doing (Kosovo), pos: particle }
+  - { id: w1nsnwsf, sq: not, en: swimming, pos: noun, gender: m, def: nóti }
 names: [ Saránda ]

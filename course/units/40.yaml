@@ -21,6 +21,7 @@ lessons:
           - (Nëse|Në qoftë se) (je|jeni) (i|e) lodhur, (do të) (pushojmë|çlodhemi) pak.
           - Po të jesh (i|e) lodhur, (do të) pushojmë pak.
           - (Do të) pushojmë pak nëse (je|jeni) (i|e) lodhur.
+          - (Nëse|Në qoftë se|Po të) jeni të (lodhur|lodhura), (do të) (pushojmë|çlodhemi) pak.
         gap: Nëse / Sepse / Kurse
       - id: sn4irsv0
         sq: Korabi është mali më{more} i lartë i{of} Shqipërisë.
@@ -40,6 +41,7 @@ lessons:
         also:
           - (Nëse|Po të|Në qoftë se) nisemi tani, (do të) (arrijmë|mbërrijmë|dalim) në majë në drekë.
           - (Do të) (arrijmë|mbërrijmë) në majë në drekë (nëse|po të) nisemi tani.
+          - (Nëse|Po të|Në qoftë se) nisemi tani, (e|do ta|do të) arrijmë majën në drekë.
         gap: nisemi / nisem / nisen
       - id: sl8uo04g
         sq: Nëse nuk e{it} njihni shtegun, merrni një udhërrëfyes.
@@ -60,6 +62,11 @@ lessons:
         also:
           - (Pyet|Pyete|Pyesni|Pyeteni) (udhërrëfyesin|guidën) (nëse|a) jemi afër.
         gap: nëse / sepse / ose
+      - id: s59vf7iw
+        sq: Të dyja shtigjet të{you} çojnë në majë.
+        en: Both paths take you to the peak.
+        also:
+          - (Që) të (dyja|dy) shtigjet (të|ju) (çojnë|nxjerrin) (në majë|te maja).
   - id: lp66imxy
     title: If the weather turns
     words:
@@ -96,6 +103,7 @@ lessons:
         also:
           - (Pas|Mbas) stuhisë (ne) (mbetëm|ngelëm) pa (drita|energji|korrent|rrymë).
           - (Ne) mbetëm pa (drita|energji|korrent|rrymë) pas stuhisë.
+          - (Pas|Mbas) stuhisë (ne) (mbetëm|ngelëm) pa (energji|rrymë) elektrike.
       - id: sxj4bjgy
         sq: Po të duash, të{you} jap xhaketën time.
         en: If you want, I'll give you my jacket.
@@ -104,6 +112,7 @@ lessons:
           - (Po të doni|Nëse doni), (ju|do t'ju) jap xhaketën time.
           - (Po të duash|Nëse do|Po deshe), ta jap xhaketën time.
           - (Të|Ta) jap xhaketën time, (po të duash|nëse do|po deshe).
+          - (Po të duash|Nëse do|Po deshe), (të|ta|do të të|do të ta) jap (xhaketën time|xhupin tim).
         gap: duash / do / dua
       - id: sledt94v
         sq: Po të vijë stuhia, do të mbetemi në mal.
@@ -111,12 +120,19 @@ lessons:
         also:
           - (Po të vijë|Nëse vjen|Po erdhi) stuhia, (ne) do (të) (mbetemi|ngelemi) në mal.
           - Do të mbetemi në mal (po të vijë|nëse vjen) stuhia.
+          - (Po të vijë|Nëse vjen|Po erdhi) stuhia, (ne) do (të) (ngecim|bllokohemi) në mal.
       - id: s7oqc6ox
         sq: Më{me} kanë ngrirë duart dhe këmbët.
         en: My hands and feet have frozen.
         also:
           - Më (kanë ngrirë|ngrinë) duart (dhe|e) këmbët.
           - Duart (dhe|e) këmbët më kanë ngrirë.
+      - id: sn53zgat
+        sq: Po të lësh dritaren hapur, do të ngrijmë.
+        en: If you leave the window open, we will freeze.
+        also:
+          - (Po të lësh|Po ta lësh|Nëse lë|Nëse e lë|Po të lini|Po ta lini|Nëse lini|Nëse e lini) (dritaren hapur|dritaren të hapur|hapur dritaren), (ne) do (të) ngrijmë.
+          - Do (të) ngrijmë (po të lësh|po ta lësh|nëse lë|nëse e lë) dritaren hapur.
   - id: l1vlpm49
     title: Through the forest
     words:
@@ -170,6 +186,12 @@ lessons:
         en: The waterfall drops from a high cliff.
         also:
           - Ujëvara (bie|zbret) (nga një shkëmb i lartë|prej një shkëmbi të lartë).
+      - id: sb55kxje
+        sq: Po të kalosh nëpër pyll, do të dëgjosh zogjtë.
+        en: If you go through the forest, you will hear the birds.
+        also:
+          - (Po të (kalosh|shkosh|ecësh)|Nëse (kalon|shkon|ecën)) (nëpër pyll|përmes pyllit), do (të|t'i) dëgjosh zogjtë.
+          - (Po të|Nëse) (kaloni|shkoni|ecni) (nëpër pyll|përmes pyllit), do (të|t'i) dëgjoni zogjtë.
   - id: lgl7wyz5
     title: Bears and wolves
     words:
@@ -205,6 +227,7 @@ lessons:
         also:
           - (Po të|Nëse) afrohesh, (qeni do të të kafshojë|qeni të kafshon|të kafshon qeni|do të të kafshojë qeni).
           - (Po të|Nëse) afroheni, qeni (do t'ju kafshojë|ju kafshon).
+          - (Nëse vjen|Po të vish) më afër, (qeni do të të kafshojë|qeni të kafshon|të kafshon qeni|do të të kafshojë qeni).
         gap: afrohesh / afrohem / afrohet
       - id: sdtmpzt8
         sq: Rruga është e rrezikshme nëse bie borë.
@@ -212,6 +235,8 @@ lessons:
         also:
           - Rruga është e rrezikshme (po të bjerë|në qoftë se bie|po ra) borë.
           - (Nëse bie|Po të bjerë) borë, rruga është e rrezikshme.
+          - Rruga është e rrezikshme (nëse bie|po të bjerë|në qoftë se bie|po ra) dëborë.
+          - (Nëse bie|Po të bjerë) dëborë, rruga është e rrezikshme.
         gap: rrezikshme / rrezikshëm / rrezik
       - id: s7q4ih5o
         sq: Ujqit nuk afrohen nëse ndezim zjarr.
@@ -219,11 +244,17 @@ lessons:
         also:
           - Ujqit nuk (do të) afrohen (nëse|po të) ndezim (një) zjarr.
           - (Nëse|Po të) ndezim (një) zjarr, ujqit nuk (do të) afrohen.
+          - Ujqërit nuk (do të) afrohen (nëse|po të) ndezim (një) zjarr.
       - id: s9u2cxan
         sq: Sipas bariut, ariu nuk është i rrezikshëm.
         en: According to the shepherd, the bear isn't dangerous.
         also:
           - Ariu nuk është i rrezikshëm, sipas bariut.
+      - id: sytfawfm
+        sq: Zjarri i{them} mban larg kafshët e egra.
+        en: Fire keeps wild animals away.
+        also:
+          - Zjarri (i) mban (larg kafshët e egra|kafshët e egra larg).
   - id: l359gzle
     title: "North or south?"
     words:
@@ -245,18 +276,22 @@ lessons:
         en: The spring is a hundred metres further on.
         also:
           - Burimi (është|ndodhet) njëqind metra më (tutje|tej|përpara).
+          - Burimi (është|ndodhet) njëqind metra më larg.
       - id: sobv9pbd
         sq: Po të ndjekësh shenjat, nuk humbet.
         en: If you follow the signs, you won't get lost.
         also:
           - (Po të ndjekësh|Po t'i ndjekësh|Nëse ndjek|Nëse i ndjek) shenjat, nuk (humbet|humb|do të humbësh|do të humbasësh).
           - (Po të|Nëse) ndiqni shenjat, nuk (do të) (humbni|humbisni).
+          - (Po të|Po t'i|Nëse|Nëse i) ndiqni (shenjat|tabelat), nuk (do të) (humbni|humbisni).
+          - (Po të ndjekësh|Po t'i ndjekësh|Nëse ndjek|Nëse i ndjek) tabelat, nuk (humbet|humb|do të humbësh|do të humbasësh).
         gap: ndjekësh / ndjek / ndiq
       - id: s1dsykjq
         sq: Nëse zgjohemi herët, shohim lindjen e{of} diellit.
         en: If we wake up early, we'll see the sunrise.
         also:
           - (Nëse|Po të) (zgjohemi|ngrihemi|çohemi) herët, (do të) (shohim|shikojmë) lindjen e diellit.
+          - (Nëse|Po të) (zgjohemi|ngrihemi|çohemi) herët, (e|do ta) (shohim|shikojmë) lindjen e diellit.
         gap: zgjohemi / zgjohem / zgjohen
       - id: ssvmtsvf
         sq: Fshati ynë është në lindje të{of} liqenit.
@@ -269,12 +304,18 @@ lessons:
         also:
           - Një dhi na (ndoqi|erdhi) (pas|nga pas) deri në majë.
           - Na ndoqi një dhi deri në majë.
+          - (Një dhi na ndoqi|Na ndoqi një dhi) deri te maja.
       - id: sz1vnmu7
         sq: Po të kemi kohë, shkojmë edhe në jug.
         en: If we have time, we'll go to the south too.
         also:
           - (Po të|Nëse) kemi kohë, (do të) shkojmë edhe në jug.
           - (Do të) shkojmë edhe në jug (po të|nëse) kemi kohë.
+      - id: suzb4p9m
+        sq: Nëse ndjekim lumin, nuk e{it} humbim rrugën.
+        en: If we follow the river, we won't lose our way.
+        also:
+          - (Nëse|Nëse e|Po të|Po ta) ndjekim lumin, nuk ((e|do ta|do të) (humbim|humbasim) rrugën|humbim rrugën|(do të) (humbim|humbasim)).
   - id: ljmzhkpl
     title: The guesthouse
     words:
@@ -314,12 +355,14 @@ lessons:
         also:
           - (Po të jetë|Nëse është) (plot bujtina|bujtina plot), (do të) flemë në (një) çadër.
           - Nëse bujtina është plot, (do të) flemë në (një) çadër.
+          - (Po të jetë plot bujtina|Po të jetë bujtina plot|Nëse bujtina është plot), (do të) flemë në (një) tendë.
         gap: jetë / është / jenë
       - id: svrnx3v5
         sq: Nëse nuk keni çizme, ju japim ne.
         en: If you haven't got boots, we'll give you some. (plural)
         also:
           - (Nëse nuk keni|Po të mos keni) çizme, (ju japim|ne ju japim|do t'ju japim|ju japim ne) (një palë).
+          - (Nëse nuk keni|Po të mos keni) çizme, do t'ju japim ne (një palë).
         gap: Nëse / Përndryshe / Kurse
       - id: sjhsixwu
         sq: Po të mos kesh litar, mos u ngjit.
@@ -329,6 +372,11 @@ lessons:
           - (Po të mos keni|Nëse nuk keni) (një) litar, mos u ngjitni.
           - Mos u ngjit (po të mos kesh|nëse nuk ke) litar.
         gap: mos / nuk / jo
+      - id: sh1857uf
+        sq: A duhet t'i heqim çizmet te dera?
+        en: Do we have to take our boots off at the door?
+        also:
+          - (A) duhet (t'i|të) heqim çizmet (tona) (te dera|në derë)?
 story:
   title: The bear
   scene: Leo, Ema and Arben are lost in thick fog near Theth. The teacher plays the owner of their guesthouse.
@@ -382,13 +430,13 @@ forms:
   ndez: { ndézim: we light; we switch on }
   mbetem: { mbétemi: we remain; we are left, mbétëm: we were left }
   zbres: { zbret: you go down; he/she/it goes down }
-  shteg: { shtégun: the trail (object) }
+  shteg: { shtégun: the trail (object), shtígjet: the paths }
   pyes: { pýete: ask him/her!; you asked }
   udhërrëfyes: { udhërrëfýesin: the guide (object) }
   nisem: { u nísni: set off (after mos; polite or plural) }
   ngrij: { ngrish: you freeze (after të), ngríjmë: we freeze }
   stuhi: { stuhísë: "the storm (of, to, after)" }
-  kaloj: { kalón: you pass; he/she/it passes }
+  kaloj: { kalón: you pass; he/she/it passes, kalósh: you pass; you spend (after të) }
   pyll: { pýllit: "the forest (of, to, through)" }
   eci: { écëm: we walked }
   vazhdoj: { vazhdósh: you carry on (after të) }
@@ -403,14 +451,14 @@ forms:
   kafshoj: { kafshójë: it bites (after të) }
   ujk: { újqit: the wolves }
   bari: { baríut: "the shepherd (of, to, according to)" }
-  ndjek: { ndjékësh: you follow (after të), ndjékë: he/she/it follows (after të), ndóqi: he/she/it followed }
+  ndjek: { ndjékësh: you follow (after të), ndjékë: he/she/it follows (after të), ndóqi: he/she/it followed, ndjékim: we follow }
   shenjë: { shénjat: the signs }
   humb: { humbét: "you get lost, lose; he/she gets lost, loses" }
   lindje: { líndjen: the rising; the birth (object) }
   diell: { díellit: of the sun }
   lidh: { lídhi: tie them!; he/she tied, lídhëm: we tied }
   çizme: { çízmet: the boots }
-  rrëzohem: { rrëzóhesh: you fall }
+  rrëzohem: { rrëzóhesh: you fall, rrëzóhet: he/she falls over }
   kalë: { kálin: the horse (object) }
   jap: { jápim: we give }
   ngjitem: { u ngjit: climb (after mos); he/she climbed }
@@ -420,6 +468,12 @@ forms:
   çadër: { çádër: tent; umbrella }
   dritë: { dríta: lights; electricity }
   hip: { hip: I climb; climb! }
+  çoj: { çójnë: they take; they lead }
+  lë: { lësh: you leave; you let (after të) }
+  zog: { zógjtë: the birds }
+  kafshë: { káfshët: the animals }
+  heq: { héqim: we take off; we remove }
+  ndihmoj: { ndihmóje: help him/her! }
 glosses:
   - { id: wknqlu5s, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
 names: [ Korábi, Theth ]

@@ -32,6 +32,7 @@ lessons:
         en: The woman who manages the office is called Mira.
         also:
           - Gruaja (që|e cila) (e) drejton zyrën (quhet|e ka emrin) Mira.
+          - Gruaja (që|e cila) (e) menaxhon zyrën (quhet|e ka emrin) Mira.
       - id: sineq18r
         sq: Rrogën e{it} marrim në fund të{of} muajit.
         en: We get our salary at the end of the month.
@@ -58,6 +59,12 @@ lessons:
         also:
           - Kolegët e mi pinë kafe tre herë në ditë.
           - Koleget e mia pinë kafe (tri|tre) herë në ditë.
+      - id: sl3z61yu
+        sq: Drejtori është personi që do{will} t'ju takojë nesër.
+        en: The director is the person who will meet you tomorrow. (polite)
+        also:
+          - (Drejtori|Drejtoresha|Drejtorja) është personi (që|i cili) (do t'ju takojë|do të takohet me ju) nesër.
+          - Drejtori është njeriu (që|i cili) (do t'ju takojë|do të takohet me ju) nesër.
   - id: ldyer0sm
     title: Deadlines
     words:
@@ -74,6 +81,8 @@ lessons:
         also:
           - (A) e (lexove|ke lexuar) raportin që të (dërgova|nisa|çova)?
           - (A) e (lexuat|keni lexuar) raportin që ju (dërgova|nisa|çova)?
+          - (A) e (lexove|ke lexuar) raportin që të kam (dërguar|nisur|çuar)?
+          - (A) e (lexuat|keni lexuar) raportin që ju kam (dërguar|nisur|çuar)?
         gap: që / se / çfarë
       - id: s8tin3n2
         sq: Afati i{of} projektit është të premten.
@@ -86,6 +95,8 @@ lessons:
         also:
           - Mbledhja që (filloi|nisi) në (orën) nëntë (ende|akoma) (po) vazhdon.
           - Mbledhja që (filloi|nisi) në (orën) nëntë (po) vazhdon (ende|akoma).
+          - Takimi që (filloi|nisi) në (orën) nëntë (ende|akoma) (po) vazhdon.
+          - Takimi që (filloi|nisi) në (orën) nëntë (po) vazhdon (ende|akoma).
       - id: sd6dlrkk
         sq: Kjo është një çështje që nuk pret.
         en: This is a matter that won't wait.
@@ -103,12 +114,18 @@ lessons:
         en: I'm in a meeting, I'll ring you in a bit.
         also:
           - (Unë) jam në (një) mbledhje, (të|ju|do të të|do t'ju) (marr|telefonoj|marr në telefon) pas pak.
+          - (Unë) jam në (një) takim, (të|ju|do të të|do t'ju) (marr|telefonoj|marr në telefon) pas pak.
       - id: su8ec5wy
         sq: Afati që na dhanë është shumë i shkurtër.
         en: The deadline they gave us is very short.
         also:
           - Afati që (ata) na (dhanë|kanë dhënë) është (shumë|tepër) i shkurtër.
         gap: dhanë / dha / dhamë
+      - id: s86omv4n
+        sq: E{it} kemi zgjidhur çështjen që na shqetësonte.
+        en: We have solved the matter that was bothering us.
+        also:
+          - (Ne) (e) (kemi zgjidhur|zgjidhëm) çështjen (që|e cila) (po) na shqetësonte.
   - id: ln7uw29j
     title: The right person
     words:
@@ -141,12 +158,14 @@ lessons:
         en: The numbers you sent me are not accurate.
         also:
           - Numrat që më (dërgove|dërguat|nise|ke dërguar|keni dërguar) nuk janë të saktë.
+          - Shifrat që më (dërgove|dërguat|nise|ke dërguar|keni dërguar) nuk janë të sakta.
         gap: janë / është / jemi
       - id: sqs6glvq
         sq: E{it} vlerësoj shumë atë që bëre.
         en: I really appreciate what you did.
         also:
           - (Unë) (e) vlerësoj (shumë|vërtet) atë që (bëre|bëtë|ke bërë|keni bërë).
+          - (Unë) vërtet e vlerësoj atë që (bëre|bëtë|ke bërë|keni bërë).
         gap: atë / ai / asaj
       - id: sar1802s
         sq: Ideja që pate ishte e shkëlqyer.
@@ -158,6 +177,11 @@ lessons:
         en: The boss appreciates those who come on time.
         also:
           - (Shefi|Shefja) (i) vlerëson ata (që|të cilët) vijnë në (kohë|orar).
+      - id: s6r2h84p
+        sq: Të gjithë e{it} vlerësojnë, është një profesionist i shkëlqyeshëm.
+        en: Everyone appreciates him, he is a splendid professional.
+        also:
+          - Të gjithë e vlerësojnë (atë), (ai) është (një) profesionist i (shkëlqyeshëm|shkëlqyer).
   - id: l6nr5sul
     title: Solving a problem
     words:
@@ -192,6 +216,7 @@ lessons:
         en: What you're saying isn't clear.
         also:
           - (Ajo|Kjo) që (po) (thua|thoni) nuk është e qartë.
+          - Nuk është e qartë (ajo që|çfarë) (po) (thua|thoni).
         gap: Ajo / Atë / Asaj
       - id: s4il8lan
         sq: Dua të{to} dëgjoj edhe mendimin tënd.
@@ -203,12 +228,19 @@ lessons:
         en: There's no problem that Goni doesn't solve.
         also:
           - Nuk ka (asnjë) problem që (Goni nuk e zgjidh|nuk e zgjidh Goni|Goni të mos e zgjidhë).
+          - S'ka (asnjë) problem që (Goni nuk e zgjidh|nuk e zgjidh Goni).
       - id: sv7skvll
         sq: Për shembull, mund të{to} punojmë nga shtëpia.
         en: For example, we can work from home.
         also:
           - Për shembull, ne mund të punojmë nga shtëpia.
           - (Ne) mund të punojmë nga shtëpia, për shembull.
+      - id: sauj5bkk
+        sq: Kam një mendim tjetër për këtë detyrë.
+        en: I have a different opinion about this task.
+        also:
+          - (Unë) kam (një) (mendim tjetër|tjetër mendim|mendim ndryshe|mendim të ndryshëm) për këtë detyrë.
+          - Për këtë detyrë kam (një) (mendim tjetër|tjetër mendim|mendim ndryshe).
   - id: lrsggefl
     title: What we do
     words:
@@ -241,22 +273,32 @@ lessons:
         en: The system we use is very slow.
         also:
           - Sistemi që (ne) përdorim është (shumë|tepër) i ngadaltë.
+          - Sistemi që (ne) përdorim është (shumë|tepër) i ngadalshëm.
       - id: svap2dd0
         sq: Ndërtesa që vizatoi Arbeni ka formë të çuditshme.
         en: The building that Arben drew has a strange shape.
         also:
           - Ndërtesa që (vizatoi Arbeni|Arbeni vizatoi|ka vizatuar Arbeni) ka (një) formë të çuditshme.
+          - (Pallati|Godina) që (vizatoi Arbeni|Arbeni vizatoi|ka vizatuar Arbeni) ka (një) formë të çuditshme.
       - id: sq3hixrk
         sq: Zyra ku punon ekipi nuk ka dritare.
         en: The office where the team works has no windows.
         also:
           - Zyra (ku|në të cilën) (punon ekipi|ekipi punon) (nuk ka|është pa) dritare.
+          - Zyra (ku|në të cilën) (punon skuadra|skuadra punon) (nuk ka|është pa) dritare.
         gap: ku / kur / kush
       - id: shz857sy
         sq: Ema përkthen gjithçka që shkruan drejtori.
         en: Ema translates everything that the director writes.
         also:
           - Ema përkthen (gjithçka|çdo gjë) që (shkruan drejtori|drejtori shkruan).
+          - Ema përkthen gjithçka shkruan drejtori.
+      - id: sk9lrf4w
+        sq: Prova e parë e{of} sistemit shkoi mirë.
+        en: The first test of the system went well.
+        also:
+          - Prova e parë e sistemit (doli|vajti) mirë.
+          - Testi i parë i sistemit (shkoi|doli|vajti) mirë.
   - id: lafpiz5x
     title: A business that works
     words:
@@ -272,6 +314,7 @@ lessons:
         en: Good luck in the new job!
         also:
           - (Sukses|Paç fat|Suksese) (në|me) punën e re!
+          - Fat të mbarë (në|me) punën e re!
       - id: s2veb9ot
         sq: Biznesi që hapi motra ime pati sukses.
         en: The business my sister opened was a success.
@@ -310,6 +353,11 @@ lessons:
         also:
           - Për këtë biznes duhet shumë kohë.
           - (Nevojitet|Duhet) shumë kohë për këtë biznes.
+      - id: s4vdtcgt
+        sq: Na nevojiten shërbimet që ofron ky biznes.
+        en: We need the services that this business offers.
+        also:
+          - (Na nevojiten|Na duhen|Kemi nevojë për|Ne kemi nevojë për) shërbimet që (ofron ky biznes|ky biznes ofron).
 story:
   title: Word for word
   scene: It is Ema's first day as a translator at a travel company. The teacher plays her boss.
@@ -365,7 +413,7 @@ forms:
   zyrë: { zýrën: the office (object) }
   rrogë: { rrógën: the salary (object) }
   bërtas: { bërtét: you shout; he/she shouts }
-  takoj: { takóve: you met }
+  takoj: { takóve: you met, takójë: he/she meets (after të) }
   koleg: { kolégët: the colleagues }
   lexoj: { lexóve: you read (past) }
   projekt: { projéktit: of or to the project }
@@ -374,7 +422,7 @@ forms:
   numër: { númrat: the numbers }
   dërgoj: { dërgóve: you sent }
   kam: { páte: you had }
-  vlerësoj: { vlerësón: you appreciate; he/she appreciates }
+  vlerësoj: { vlerësón: you appreciate; he/she appreciates, vlerësójnë: they appreciate }
   zgjidh: { zgjídhim: we solve, zgjidh: I solve; you solve; he/she solves }
   mendim: { mendímin: the opinion (object) }
   ndërtoj: { ndërtúam: we built }
@@ -382,7 +430,7 @@ forms:
   përdor: { përdórim: we use }
   vizatoj: { vizatói: he/she drew }
   përkthej: { përkthén: you translate; he/she translates, përkthéve: you translated, përkthé: translate! }
-  ofroj: { ofróni: you offer (polite or plural) }
+  ofroj: { ofróni: you offer (polite or plural), ofrón: you offer; he/she/it offers }
   punoj: { punósh: you work (after të) }
   faqe: { fáqen: the page; the cheek (object) }
   gjë: { gjë́rat: the things }
@@ -394,3 +442,10 @@ forms:
   gomar: { gomárit: "the donkey (of, to, next to)" }
   prek: { prek: I touch; you touch; he/she/it touches }
   sukses: { suksése: good luck!; successes }
+  çështje: { çë́shtjen: the matter (object) }
+  shqetësoj: { shqetësónte: he/she/it was bothering }
+  sistem: { sistémit: of or to the system }
+  nevojitet: { nevojíten: they are needed }
+  shërbim: { shërbímet: the services }
+glosses:
+  - { id: wahv085o, sq: profesioníst, en: professional, pos: noun, gender: m, def: profesionísti, pl: profesionístë }

@@ -50,12 +50,19 @@ lessons:
           - (Unë|Atij) i kam (borxh një mijë lekë|një mijë lekë borxh).
           - I kam (borxh një mijë lekë|një mijë lekë borxh).
           - (Unë) i kam (borxh atij një mijë lekë|një mijë lekë borxh atij).
+          - (Unë) i detyrohem (atij) një mijë lekë.
       - id: snk74n40
         sq: Bankomati është përballë atij dyqani.
         en: The cash machine is opposite that shop.
         also:
           - Bankomati ndodhet përballë atij dyqani.
           - Përballë atij dyqani është bankomati.
+      - id: sw1h4xhs
+        sq: Ai do të ma kthejë borxhin pas dy javësh.
+        en: He will pay me back the debt in two weeks.
+        also:
+          - (Ai) do (të) (ma|më) (kthejë|lajë|paguajë) borxhin (pas dy javësh|mbas dy javësh|për dy javë).
+          - Borxhin do (të) ma (kthejë|lajë|paguajë) (pas dy javësh|për dy javë).
   - id: lbcyx20w
     title: Sending a parcel
     words:
@@ -108,6 +115,11 @@ lessons:
         also:
           - Ku duhet (t'i|të) dorëzoj këto (letra|dokumente)?
           - Këto (letra|dokumente) ku duhet t'i dorëzoj?
+      - id: s3cppkx5
+        sq: Kjo është lista e{of} gjërave që po{ing} dërgoj.
+        en: This is the list of the things that I am sending.
+        also:
+          - Kjo është lista e (gjërave|sendeve) që (unë) (po dërgoj|po nis|dërgoj|jam duke dërguar).
   - id: l4o7hb7n
     title: Fill in this form
     words:
@@ -144,6 +156,7 @@ lessons:
         also:
           - Shkruani emrin (tuaj të|e) plotë këtu.
           - (Shkruani këtu|Këtu shkruani) emrin (tuaj të|e) plotë.
+          - Shkruajeni (këtu emrin tuaj të plotë|emrin tuaj të plotë këtu).
       - id: slok1yr4
         sq: Atë nuk e{it} firmos pa{pa} e{it} lexuar.
         en: I won't sign that without reading it.
@@ -162,6 +175,11 @@ lessons:
         also:
           - Dokumentet nuk (vlejnë|kanë vlerë|janë të vlefshme) pa këtë vulë.
           - Pa këtë vulë, dokumentet nuk (kanë vlerë|janë të vlefshme).
+      - id: sbs5w1sj
+        sq: Plotësoni vetëm njërin nga këta formularë.
+        en: Fill in only one of these forms. (polite)
+        also:
+          - Plotësoni (vetëm|veç) (njërin|një) (nga këta formularë|prej këtyre formularëve).
   - id: l7dbyk1k
     title: The residence permit
     words:
@@ -177,6 +195,7 @@ lessons:
         en: This permit expires at the end of this year.
         also:
           - Kjo leje (skadon|mbaron) në (fund të|fundin e) këtij viti.
+          - Kësaj lejeje i (mbaron|skadon) afati në (fund të|fundin e) këtij viti.
         gap: këtij / kësaj / këtë
       - id: sma0mrpq
         sq: A keni letërnjoftim ose pasaportë?
@@ -196,6 +215,7 @@ lessons:
         also:
           - (A) (janë të nevojshme|duhen|nevojiten) (të gjitha|gjithë) këto dokumente?
           - Të gjitha këto dokumente janë të nevojshme?
+          - (A) janë të gjitha këto dokumente të nevojshme?
         gap: këto / këta / këtyre
       - id: sb7icqu9
         sq: Numrin personal e{it} gjeni në letërnjoftim.
@@ -215,6 +235,13 @@ lessons:
         also:
           - Kush u (dha|ka dhënë) (leje atyre njerëzve|atyre njerëzve leje)?
           - Kush ua dha lejen atyre njerëzve?
+      - id: sppj8uem
+        sq: Për lejen duhen disa të dhëna personale.
+        en: Some personal details are needed for the permit.
+        also:
+          - Për lejen (duhen|nevojiten) (disa|ca) të dhëna personale.
+          - (Duhen|Nevojiten) (disa|ca) të dhëna personale për lejen.
+          - Disa të dhëna personale (duhen|nevojiten|janë të nevojshme) për lejen.
   - id: llssphsy
     title: The fifth counter
     words:
@@ -237,6 +264,7 @@ lessons:
         also:
           - (Unë) (ia|i) dhashë fotokopjen (atij nëpunësi|asaj nëpunëseje).
           - (Unë) (ia|i) dhashë atij nëpunësi fotokopjen.
+          - (Ia dhashë fotokopjen|Fotokopjen ia dhashë) (atij punonjësi|asaj punonjëseje|asaj nëpunëseje).
         gap: atij / asaj / atë
       - id: sj5ogv9s
         sq: Në këto zyra duhet shumë durim.
@@ -244,6 +272,7 @@ lessons:
         also:
           - (Në|Te) këto zyra (të duhet|duhet|nevojitet|duhet të kesh) shumë durim.
           - (Të) duhet shumë durim në këto zyra.
+          - Në këto zyra (ke|keni) nevojë për shumë durim.
       - id: sbt0vlop
         sq: Radha e{of} këtij sporteli nuk lëviz fare.
         en: This counter's queue isn't moving at all.
@@ -267,6 +296,12 @@ lessons:
         en: This is the fifth time I've come here.
         also:
           - (Kjo) është hera e pestë që (po) vij këtu.
+          - (Kjo) është hera e pestë që kam ardhur këtu.
+      - id: sctqf57d
+        sq: Zonjusha tek ai sportel është shumë e sjellshme.
+        en: The young lady at that counter is very polite.
+        also:
+          - (Zonjusha|Vajza) (tek ai sportel|në atë sportel) është shumë e sjellshme.
   - id: liuty4sp
     title: "Is that possible?"
     words:
@@ -308,17 +343,25 @@ lessons:
         also:
           - (Unë) nuk kam (para të mjaftueshme|mjaft para|mjaftueshëm para) në atë llogari.
           - Në atë llogari nuk kam para të mjaftueshme.
+          - (Unë) nuk kam (mjaft|mjaftueshëm) lekë në atë llogari.
       - id: s9qa6tpa
         sq: Këto dy fatura do{will} t'i paguaj veç.
         en: I will pay these two bills separately.
         also:
           - (Unë) do (t'i|të) paguaj (veç këto dy fatura|këto dy fatura veç|këto dy fatura veçmas|këto dy fatura veç e veç).
+          - Këto dy fatura do t'i paguaj (veçmas|veç e veç).
       - id: sf5nvig6
         sq: Veç kësaj, zyra mbyllet në orën dy.
         en: Apart from this, the office closes at two o'clock.
         also:
           - (Veç|Përveç) kësaj, zyra mbyllet në (orën) dy.
         gap: kësaj / kjo / këtë
+      - id: s3pydcmi
+        sq: A është e mundur të{to} ktheheni nesër?
+        en: Is it possible for you to come back tomorrow? (polite)
+        also:
+          - (A) (është e mundur|keni mundësi|ka mundësi) (që) të (ktheheni|vini përsëri|vini prapë) nesër?
+          - (A) është e mundur (që ju|për ju) të ktheheni nesër?
 story:
   title: This paper, that paper
   scene: Ema needs a residence permit, and has brought Goni for support. The teacher plays the clerk.
@@ -379,7 +422,7 @@ forms:
   këta: { këtýre: "these (of, to, from)" }
   ndërtesë: { ndërtése: "building (of, to, behind)" }
   zyrë: { zýre: "office (of, to, from)" }
-  kthej: { kthen: you give back; he/she/it gives back }
+  kthej: { kthen: you give back; he/she/it gives back, kthéjë: he/she gives back (after të) }
   kod: { kódin: the code (object) }
   kartë: { kárte: "card (of, to, from)" }
   peshoj: { peshón: you weigh; he/she/it weighs }
@@ -406,6 +449,13 @@ forms:
   ekzistoj: { ekzistón: you exist; he/she/it exists }
   hap: { hap: I open; you open; he/she/it opens }
   lëviz: { lëvíz: I move; you move; he/she/it moves }
+  borxh: { bórxhin: the debt (object) }
+  javë: { jávësh: "weeks (after pas, para or prej)" }
+  gjë: { gjë́rave: of or to the things }
+  njëri: { një́rin: one of them (masculine object) }
+  leje: { léjen: the permit; the permission (object) }
+  kthehem: { kthéheni: you come back (polite or plural) }
+  jap: { jépini: give him/her! (polite or plural) }
 glosses:
   - { id: wlokfogw, sq: atësí, en: father's name (on a form), pos: noun, gender: f, def: atësía }
   - { id: wl6m7tv7, sq: me véte, en: with me; with you; with oneself, pos: phrase }

@@ -33,6 +33,7 @@ lessons:
         en: It's a somewhat strange feeling.
         also:
           - (Kjo) është (një) ndjenjë (disi|pak|paksa) e çuditshme.
+          - (Kjo) është (një) ndjesi (disi|pak|paksa) e çuditshme.
       - id: sndtijvh
         sq: Nuk jam aspak i mërzitur me ty.
         en: I'm not at all upset with you.
@@ -57,6 +58,11 @@ lessons:
         also:
           - Me lot në sy, gjyshja buzëqeshi.
           - Gjyshja buzëqeshi me lot ndër sy.
+      - id: sax4ceax
+        sq: Më fal, nuk më{me} shkoi aspak mendja.
+        en: Sorry, it didn't cross my mind at all.
+        also:
+          - (Më fal|Më falni|Më vjen keq), nuk më (shkoi|vajti) ((aspak|fare) (mendja|në mendje|ndër mend)|(mendja|në mendje|ndër mend) (aspak|fare)).
   - id: lvklmfmd
     title: A true friend
     words:
@@ -73,6 +79,7 @@ lessons:
         also:
           - (Kushdo|Secili|Çdo njeri|Gjithkush|Çdokush) ka nevojë për një (mik|shok).
           - Të gjithë kanë nevojë për një (mik|shok).
+          - (Secilit i|Çdokujt i|Kujtdo i|Të gjithëve u) duhet një (mik|shok).
       - id: ssvfyy7x
         sq: Ai nuk ka besim tek askush.
         en: He has no trust in anyone.
@@ -92,23 +99,33 @@ lessons:
         also:
           - Miqësinë tonë nuk e (prish|shkatërron) asgjë.
           - Asgjë nuk (e) (prish|shkatërron) miqësinë tonë.
+          - Asgjë nuk (na e prish miqësinë|na e prish shoqërinë|e prish shoqërinë tonë).
         gap: Asgjë / Askush / Diçka
       - id: szprk1or
         sq: Kushdo mund të{to} bëjë një gabim.
         en: Anyone can make a mistake.
         also:
           - (Kushdo|Çdokush|Çdo njeri|Secili) mund të (bëjë një gabim|bëjë gabim|gabojë).
+          - Gjithkush mund të (bëjë një gabim|bëjë gabim|gabojë).
       - id: shqpgjvz
         sq: Dua të{to} jesh i sinqertë me mua.
         en: I want you to be honest with me.
         also:
           - (Unë) dua (që) (ti) të jesh (i|e) sinqertë me mua.
           - (Unë) dua (që) (ju) të jeni (i|e|të) sinqertë me mua.
+          - (Unë) dua (që) (ti) të jesh (i ndershëm|e ndershme) me mua.
       - id: sq7llzl3
         sq: Miqtë e mi më{me} kanë mbështetur në çdo gjë.
         en: My friends have supported me in everything.
         also:
           - (Miqtë|Shokët) (e mi) më (kanë mbështetur|mbështetën) (në|për) (çdo gjë|gjithçka).
+          - (Shoqet|Miket) (e mia) më (kanë mbështetur|mbështetën) (në|për) (çdo gjë|gjithçka).
+      - id: stqjcous
+        sq: Mos ia trego sekretet e tua kujtdo.
+        en: Don't tell your secrets to just anyone.
+        also:
+          - Mos ia (trego|thuaj) (sekretet (e tua) (kujtdo|çdokujt)|(kujtdo|çdokujt) sekretet (e tua)).
+          - Mos ia (tregoni|thoni) (sekretet (tuaja) (kujtdo|çdokujt)|(kujtdo|çdokujt) sekretet (tuaja)).
   - id: l30b7sot
     title: Far from home
     words:
@@ -124,6 +141,7 @@ lessons:
         en: Why do you look so sad? (to a woman)
         also:
           - (Pse|Përse) (më) (dukesh|dukeni) (kaq|aq) e (trishtuar|mërzitur)?
+          - (Pse|Përse) (më) (dukesh|dukeni) (kaq|aq) e trishtë?
       - id: sz3nkeeb
         sq: Më{me} ka marrë{marr} malli për ty.
         en: I miss you.
@@ -145,6 +163,7 @@ lessons:
         also:
           - Mos (u bëj merak|u bëni merak|ki merak|u shqetëso|u shqetësoni), nuk (ka ndodhur|ndodhi) (asgjë|gjë).
           - Mos (u bëj merak|u shqetëso), asgjë nuk ka ndodhur.
+          - Mos (ki merak|kini merak|u bëni merak|u shqetësoni), (asgjë nuk ka ndodhur|nuk ka ndodhur asgjë).
         gap: asgjë / diçka / gjithçka
       - id: sepnleph
         sq: Ti je njeriu i vetëm që më{me} kupton.
@@ -163,6 +182,11 @@ lessons:
         also:
           - (Nëna|Mami|Mamaja) (ka|bëhet) (gjithmonë|gjithnjë) merak për ne.
           - (Nëna|Mami|Mamaja) (shqetësohet gjithmonë|gjithmonë shqetësohet|gjithmonë ka merak|gjithmonë bëhet merak) për ne.
+      - id: sltv9d7v
+        sq: Mos ki merak, këto gjëra ndodhin kudo.
+        en: Don't worry, these things happen everywhere.
+        also:
+          - Mos (ki merak|kini merak|u bëj merak|u bëni merak|u shqetëso|u shqetësoni), këto gjëra ndodhin (kudo|gjithandej|ngado).
   - id: lp3fsht6
     title: Falling out
     words:
@@ -186,6 +210,7 @@ lessons:
         also:
           - Gjyshi nuk (zemërohet|nxehet|inatoset) (kurrë|asnjëherë) me (askënd|njeri|asnjeri).
           - Gjyshi kurrë nuk zemërohet me (askënd|njeri).
+          - Gjyshi (kurrë|asnjëherë) nuk (zemërohet|nxehet|inatoset) me (askënd|njeri|asnjeri).
         gap: askënd / askush / askujt
       - id: s448iff2
         sq: Nuk jam aspak xheloze, vetëm po{ing} pyes.
@@ -205,6 +230,7 @@ lessons:
         also:
           - Pa kafe, Goni (bëhet nervoz|nervozohet) për (çdo gjë|gjithçka).
           - Goni bëhet nervoz për (çdo gjë|gjithçka) pa kafe.
+          - Pa kafe, Goni (nevrikoset|acarohet) për (çdo gjë|gjithçka).
         gap: çdo / asnjë / ndonjë
       - id: s2z8kwo8
         sq: Askush nuk mendon se je budalla.
@@ -216,6 +242,11 @@ lessons:
         en: She got angry and didn't say a single word.
         also:
           - (Ajo) u (zemërua|inatos|nxeh) (dhe|e) nuk tha (asnjë|as edhe një) fjalë.
+      - id: sry1xmlu
+        sq: Nuk po{ing} tallem, por po{ing} sillesh si budalla.
+        en: I'm not teasing, but you are behaving like a fool.
+        also:
+          - (Unë) nuk po tallem, (por|ama) (ti) po sillesh si (një) (budalla|budallaqe).
   - id: lnlrrwws
     title: Making up
     words:
@@ -250,6 +281,7 @@ lessons:
         also:
           - Çfarëdo (që) të bësh, (nëna|mamaja) (jote) të fal.
           - Çfarëdo (që) të bëni, (nëna|mamaja) (juaj) ju fal.
+          - Çfarëdo (që) të bësh, jot ëmë të fal.
         gap: Çfarëdo / Kushdo / Kudo
       - id: srcitsip
         sq: Zihemi çdo mëngjes dhe pajtohemi çdo mbrëmje.
@@ -262,12 +294,20 @@ lessons:
         also:
           - (Unë) ndihem (fajtor|fajtore|në faj), (a) do (të) më (falësh|falni)?
           - Ndihem (fajtor|fajtore), (a) më (fal|falni)?
+          - (Unë) ndihem në faj, (a) më (fal|falni)?
       - id: scld2olh
         sq: U pajtuan pa{pa} i{him} thënë asgjë askujt.
         en: They made up without saying anything to anyone.
         also:
           - (Ata|Ato) u pajtuan pa i thënë (asgjë|gjë) askujt.
           - U pajtuan pa i thënë (askujt asgjë|askujt gjë|gjë askujt|gjë njeriu).
+          - (Ata|Ato) u pajtuan pa i thënë (askujt asgjë|askujt gjë|gjë njeriu).
+      - id: sfqjwna8
+        sq: Pas asaj gënjeshtre, miqtë nuk më{me} besojnë më{more}.
+        en: After that lie, my friends don't believe me any more.
+        also:
+          - (Pas|Mbas) asaj gënjeshtre, ((miqtë|shokët) (e mi)|shoqet (e mia)) nuk më besojnë më.
+          - ((Miqtë|Shokët) (e mi)|Shoqet (e mia)) nuk më besojnë më (pas|mbas) asaj gënjeshtre.
   - id: l454ewzo
     title: Whenever you need me
     words:
@@ -290,6 +330,7 @@ lessons:
         also:
           - (Më telefono|Më merr|Më merr në telefon|Telefonomë) (kurdo që|kurdo|kur|sa herë) të duash.
           - Më (telefononi|merrni në telefon) (kurdo që|kurdo|kur) të doni.
+          - Më (telefononi|merrni në telefon) sa herë (që) të doni.
         gap: kurdo / kushdo / kudo
       - id: slgfsnf3
         sq: A ka pyetur ndokush për mua?
@@ -303,12 +344,14 @@ lessons:
         also:
           - (Askush|Asnjeri) nuk është i mençur në dashuri.
           - Në dashuri (asnjeri nuk është|nuk është askush) i mençur.
+          - Në dashuri (askush|asnjeri) nuk është i urtë.
       - id: s3up78d8
         sq: Ta them, ama mos ia thuaj askujt.
         en: I'll tell you, but don't tell anyone.
         also:
           - (Do|Po) ta (them|tregoj), (ama|por|po) mos (ia|i) (thuaj|trego) (askujt|njeriu).
           - Jua them, (ama|por) mos (ia|i) thoni askujt.
+          - (Do të ta|Do të të|Ta|Të) (them|tregoj), (ama|por|po) mos (ia|i) (thuaj|trego) (askujt|njeriu).
         gap: askujt / askush / askënd
       - id: s5p60yze
         sq: Drita{name} gatuan çdo gjë me dashuri.
@@ -321,6 +364,12 @@ lessons:
         en: I have a wise friend who gives me advice. (a woman)
         also:
           - (Unë) kam një (mike|shoqe|mikeshë) të (mençur|zgjuar) (që|e cila) më (jep këshilla|këshillon).
+      - id: smnbith0
+        sq: Dashurinë nuk e{it} blen dot askush.
+        en: Nobody can buy love.
+        also:
+          - (Askush|Asnjeri) nuk (e blen dot|mund ta blejë|mund të blejë) dashurinë.
+          - Dashurinë nuk (e blen dot|mund ta blejë) (askush|njeri|asnjeri).
 story:
   title: Nobody has time
   scene: Leo is homesick. At the café, his friends are behaving oddly.
@@ -391,6 +440,12 @@ forms:
   heq: { hóqi: he/she took off }
   bëhem: { u bëj: become; get (after mos) }
   prish: { prish: I spoil; you spoil; he/she/it spoils }
+  sekret: { sekrétet: the secrets }
+  kushdo: { kujtdó: to anyone; anyone's }
+  sillem: { síllesh: you behave }
+  gënjeshtër: { gënjéshtre: "lie (of, to, after)" }
+  besoj: { besójnë: they believe }
+  dashuri: { dashurínë: love (object) }
 glosses:
   - { id: wak11y9v, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
   - { id: wncqzqbl, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }

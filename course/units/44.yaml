@@ -27,6 +27,7 @@ lessons:
         also:
           - (Tashmë stadiumi është|Stadiumi tashmë është) plot.
           - Stadiumi (është plot|është mbushur|u mbush) tashmë.
+          - (Stadiumi është tashmë|Stadiumi tashmë është|Tashmë stadiumi është) i mbushur (plot).
         gap: tashmë / ende / rrallë
       - id: szbs2kzp
         sq: Lojtarët nuk kanë dalë ende.
@@ -44,6 +45,8 @@ lessons:
           - Me (cilën skuadër|cilin ekip) jeni?
           - (Ti) me (cilën skuadër|cilin ekip) je?
           - (Cilën skuadër|Cilin ekip) (mbështet|mbështetni)?
+          - Për (cilën skuadër|cilin ekip) (bën|bëni) tifo?
+          - Me (cilën skuadër|cilin ekip) jeni (tifoz|tifoze|tifozë)?
       - id: sf797qn7
         sq: Jam tifoz i{of} kësaj skuadre prej dhjetë vjetësh.
         en: I have been a fan of this team for ten years.
@@ -61,6 +64,12 @@ lessons:
         en: I've just seen a famous player at the stadium.
         also:
           - (Unë) sapo (pashë|kam parë) një (lojtar|futbollist) të (famshëm|njohur) (te stadiumi|në stadium).
+      - id: sf9tlqa8
+        sq: Sapo dalin lojtarët, tifozët fillojnë të{to} këndojnë.
+        en: As soon as the players come out, the fans start to sing.
+        also:
+          - (Sapo|Posa) (dalin lojtarët|lojtarët dalin), tifozët (fillojnë|nisin) të këndojnë.
+          - Tifozët (fillojnë|nisin) të këndojnë (sapo|posa) (dalin lojtarët|lojtarët dalin).
   - id: l71dju5h
     title: Goal!
     words:
@@ -96,6 +105,7 @@ lessons:
         also:
           - (Ne) sapo (shënuam|bëmë gol|shënuam gol) (dhe|e) (ti) nuk e pe!
           - (Ne) sapo (shënuam|bëmë gol) (dhe|e) (ju) nuk e patë!
+          - (Ne) sapo kemi (shënuar|shënuar gol|bërë gol) (dhe|e) ((ti) nuk e pe|(ju) nuk e patë)!
         gap: Sapo / Ende / Rrallë
       - id: srpky4m4
         sq: Nuk e{it} di saktësisht kur fillon.
@@ -107,11 +117,18 @@ lessons:
         en: He shot hard, but the goalkeeper stopped the ball.
         also:
           - (Ai) (gjuajti|goditi) fort, (por|po) portieri (e) (priti|ndaloi|kapi) topin.
+          - (Ai) (gjuajti|goditi) fort, (por|po) portieri (e) ndali topin.
       - id: sc67at46
         sq: Sapo dola nga dhoma, ata bënë gol.
         en: As soon as I left the room, they scored a goal.
         also:
           - Sapo dola (unë) nga dhoma, (ata) (bënë|shënuan) (një) gol.
+          - (Sa|Posa) dola (unë) nga dhoma, (ata) (bënë|shënuan) (një) gol.
+      - id: sqrrylt7
+        sq: Ai shënoi me një goditje të fortë.
+        en: He scored with a powerful shot.
+        also:
+          - (Ai) (shënoi|shënoi gol|bëri gol) me një (goditje|gjuajtje) të (fortë|fuqishme).
   - id: lsvfj92o
     title: "What's the score?"
     words:
@@ -134,6 +151,7 @@ lessons:
         en: It's still a draw, one all.
         also:
           - (Është akoma|Ende është|Akoma është|Janë ende|Jemi ende) barazim, një me një.
+          - (Ende|Akoma) barazim, një me një.
         gap: ende / sapo / kurrë
       - id: sqacnkml
         sq: Nuk kemi fituar që nga shtatori.
@@ -141,6 +159,7 @@ lessons:
         also:
           - (Ne) nuk kemi fituar (që nga shtatori|që në shtator|prej shtatorit|që prej shtatorit).
           - Që nga shtatori nuk kemi fituar.
+          - (Ne) nuk fitojmë (që nga shtatori|që në shtator|prej shtatorit|që prej shtatorit).
         gap: shtatori / shtatorin / shtatorit
       - id: sym458aa
         sq: Kanë mbetur vetëm tridhjetë sekonda.
@@ -165,6 +184,13 @@ lessons:
         also:
           - Goni (po) i bërtet (gjyqtarit|arbitrit) (që) prej një ore.
           - Goni ka një orë (që i bërtet|që po i bërtet|duke i bërtitur) (gjyqtarit|arbitrit).
+          - Ka një orë që Goni (po) i bërtet (gjyqtarit|arbitrit).
+      - id: sr2d3z9z
+        sq: Me këtë rezultat jemi të parët në grup.
+        en: With this result we are first in the group.
+        also:
+          - Me këtë rezultat (ne) (jemi|dalim) (të parët|të parat) në grup.
+          - (Ne) jemi (të parët|të parat) në grup me këtë rezultat.
   - id: lerqt4j4
     title: In training
     words:
@@ -180,6 +206,7 @@ lessons:
         en: Come on, lads, a little more!
         also:
           - (Forca|Hajde|Hajdeni), (djema|çuna), edhe pak!
+          - (Forca|Hajde|Hajdeni), djem, edhe pak!
       - id: s2ob6eut
         sq: Stërvitem me këtë trajner prej dy muajsh.
         en: I have been training with this coach for two months.
@@ -194,6 +221,7 @@ lessons:
         also:
           - Trajneri (e) (shikon|sheh) (vazhdimisht orën|orën vazhdimisht).
           - Trajneri vazhdimisht (shikon|sheh) orën.
+          - Trajneri (vazhdimisht shikon|vazhdimisht sheh|shikon vazhdimisht|sheh vazhdimisht) orën e (tij|vet).
       - id: snfjgdzx
         sq: Nuk kam më{more} fuqi për të vrapuar.
         en: I have no strength left to run.
@@ -219,6 +247,12 @@ lessons:
         en: The captain struck the ball with force.
         also:
           - Kapiteni (e) (goditi|gjuajti) (topin me forcë|me forcë topin|fort topin|topin fort).
+          - Kapiteni i ra (topit me forcë|me forcë topit|fort topit|topit fort).
+      - id: ss2ypgl4
+        sq: Trajneri ende nuk më{me} lejon të{to} luaj.
+        en: The coach still doesn't let me play.
+        also:
+          - (Trajneri|Trajnerja) ((ende|akoma) nuk më (lejon|lë)|nuk më (lejon|lë) (ende|akoma)) të luaj.
   - id: llx3fq6k
     title: Never give up
     words:
@@ -235,6 +269,7 @@ lessons:
         also:
           - Mos u dorëzoni, (ka akoma|ende ka|akoma ka) kohë!
           - Mos u dorëzoni, ka kohë (ende|akoma)!
+          - Mos hiqni dorë, (ka ende|ka akoma|ende ka|akoma ka) kohë!
         gap: ende / sapo / kurrë
       - id: s2pq4axj
         sq: Luftuam deri në sekondën e fundit.
@@ -254,6 +289,7 @@ lessons:
         also:
           - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (ende|akoma) (po) fle.
           - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (fle ende|fle akoma|është ende në gjumë).
+          - Sulmi (po) luan mirë, (kurse|ndërsa) mbrojtja (po fle ende|po fle akoma|është akoma në gjumë).
         gap: mirë / mira / miri
       - id: sku029go
         sq: Portieri mbeti krejt vetëm.
@@ -271,6 +307,12 @@ lessons:
         en: This team fights hard and doesn't give up easily.
         also:
           - (Kjo skuadër|Ky ekip) lufton (fort|shumë) (dhe|e) nuk dorëzohet (lehtë|kollaj|lehtësisht).
+      - id: sx5kw7hw
+        sq: Ata sulmojnë vazhdimisht, por ne luftojmë deri në fund.
+        en: They attack constantly, but we fight to the end.
+        also:
+          - (Ata|Ato) (sulmojnë vazhdimisht|vazhdimisht sulmojnë|sulmojnë pa pushim), (por|po) (ne) luftojmë deri në fund.
+          - Sulmojnë vazhdimisht, (por|po) (ne) luftojmë deri në fund.
   - id: llckronx
     title: Champions
     words:
@@ -311,12 +353,14 @@ lessons:
         also:
           - (Që nga ajo humbje|Që prej asaj humbjeje), Goni nuk (flet|ka folur) (më) për futboll.
           - Goni nuk (flet|ka folur) (më) për (futboll|futbollin) që nga ajo humbje.
+          - (Që nga ajo humbje|Që prej asaj humbjeje), Goni nuk (flet|ka folur) (më) për futbollin.
       - id: s5um59u3
         sq: E{it} meritojmë absolutisht këtë fitore.
         en: We absolutely deserve this victory.
         also:
           - (Ne) (e meritojmë absolutisht|absolutisht e meritojmë) këtë fitore.
           - Këtë fitore e meritojmë absolutisht.
+          - (E meritojmë plotësisht këtë fitore|Këtë fitore e meritojmë plotësisht).
       - id: sxnbunml
         sq: E{it} presim këtë ditë prej vitesh.
         en: We have been waiting for this day for years.
@@ -324,7 +368,14 @@ lessons:
           - (Ne) (po) (e) presim këtë ditë prej vitesh.
           - Prej vitesh (po) (e) presim këtë ditë.
           - (Kemi|Ka) vite që (e) presim këtë ditë.
+          - (Ne) e kemi pritur këtë ditë (prej vitesh|për vite me radhë).
         gap: vitesh / vite / vitet
+      - id: sonve879
+        sq: Po të fitosh sot, bëhesh kampion.
+        en: If you win today, you become champion.
+        also:
+          - (Po të fitosh|Nëse fiton|Po fitove) sot, (ti) (do të) bëhesh (kampion|kampione).
+          - (Po të|Nëse) fitoni sot, (do të) bëheni (kampion|kampione|kampionë).
 story:
   title: The lucky seat
   scene: Albania are two goals down, and everyone is watching at Goni's. Arben comes back in from taking a call.
@@ -371,7 +422,7 @@ story:
 forms:
   orë: { órën: "the watch; the time (object)", óre: "hour (after para, pas or prej)" }
   prej: { prej: "for; since (of time)" }
-  vrapoj: { vrapón: you run; he/she runs }
+  vrapoj: { vrapón: you run; he/she runs, vrapóni: run! (polite or plural); you run }
   gjuaj: { gjúan: you shoot; he/she shoots, gjúajti: he/she shot, gjúaj: I shoot; shoot! }
   muaj: { múajsh: "months (after prej, pas or para)" }
   kush: { kë: whom }
@@ -387,7 +438,7 @@ forms:
   djalë: { djéma: lads; boys }
   stërvitem: { stërvíten: they train }
   dorëzohem: { u dorëzóni: give up (after mos; polite or plural), dorëzóhet: he/she/it gives up }
-  luftoj: { luftúam: we fought, luftón: you fight; he/she/it fights }
+  luftoj: { luftúam: we fought, luftón: you fight; he/she/it fights, luftójmë: we fight, luftóni: fight! (polite or plural); you fight }
   sekondë: { sekóndën: the second (object) }
   trajner: { trajnérin: the coach (object) }
   mbetem: { mbéti: he/she/it was left }
@@ -400,7 +451,14 @@ forms:
   ngre: { ngríni: you lift (polite or plural) }
   pres: { príti: he/she stopped (a ball); he/she waited }
   forcë: { fórca: come on!; the strength }
+  këndoj: { këndójnë: they sing }
+  i parë: { të párët: the first ones }
+  lejoj: { lejón: you let; he/she lets }
+  sulmoj: { sulmójnë: they attack }
+  fitoj: { fitósh: you win; you earn (after të) }
+  filloj: { fillúan: they began }
 glosses:
   - { id: wwv2z912, sq: léhtë, en: easily; lightly, pos: adverb }
   - { id: ww9u8tg1, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }
+  - { id: wy3p4xcf, sq: godítje, en: shot; blow, pos: noun, gender: f, def: godítja, pl: godítje }
 names: [ Italínë ]

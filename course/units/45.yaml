@@ -57,6 +57,11 @@ lessons:
         also:
           - Tani (ne) (ndodhemi|jemi) në autostradë, (pranë|afër) Kukësit.
           - (Ne) (ndodhemi|jemi) tani në autostradë, (pranë|afër) Kukësit.
+      - id: sliy146v
+        sq: Sapo e{it} kalova kufirin, jam në një shtet tjetër.
+        en: I have just crossed the border, I'm in another country.
+        also:
+          - (Unë) sapo (e) (kalova|kam kaluar) kufirin, (jam|ndodhem) në një ((shtet|vend) tjetër|tjetër (shtet|vend)).
   - id: lz9t3dq5
     title: "Qysh je?"
     words:
@@ -98,6 +103,7 @@ lessons:
         also:
           - (Ti) qysh (e ke emrin|quhesh)?
           - Qysh (e keni emrin|quheni)?
+          - Qysh (të|ju) quajnë?
         gap: Qysh / Tash / Tung
       - id: scwf1sbi
         sq: Tash po{ing} shkoj te shpia, tung!
@@ -110,6 +116,12 @@ lessons:
         en: What's new in Prishtina? (as in Kosovo)
         also:
           - Në Prishtinë çka ka të re?
+      - id: s49nuuot
+        sq: A po{ing} hamë diç tash?
+        en: Shall we eat something now? (as in Kosovo)
+        also:
+          - (A) (po) hamë (diç|diçka) tash?
+          - Tash a po hamë (diç|diçka)?
   - id: lyct5hfb
     title: A different accent
     words:
@@ -126,12 +138,14 @@ lessons:
         also:
           - (Mua) më pëlqen (shumë|vërtet) theksi i Prizrenit.
           - Theksi i Prizrenit më pëlqen shumë.
+          - Theksi i Prizrenit më pëlqen vërtet.
         gap: Prizrenit / Prizreni / Prizrenin
       - id: sl52ew1u
         sq: Hajde, bre, po{ing} na presin!
         en: Come on, mate, they're waiting for us!
         also:
           - (Hajde|Eja), (bre|mor|ore), (ata) (po na presin|janë duke na pritur)!
+          - (Hajde|Eja), (more|shok|o shok), (ata) (po na presin|janë duke na pritur)!
       - id: sfi8ig28
         sq: Gjuha shqipe ka dy dialekte kryesore.
         en: The Albanian language has two main dialects.
@@ -143,6 +157,7 @@ lessons:
         also:
           - (Domethënë|Pra), (je|ti je|jeni|ju jeni) nga Peja?
           - (Pra) (kjo) do të thotë (se|që) (ti) je nga Peja?
+          - (Pra) domethënë (se) (je|ti je|jeni|ju jeni) nga Peja?
         gap: Peja / Pejën / Pejës
       - id: sjvczbpi
         sq: Të{you} dallova menjëherë nga theksi.
@@ -150,6 +165,7 @@ lessons:
         also:
           - (Unë) (të|ju) (dallova|njoha) (menjëherë nga theksi|nga theksi menjëherë).
           - Nga theksi (të|ju) (dallova|njoha) menjëherë.
+          - (Unë) (të (dallova|njoha) menjëherë nga theksi yt|ju (dallova|njoha) menjëherë nga theksi juaj).
       - id: s6j687zc
         sq: Mbase nuk e{it} kupton dialektin tonë.
         en: Maybe he doesn't understand our dialect.
@@ -162,6 +178,11 @@ lessons:
         also:
           - (Unë) (ende|akoma) nuk (i dalloj dot|mund t'i dalloj|i dalloj) dialektet.
           - Nuk i dalloj dot (ende|akoma) dialektet.
+      - id: s67frmdc
+        sq: Disa fjalë ndryshojnë sipas dialektit.
+        en: Some words change according to the dialect.
+        also:
+          - (Disa|Ca) fjalë ndryshojnë (sipas|në varësi të) dialektit.
   - id: l89vdtmy
     title: Old Prizren
     words:
@@ -177,6 +198,7 @@ lessons:
         en: Prizren's castle is on a hill.
         also:
           - Kalaja e Prizrenit (është|ndodhet) (mbi|në) (një) kodër.
+          - Kështjella e Prizrenit (është|ndodhet) (mbi|në) (një) kodër.
       - id: s6b07jhp
         sq: Çarshia ndodhet përtej urës.
         en: The old bazaar is across the bridge.
@@ -188,6 +210,7 @@ lessons:
         en: Whoever drinks water at this fountain returns to Prizren.
         also:
           - (Kush|Kushdo që|Ai që) pi ujë (te ky|në këtë|nga ky) krua, kthehet në Prizren.
+          - (Kush|Kushdo që|Ai që) pi ujë (te ky shatërvan|në këtë shatërvan|nga ky shatërvan|te kjo çezmë|në këtë çezmë|nga kjo çezmë), kthehet në Prizren.
         gap: Prizren / Prizreni / Prizrenit
       - id: s72tnw7t
         sq: Me këto këpucë nuk eci dot në kalldrëm.
@@ -195,6 +218,7 @@ lessons:
         also:
           - Me këto këpucë nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm.
           - (Unë) nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm me këto këpucë.
+          - Me këto këpucë nuk (ec dot|mund të ec) (në|mbi|nëpër) kalldrëm.
       - id: s6baoc6d
         sq: Rruga për në Kosovë kalon përmes një tuneli.
         en: The road to Kosovo goes through a tunnel.
@@ -206,6 +230,7 @@ lessons:
         also:
           - (Unë) (e) (bleva|kam blerë) këtë unazë në çarshinë (e|e vjetër të) Gjakovës.
           - Këtë unazë e (bleva|kam blerë) në çarshinë (e|e vjetër të) Gjakovës.
+          - (E bleva këtë unazë|E kam blerë këtë unazë|Këtë unazë e bleva|Këtë unazë e kam blerë) në pazarin e vjetër të Gjakovës.
         gap: Gjakovës / Gjakova / Gjakovën
       - id: s6l9oiza
         sq: Përtej atyre kodrave fillon Shqipëria.
@@ -213,6 +238,12 @@ lessons:
         also:
           - Shqipëria (fillon|nis) (përtej|matanë|pas) atyre kodrave.
           - (Përtej|Matanë|Pas) atyre kodrave (fillon|nis) Shqipëria.
+      - id: sp8mar32
+        sq: Në çarshi nuk e{it} dëgjon zhurmën e{of} makinave.
+        en: In the old bazaar you don't hear the noise of the cars.
+        also:
+          - Në (çarshi|çarshinë e vjetër|pazarin e vjetër) nuk ((e) (dëgjon|dëgjoni) zhurmën|dëgjohet zhurma) e makinave.
+          - Nuk (e) (dëgjon|dëgjoni) zhurmën e makinave në (çarshi|çarshinë e vjetër|pazarin e vjetër).
   - id: lzgbpmmr
     title: Asking the neighbours
     words:
@@ -234,6 +265,7 @@ lessons:
         also:
           - Ku (të çon|ju çon|të nxjerr|del) kjo rrugicë?
           - Kjo rrugicë ku (të çon|të nxjerr|del)?
+          - Ku (të çon|ju çon|të nxjerr|del) ky sokak?
       - id: syhib0jj
         sq: Shumë banorë të{of} Prizrenit flasin tri gjuhë.
         en: Many residents of Prizren speak three languages.
@@ -245,6 +277,7 @@ lessons:
         en: The yard is at the back, come with me. (plural)
         also:
           - Oborri (është|ndodhet) (nga) (mbrapa|prapa), (ejani|hajdeni) me mua.
+          - Oborri (është|ndodhet) nga pas, (ejani|hajdeni) me mua.
       - id: slfkc69h
         sq: Kemi një orë që vijmë rrotull.
         en: We've been going round and round for an hour.
@@ -264,7 +297,13 @@ lessons:
         en: The residents of the lane remember Grandma.
         also:
           - Banorët e rrugicës (e) (mbajnë mend|kujtojnë) gjyshen.
+          - Banorët e sokakut (e) (mbajnë mend|kujtojnë) gjyshen.
         gap: rrugicës / rrugica / rrugicën
+      - id: socjkao0
+        sq: Porta është e rëndë, tërhiqe fort.
+        en: The gate is heavy, pull it hard.
+        also:
+          - (Porta|Dera) është e rëndë, (tërhiqe|tërhiqeni) (fort|me forcë).
   - id: l6q1v8s8
     title: Grandma's house
     words:
@@ -316,6 +355,12 @@ lessons:
         also:
           - (Unë) (e) vizitova Kosovën (për të gjetur|për t'i gjetur|që të gjej|që të gjeja) rrënjët e mia.
         gap: Kosovën / Kosova / Kosovës
+      - id: sy2e6t5t
+        sq: Gjyshja mendonte çdo ditë për vendlindjen.
+        en: Grandma thought about her birthplace every day.
+        also:
+          - (Gjyshja mendonte çdo ditë|Gjyshja çdo ditë mendonte|Çdo ditë gjyshja mendonte) për (vendlindjen|vendlindjen e saj|vendlindjen e vet).
+          - Gjyshja mendonte për (vendlindjen|vendlindjen e saj|vendlindjen e vet) çdo ditë.
 story:
   title: The gate with the bird
   scene: Leo and Vlora are in the old lanes of Prizren, with the photo and the key. The teacher plays an elderly neighbour.
@@ -366,7 +411,7 @@ forms:
   ndodhem: { ndódhet: it is situated, ndódhemi: we are; we find ourselves }
   kufi: { kufírit: "the border (of, to, near)", kufírin: the border (object) }
   pyes: { pýetën: they asked }
-  dialekt: { dialéktin: the dialect (object), dialéktet: the dialects }
+  dialekt: { dialéktin: the dialect (object), dialéktet: the dialects, dialéktit: "the dialect (of, to, according to)" }
   urë: { úrës: "the bridge (of, to, across)" }
   çarshi: { çarshínë: the old bazaar (object) }
   kodër: { kódrave: "the hills (of, to, beyond)" }
@@ -390,7 +435,13 @@ forms:
   im: { tim: "my (masculine; object, to or of)" }
   tunel: { tunéli: the tunnel; a tunnel (after përmes një) }
   shkoj: { shku: gone; go (after me; Kosovo) }
+  ndryshoj: { ndryshójnë: they change; they differ }
+  makinë: { makínave: of or to the cars }
+  tërheq: { tërhíqe: pull it! }
+  mendoj: { mendónte: he/she used to think; he/she was thinking }
+  vendlindje: { vendlíndjen: the birthplace (object) }
 glosses:
   - { id: w9sqa3o7, sq: lyp, en: I look for; I ask for (Kosovo), pos: verb }
   - { id: wv44t5wy, sq: kóvë, en: bucket, pos: noun, gender: f, def: kóva, pl: kóva }
+  - { id: wjk34mag, sq: diç, en: something (Kosovo), pos: pronoun }
 names: [ Prishtínën, Prishtínës, Prizrénin, Prizrénit, Tiránën, Kúkësit, Gjakóva, Gjakóvës, Péja, Kosóvën, Hasánit ]

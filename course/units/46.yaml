@@ -40,6 +40,7 @@ lessons:
         en: Hold the steering wheel with both hands.
         also:
           - (Mbaj|Mbaje|Mbani|Mbajeni) timonin me të (dyja|dy) duart.
+          - (Mbaj|Mbaje|Mbani|Mbajeni) timonin me dy duar.
       - id: styubhjm
         sq: Natën duhet të{to} jesh më{more} i kujdesshëm.
         en: At night you should be more careful.
@@ -47,6 +48,8 @@ lessons:
           - Natën (ti) duhet të jesh më (i kujdesshëm|e kujdesshme).
           - (Ti) duhet të jesh më (i kujdesshëm|e kujdesshme) natën.
           - Natën duhet të jeni më (të kujdesshëm|i kujdesshëm|e kujdesshme).
+          - Natën duhet të (kesh|keni|bësh|bëni) më shumë kujdes.
+          - Duhet të (kesh|keni|bësh|bëni) më shumë kujdes natën.
         gap: jesh / je / jetë
       - id: slmokmj6
         sq: Kush do ta ngasë makinën sot?
@@ -60,6 +63,12 @@ lessons:
         en: Ema got her licence, but she can't park.
         also:
           - Ema (e) (mori|ka marrë) patentën, (por|po) (ajo) nuk (parkon dot|mund të parkojë|di të parkojë).
+      - id: s77bpp82
+        sq: Nuk të{you} lejoj ta ngasësh makinën time.
+        en: I won't let you drive my car.
+        also:
+          - (Unë) nuk (do të) të (lejoj|lë) ((ta|të) ngasësh makinën time|t'i japësh makinës sime).
+          - (Unë) nuk (ju|do t'ju) (lejoj|lë) ((ta|të) ngisni makinën time|t'i jepni makinës sime).
   - id: l9ebipjc
     title: "Is it allowed?"
     words:
@@ -85,6 +94,8 @@ lessons:
           - Në autobus (ndalohet|është i ndaluar) duhani.
           - Duhani (ndalohet|është i ndaluar) në autobus.
           - Ndalohet (pirja e duhanit|të pish duhan) në autobus.
+          - Në autobus (ndalohet|është e ndaluar) (pirja e duhanit|të pish duhan).
+          - (Është e ndaluar të pish duhan|Është e ndaluar pirja e duhanit|Pirja e duhanit është e ndaluar|Pirja e duhanit ndalohet) në autobus.
         gap: Ndalohet / Lejohet / Ndalohen
       - id: ssibua1p
         sq: Mora një gjobë për shpejtësi.
@@ -99,6 +110,7 @@ lessons:
           - Ç'do të thotë ajo (tabelë|shenjë)?
           - Ajo tabelë çfarë do të thotë?
           - Çfarë (kuptimi ka|do të thotë) ajo (tabelë|shenjë)?
+          - (Çfarë do|Ç'do) të thotë ajo (tabelë|shenjë) rrugore?
       - id: shetnjt4
         sq: Rregullat janë njësoj për të gjithë.
         en: The rules are the same for everyone.
@@ -110,12 +122,20 @@ lessons:
         also:
           - (Nuk lejohet|Ndalohet) të (flasësh|flisni) në (telefon|celular) në timon.
           - Në timon (nuk lejohet|ndalohet) të (flasësh|flisni) në (telefon|celular).
+          - Nuk (të lejohet të flasësh|ju lejohet të flisni) në (telefon|celular) në timon.
         gap: flasësh / flet / fol
       - id: s5n3s0it
         sq: Gjobën duhet ta paguani brenda javës.
         en: You must pay the fine within the week. (polite)
         also:
           - (Ju) duhet (ta|të) paguani gjobën brenda javës.
+      - id: sryo9v73
+        sq: Rregulli është i qartë, nuk lejohet të{to} ndalosh këtu.
+        en: The rule is clear, you aren't allowed to stop here.
+        also:
+          - Rregulli është i qartë, (nuk lejohet|ndalohet) të (ndalosh|ndaloni|ndalesh) këtu.
+          - Rregulli është i qartë, këtu (nuk lejohet|ndalohet) të (ndalosh|ndaloni|ndalesh).
+          - Rregulli është i qartë, nuk (të lejohet të ndalosh|ju lejohet të ndaloni) këtu.
   - id: l9nwogz8
     title: Mind the bend
     words:
@@ -144,6 +164,7 @@ lessons:
         also:
           - Makinat duhet të (ndalin|ndalojnë|ndalen) kur (po) kalojnë (këmbësorët|këmbësorë).
           - Kur (po) kalojnë këmbësorët, makinat duhet të (ndalin|ndalojnë).
+          - Makinat duhet të (ndalin|ndalojnë|ndalen) kur këmbësorët (po) kalojnë (rrugën).
         gap: duhet / duhen / duan
       - id: s5dvk4zu
         sq: Po{ing} shkojmë në drejtimin e gabuar.
@@ -169,6 +190,11 @@ lessons:
         en: This street is only for pedestrians.
         also:
           - Kjo rrugë është (vetëm|veç) për (këmbësorë|këmbësorët).
+      - id: s8ojmntn
+        sq: Ndalu, po{ing} kalon një këmbësor!
+        en: Stop, a pedestrian is crossing!
+        also:
+          - (Ndalu|Ndal|Ndalo|Ndaloni|Ndalni|Ndaluni), (po kalon një këmbësor|një këmbësor po kalon|një këmbësor po kalon rrugën)!
   - id: lu5rzwty
     title: At the garage
     words:
@@ -185,6 +211,7 @@ lessons:
         also:
           - Makina (është|punon|ecën) me benzinë apo (me) naftë?
           - (A) është me benzinë apo (me) naftë makina?
+          - (A) është makina me benzinë apo (me) naftë?
       - id: swaar2x9
         sq: Duhet ta ndërrojmë këtë gomë.
         en: We have to change this tyre.
@@ -198,12 +225,14 @@ lessons:
         en: The mechanic is checking the brakes.
         also:
           - Mekaniku (po i kontrollon|është duke kontrolluar|po shikon) frenat.
+          - Mekaniku është duke i kontrolluar frenat.
       - id: sd994bq7
         sq: Sigurohu që ke mjaft benzinë.
         en: Make sure that you have enough petrol.
         also:
           - Sigurohu (që|se) ke (mjaft benzinë|benzinë të mjaftueshme|benzinë mjaftueshëm).
           - Sigurohuni (që|se) keni (mjaft benzinë|benzinë të mjaftueshme).
+          - (Sigurohu që të kesh|Sigurohu që ke|Sigurohuni që të keni|Sigurohuni që keni) (mjaft benzinë|mjaftueshëm benzinë|benzinë të mjaftueshme).
         gap: Sigurohu / Sigurohem / Sigurohet
       - id: sdsmthjf
         sq: Duhet ta çosh makinën te mekaniku.
@@ -218,11 +247,18 @@ lessons:
         also:
           - Në Kosovë nafta (është më e lirë|kushton më lirë|kushton më pak).
           - Nafta (kushton më lirë|kushton më pak) në Kosovë.
+          - (Në Kosovë nafta është më lirë|Nafta është më lirë në Kosovë).
       - id: smocsj0a
         sq: Dua të{to} sigurohem që frenat punojnë.
         en: I want to make sure that the brakes work.
         also:
           - (Unë) dua të sigurohem (që|se) (frenat punojnë|frenat funksionojnë|punojnë frenat).
+          - (Unë) dua të sigurohem (që|se) funksionojnë frenat.
+      - id: sf86pkds
+        sq: Kontrollo nëse goma ka vrima.
+        en: Check whether the tyre has holes.
+        also:
+          - (Kontrollo|Kontrolloni|Shiko|Shikoni) (nëse goma ka vrima|nëse ka vrima goma|a ka vrima goma|a ka goma vrima).
   - id: l9gyju7w
     title: Let's push
     words:
@@ -256,6 +292,7 @@ lessons:
         also:
           - (Le të shtyjë Leo|Leo le të shtyjë|Të shtyjë Leo), unë (po|do të) mbaj timonin.
           - Leo le të shtyjë, unë mbaj timonin.
+          - (Le të shtyjë Leo|Leo le të shtyjë|Lëre Leon të shtyjë), (unë mbaj timonin|unë do të mbaj timonin|unë do ta mbaj timonin|timonin e mbaj unë).
         gap: shtyjë / shtyn / shtyu
       - id: snaxg8b1
         sq: Lëshoji frenat ngadalë.
@@ -275,6 +312,12 @@ lessons:
         also:
           - (Ti) duhet t'i (lëshosh|hapësh) (rrugë|rrugën) ambulancës.
           - (Ju) duhet t'i (lëshoni|hapni) (rrugë|rrugën) ambulancës.
+          - Duhet t'i (japësh|jepni) përparësi ambulancës.
+      - id: snzmikq1
+        sq: Kemi ngecur pas një kamioni dhe nuk lëvizim dot.
+        en: We are stuck behind a lorry and can't move.
+        also:
+          - (Ne) (kemi ngecur|kemi mbetur|kemi ngelur|jemi bllokuar) (pas|mbas|prapa|mbrapa) një kamioni (dhe|e) nuk (lëvizim dot|po lëvizim dot|mund të lëvizim).
   - id: l8nvpp75
     title: Safety first
     words:
@@ -290,18 +333,21 @@ lessons:
         en: Lower your speed, there's a school here.
         also:
           - (Ul|Ule|Ulni|Uleni) shpejtësinë, (ka një shkollë këtu|këtu ka një shkollë|këtu ka shkollë).
+          - (Ul|Ule|Ulni|Uleni) shpejtësinë, (ka shkollë këtu|këtu është një shkollë).
       - id: sp9o11re
         sq: Siguria e{of} fëmijëve vjen e para.
         en: The children's safety comes first.
         also:
           - Siguria e fëmijëve (është e para|vjen në fillim|është mbi të gjitha).
           - E para vjen siguria e fëmijëve.
+          - Siguria e fëmijëve (është|vjen) në vend të parë.
       - id: sdgad6ah
         sq: Duhet t'i lexosh tabelat me vëmendje.
         en: You should read the signs attentively.
         also:
           - (Ti) duhet (t'i|të) lexosh (tabelat me vëmendje|me vëmendje tabelat|tabelat me kujdes|me kujdes tabelat).
           - (Ju) duhet (t'i|të) lexoni (tabelat me vëmendje|me vëmendje tabelat|tabelat me kujdes).
+          - Duhet (t'i|të) (lexosh|lexoni) shenjat me (vëmendje|kujdes).
         gap: lexosh / lexon / lexo
       - id: sy3ddnrd
         sq: Ki parasysh që rruga ka shumë kthesa.
@@ -320,6 +366,7 @@ lessons:
         en: In any case, let's set off early.
         also:
           - (Sidoqoftë|Gjithsesi), (le të|të|hajde të) nisemi (herët|shpejt).
+          - Në çdo rast, (le të|të|hajde të) nisemi (herët|shpejt).
         gap: nisemi / nisem / nisen
       - id: sb3m02wt
         sq: Me siguri Arbeni ka ngecur diku.
@@ -327,6 +374,12 @@ lessons:
         also:
           - Arbeni (me siguri|sigurisht|patjetër) ka (ngecur|mbetur|ngelur) diku.
           - (Me siguri|Sigurisht) (që) Arbeni ka (ngecur|mbetur) diku.
+      - id: sl2is8yy
+        sq: Duhet të{to} mendosh edhe për sigurinë tënde.
+        en: You must think about your safety too.
+        also:
+          - (Ti) duhet të mendosh edhe për sigurinë tënde.
+          - (Ju) duhet të mendoni edhe për sigurinë tuaj.
 story:
   title: The driving lesson
   scene: Goni is showing Ema how to drive in Tirana. The teacher plays a policewoman.
@@ -385,13 +438,13 @@ forms:
   gjobë: { gjóbën: the fine (object) }
   qëndroj: { qëndrósh: you stay (after të) }
   korsi: { korsínë: the lane (object) }
-  ndal: { ndálin: they stop, ndal: I stop; stop! }
+  ndal: { ndálin: they stop, ndal: I stop; stop!, ndálu: stop! }
   kaloj: { kalójnë: they cross; they pass, kalójë: "he/she/it crosses, passes (after të)" }
   këmbësor: { këmbësórët: the pedestrians }
   drejtim: { drejtímin: the direction (object) }
   kthesë: { kthésës: "the bend (of, to, after)" }
   ndërroj: { ndërrójmë: we change }
-  kontrolloj: { kontrollón: you check; he/she checks }
+  kontrolloj: { kontrollón: you check; he/she checks, kontrolló: check! }
   sigurohem: { siguróhu: make sure! }
   çoj: { çosh: you take (after të) }
   shtyj: { shtýjë: he/she pushes (after të) }
@@ -402,7 +455,7 @@ forms:
   tabelë: { tabélat: the road signs }
   kam parasysh: { ki parasýsh: bear in mind! }
   pasqyrë: { pasqýrat: the mirrors }
-  ndaloj: { ndalóve: you stopped }
+  ndaloj: { ndalóve: you stopped, ndalósh: you stop (after të) }
   gjysmë: { gjýsmën: the half (object) }
   futem: { fútu: get in! }
   kilometër: { kilométrash: "kilometres (after prej, pas or para)" }
@@ -411,6 +464,11 @@ forms:
   tremb: { trémbe: you frightened }
   kerr: { kérrin: the car (object; Kosovo) }
   i parë: { e pára: the first one (feminine) }
+  mendoj: { mendósh: you think (after të) }
+  siguri: { sigurínë: safety (object) }
+  thërras: { thërrásim: we call }
+  rregulloj: { rregullósh: you fix (after të) }
+  kamion: { kamióni: "the lorry; (of, to, behind) a lorry" }
 glosses:
   - { id: weukmca1, sq: tremb, en: I frighten, pos: verb }
   - { id: whvg5xeo, sq: kerr, en: car (Kosovo), pos: noun, gender: m, def: kérri }

@@ -27,11 +27,13 @@ lessons:
         also:
           - Gëzuar (dhe|e|edhe) për shumë vjet me shëndet!
           - Gëzuar, për shumë (vjet|vite) me shëndet (të mirë|të plotë)!
+          - Gëzuar, (edhe) për shumë vite me shëndet!
       - id: szx06l1a
         sq: Fëmijët po{ing} zbukurojnë pemën.
         en: The children are decorating the tree.
         also:
           - Fëmijët (po e zbukurojnë|janë duke zbukuruar|po stolisin) pemën.
+          - Fëmijët po (e) (zbukurojnë|stolisin) (pemën|bredhin).
         gap: zbukurojnë / zbukuron / zbukurojmë
       - id: srjsnvzu
         sq: Për Vitin e Ri pjekim gjel deti.
@@ -57,6 +59,12 @@ lessons:
         en: Have another piece of baklava, it's a holiday!
         also:
           - (Merr|Merrni|Ha|Hani) (edhe një copë|një copë tjetër) bakllava, është festë!
+      - id: sh2fnqg7
+        sq: Sivjet kemi gjel deti të mbushur me oriz.
+        en: This year we have turkey stuffed with rice.
+        also:
+          - (Sivjet|Këtë vit) (ne) kemi gjel deti të mbushur me oriz.
+          - (Ne) kemi gjel deti të mbushur me oriz (sivjet|këtë vit).
   - id: leufvwva
     title: Everyone's feasts
     words:
@@ -110,7 +118,15 @@ lessons:
         also:
           - (Ne) (i) festojmë (edhe|dhe) Bajramin, (edhe|dhe) Pashkët.
           - (Ne) festojmë si Bajramin, (ashtu) edhe Pashkët.
+          - (Ne) i festojmë si Bajramin, (ashtu) edhe Pashkët.
+          - (Ne) festojmë (edhe Bajramin, edhe|dhe Bajramin, dhe) Pashkën.
         gap: Pashkët / Pashkëve / Krishtlindjet
+      - id: stylnt24
+        sq: Ai lutet dhe e{it} falënderon Zotin çdo ditë.
+        en: He prays and thanks God every day.
+        also:
+          - (Ai) lutet (dhe|e|dhe e) falënderon Zotin çdo ditë.
+          - Çdo ditë (ai) lutet (dhe|e|dhe e) falënderon Zotin.
   - id: lvg6wk4w
     title: Round the table
     words:
@@ -126,6 +142,7 @@ lessons:
         en: Well done, the byrek is wonderful!
         also:
           - (Të lumtë|Ju lumtë|Bravo|Të lumshin duart), byreku është (i mrekullueshëm|mrekulli)!
+          - Ju lumshin duart, byreku është (i mrekullueshëm|mrekulli)!
         gap: lumtë / lutem / fala
       - id: st181awy
         sq: Më{me} ndihmon të{to} shtrojmë tavolinën?
@@ -156,11 +173,19 @@ lessons:
         also:
           - (Unë) nuk jam i dehur, jam (vetëm|thjesht|veç) i (lumtur|gëzuar).
           - (Unë) nuk jam e dehur, jam (vetëm|thjesht|veç) e (lumtur|gëzuar).
+          - (Unë) nuk jam i (dehur|pirë), (thjesht jam|jam thjesht|jam vetëm) i (lumtur|gëzuar).
+          - (Unë) nuk jam e (dehur|pirë), (thjesht jam|jam thjesht|jam vetëm) e (lumtur|gëzuar).
       - id: seuqcm10
         sq: Drita{name} shtroi sofrën për tridhjetë veta.
         en: Drita laid the table for thirty people.
         also:
           - Drita (e) shtroi (sofrën|tavolinën|tryezën) për tridhjetë (veta|vetë|persona|njerëz).
+      - id: sespdasg
+        sq: Babai ngriti një dolli me rastin e{of} festës.
+        en: Dad raised a toast on the occasion of the holiday.
+        also:
+          - (Babai|Babi) ngriti (një) dolli me rastin e festës.
+          - Me rastin e festës, (babai|babi) ngriti (një) dolli.
   - id: lhrv4h44
     title: Flag Day
     words:
@@ -196,6 +221,7 @@ lessons:
         en: Era is wearing the national costume.
         also:
           - Era (e ka veshur|mban veshur|ka veshur|është veshur me) kostumin (kombëtar|popullor).
+          - Era (ka veshur|mban) veshjen (kombëtare|popullore).
       - id: s3iuq3yv
         sq: Çdo popull ka traditat e tij.
         en: Every nation has its traditions.
@@ -212,6 +238,12 @@ lessons:
         en: This folk dance looks easy, but it isn't.
         also:
           - Kjo valle (popullore) duket e (lehtë|thjeshtë), (por|po|ama) nuk është.
+      - id: swi86rct
+        sq: Këto kostume i{them} veshim vetëm në raste të veçanta.
+        en: We only wear these costumes on special occasions.
+        also:
+          - (Ne) (i) veshim këto kostume vetëm (në|për) raste të veçanta.
+          - Këto kostume i veshim vetëm për raste të veçanta.
   - id: ll8ye7my
     title: A wish for everything
     words:
@@ -238,6 +270,7 @@ lessons:
         en: What a lovely dress, may you enjoy it!
         also:
           - (Çfarë fustani|Ç'fustan) i bukur, e gëzofsh!
+          - (Sa fustan|Çfarë fustani|Ç'fustan) i bukur, (ta gëzosh|e gëzofshi)!
         gap: gëzofsh / qofsh / rrofsh
       - id: s42jok3v
         sq: Rrofsh, bir, më{me} ndihmove shumë.
@@ -250,6 +283,7 @@ lessons:
         en: Keep well, and regards to those at home!
         also:
           - (Qofsh|Qofshi) mirë (dhe|e) të fala (në shtëpi|familjes|atyre në shtëpi)!
+          - (Qofsh mirë|Qofshi mirë|Mbeç me shëndet|Mirë mbetsh) (dhe|e) të fala (në shtëpi|atyre të shtëpisë)!
       - id: sdaxv36u
         sq: Faleminderit të gjithëve për urimet.
         en: Thank you all for the good wishes.
@@ -262,6 +296,11 @@ lessons:
         also:
           - Shqiptarët kanë nga një urim për çdo rast.
           - Për çdo rast shqiptarët kanë (nga) një urim.
+      - id: sa7ojysi
+        sq: I{them} lexova të tëra urimet tuaja.
+        en: I read all your good wishes. (plural)
+        also:
+          - (Unë) (i) (lexova|kam lexuar) (të tëra|të gjitha|gjithë|tërë) urimet tuaja.
   - id: l59iq62p
     title: Summer Day and Ramadan
     words:
@@ -304,17 +343,25 @@ lessons:
         also:
           - (Për|Në) Ditën e Verës (ne) hamë ballokume.
           - (Ne) hamë ballokume (për|në) Ditën e Verës.
+          - Ditën e Verës (ne) hamë ballokume.
       - id: s4tl2ll7
         sq: Ballokumet më{more} të mira i{them} gjen në Elbasan.
         en: You find the best ballokume in Elbasan.
         also:
           - Ballokumet më të mira (i gjeni|gjenden) në Elbasan.
           - Në Elbasan (i) (gjen|gjeni) ballokumet më të mira.
+          - Ballokumen më të mirë e (gjen|gjeni) në Elbasan.
       - id: s1j1lc56
         sq: Faleminderit, nuk ha, sot po{ing} agjëroj.
         en: Thank you, I won't eat, I'm fasting today.
         also:
           - Faleminderit, nuk (do të) ha, (sot po agjëroj|po agjëroj sot|sot agjëroj|agjëroj sot).
+      - id: s1gkop2o
+        sq: Është e vështirë të{to} agjërosh gjatë ditëve të nxehta.
+        en: It is hard to fast during hot days.
+        also:
+          - Është e vështirë (që) të agjërosh (gjatë ditëve të|në ditët e|në ditë të) nxehta.
+          - (Gjatë ditëve të|Në ditët e) nxehta është e vështirë të agjërosh.
 story:
   title: The last baklava
   scene: New Year's Eve at Drita's. The baklava is waiting in the kitchen.
@@ -364,7 +411,7 @@ forms:
   Pashkë: { Páshkët: Easter }
   Bajram: { Bajrámin: Eid (object) }
   Viti i Ri: { Vítin e Ri: the New Year (object) }
-  festë: { féstat: the holidays; the parties }
+  festë: { féstat: the holidays; the parties, féstës: of or to the holiday; of or to the party }
   vit: { vítin: the year (object) }
   zbukuroj: { zbukurójnë: they decorate }
   pemë: { pémën: the tree (object) }
@@ -389,7 +436,7 @@ forms:
   shqiptar: { shqiptárët: the Albanians }
   shkoj: { shkóftë: may it go }
   vij: { érdhët: you came (polite or plural) }
-  agjëroj: { agjërón: you fast; he/she fasts }
+  agjëroj: { agjërón: you fast; he/she fasts, agjërósh: you fast (after të) }
   verë/summer: { vérës: of the summer }
   ballokume: { ballokúmet: the Summer Day biscuits }
   mesnatë: { mesnátës: "midnight (of, before, after)" }
@@ -401,7 +448,15 @@ forms:
   i vërtetë: { e vërtéta: the real one (feminine); the truth }
   fal: { fal: I forgive; forgive! }
   pi: { pi: I drink; drink! }
+  falënderoj: { falënderón: you thank; he/she thanks }
+  zot: { zótin: God; Mr (object) }
+  rast: { rástin: the occasion; the chance (object) }
+  i veçantë: { të veçánta: special (feminine plural) }
+  tërë: { të të́ra: all (feminine plural) }
+  ditë: { dítëve: "the days (of, to, during)" }
+  i nxehtë: { të nxéhta: hot (feminine plural) }
 glosses:
   - { id: wgqas05q, sq: zemërím, en: anger, pos: noun, gender: m, def: zemërími }
   - { id: wzbimnxz, sq: për hájër, en: may it be blessed (Kosovo), pos: phrase }
+  - { id: w89mgjqm, sq: i mbúshur, en: stuffed; filled, pos: adjective, fem: e mbúshur }
 names: [ Ramazánit, Elbasán ]

@@ -28,6 +28,7 @@ lessons:
         also:
           - (Ne) (do të) flasim (pasi|mbasi) (të|ta) (mbaroj|përfundoj) punën.
           - Pasi (të|ta) mbaroj punën, (do të) flasim.
+          - (Ne) (do të) flasim (pasi|mbasi) të mbaroj punë.
         gap: pasi / derisa / pas
       - id: sxy6betl
         sq: Do të pres derisa të{to} vish.
@@ -41,6 +42,7 @@ lessons:
         en: I'm learning Albanian so that I can talk to Grandma.
         also:
           - (Unë) (po) mësoj shqip (që të flas|që të mund të flas|për të folur|që të bisedoj) me gjyshen.
+          - (Unë) (po) mësoj shqip në mënyrë që (të mund) të flas me gjyshen.
       - id: s4qckau5
         sq: Sa herë që të{you} shoh, buzëqesh.
         en: Every time I see you, I smile.
@@ -58,6 +60,12 @@ lessons:
         also:
           - (Pasi|Mbasi) hëngrëm (darkë|darkën), dolëm (për një xhiro|xhiro|një xhiro|për një shëtitje|shëtitje).
           - Dolëm (për një xhiro|xhiro|për një shëtitje) pasi hëngrëm (darkë|darkën).
+          - (Pasi|Mbasi) hëngrëm (darkë|darkën), dolëm për (xhiro|shëtitje).
+      - id: shu1cz0r
+        sq: Eja para se të{to} fillojë filmi.
+        en: Come before the film starts.
+        also:
+          - (Eja|Ejani|Hajde|Hajdeni) (para|përpara) se (të (fillojë|nisë) filmi|filmi të (fillojë|nisë)).
   - id: l6mryhzv
     title: The future
     words:
@@ -80,6 +88,7 @@ lessons:
         also:
           - (Vitin e ardhshëm|Vitin tjetër|Vitin që vjen) (unë) (kam ndërmend|kam në plan|planifikoj|mendoj) të jetoj në Shqipëri.
           - (Unë) kam ndërmend të jetoj në Shqipëri vitin (e ardhshëm|tjetër|që vjen).
+          - (Vitin e ardhshëm|Vitin tjetër|Vitin që vjen) (unë) synoj të jetoj në Shqipëri.
       - id: s6ge92e6
         sq: Fol me mua para se të{to} marrësh një vendim.
         en: Talk to me before you make a decision.
@@ -87,6 +96,7 @@ lessons:
           - (Fol|Bisedo) me mua (para|përpara) se të (marrësh një vendim|marrësh vendim|vendosësh).
           - Flisni me mua (para|përpara) se të (merrni një vendim|vendosni).
           - Para se të marrësh (një) vendim, fol me mua.
+          - Flisni me mua (para|përpara) se të merrni vendim.
         gap: marrësh / merr / more
       - id: se0qpggd
         sq: Qëllimi im është të{to} flas pa{pa} frikë.
@@ -112,6 +122,12 @@ lessons:
           - Vendimin do ta marrim javën (tjetër|që vjen).
           - Javën (e ardhshme|tjetër|që vjen) do (ta|të) marrim vendimin.
         gap: ardhshme / ardhshëm / kaluar
+      - id: syp9m773
+        sq: Në të ardhmen dua të{to} fitoj më{more} shumë.
+        en: In the future I want to earn more.
+        also:
+          - Në të ardhmen (unë) dua të fitoj më (shumë|tepër).
+          - (Unë) dua të fitoj më (shumë|tepër) në të ardhmen.
   - id: lm0ztpts
     title: Hopes and dreams
     words:
@@ -134,12 +150,14 @@ lessons:
           - (Unë) nuk (e imagjinoj dot|mund ta imagjinoj|e mendoj dot|e përfytyroj dot) jetën pa (ty|ju).
           - Jetën pa ty nuk e imagjinoj dot.
           - Jetën pa ty nuk mund ta imagjinoj.
+          - (Unë) nuk mund ta (përfytyroj|mendoj) jetën pa (ty|ju).
       - id: sroog2rn
         sq: Duhet guxim që të realizosh një ëndërr.
         en: It takes courage to make a dream come true.
         also:
           - (Duhet|Të duhet|Do|Nevojitet) guxim (që të realizosh|për të realizuar|të realizosh) një ëndërr.
           - (Që të realizosh|Për të realizuar) një ëndërr duhet guxim.
+          - Duhet (guxim|kurajë) (që të realizosh|për të realizuar|për ta bërë realitet|që ta bësh realitet) një ëndërr.
         gap: realizosh / realizon / realizove
       - id: st1nqe2j
         sq: Do ta caktojmë datën pasi të{to} flasim me prindërit.
@@ -148,6 +166,7 @@ lessons:
           - (Ne) do (ta|të) (caktojmë|vendosim) datën pasi të (flasim|bisedojmë) me prindërit (tanë).
           - Pasi të flasim me prindërit (tanë), do (ta|të) caktojmë datën.
           - Datën do ta caktojmë pasi të flasim me prindërit.
+          - Datën do ta (caktojmë|vendosim) pasi të (flasim|bisedojmë) me prindërit (tanë).
         gap: pasi / derisa / pas
       - id: skzoz9we
         sq: Mos e{it} humb shpresën kaq shpejt.
@@ -166,6 +185,11 @@ lessons:
         en: Imagine how lovely it will be!
         also:
           - (Imagjino|Imagjinoni|Mendo|Mendoni) (se) sa (bukur|mirë|e bukur) do (të) jetë!
+      - id: s9aityaz
+        sq: Shpresojmë ta realizojmë atë që kemi ëndërruar.
+        en: We hope to achieve what we have dreamt of.
+        also:
+          - (Ne) shpresojmë (që) (ta|të) (realizojmë|arrijmë) atë që kemi ëndërruar.
   - id: lhtqa69z
     title: Second thoughts
     words:
@@ -214,12 +238,18 @@ lessons:
         en: I need a little time to think it over.
         also:
           - (Më duhet|Dua|Kam nevojë për) (pak|ca) kohë (që të mendohem|të mendohem|për t'u menduar|për të menduar).
+          - (Më duhet|Dua|Kam nevojë për) (pak|ca) kohë (për ta menduar|që ta mendoj).
         gap: mendohem / mendohet / mendohu
       - id: su8lm4wf
         sq: Si ta bind babanë që të vijë?
         en: How can I persuade Dad to come?
         also:
           - Si (mund) ta bind (babanë|babin|babain) (që të vijë|të vijë|për të ardhur)?
+      - id: syd0z9av
+        sq: Në fillim nuk e{it} besoja, por më{me} ke bindur.
+        en: At first I didn't believe it, but you have persuaded me.
+        also:
+          - (Në fillim|Fillimisht) (unë) nuk e (besoja|besova), (por|po) ((ti) më (ke bindur|binde)|(ju) më (keni bindur|bindët)).
   - id: lrujyrls
     title: The question
     words:
@@ -249,12 +279,14 @@ lessons:
         en: He isn't romantic, but he washes the dishes.
         also:
           - (Ai) nuk është romantik, (por|po|ama) (ai) (i) lan enët.
+          - (Ai) nuk është romantik, (por|po|ama) (ai) (i) lan pjatat.
       - id: sjed30ub
         sq: Më{me} jep një puthje para se të{to} flesh.
         en: Give me a kiss before you go to sleep.
         also:
           - (Më jep|Jepmë) një puthje (para|përpara) se të (flesh|shkosh të flesh|biesh të flesh).
           - Para se të flesh, (më jep|jepmë) një puthje.
+          - (Më jep|Jepmë) një puthje (para|përpara) se të biesh në gjumë.
         gap: flesh / fle / fjete
       - id: st07uie0
         sq: Jam aq e emocionuar sa nuk flas dot.
@@ -266,12 +298,18 @@ lessons:
         en: After he proposed to her, they both cried.
         also:
           - (Pasi|Mbasi) (ai) i propozoi, (qanë të dy|të dy qanë|që të dy qanë).
+          - (Pasi|Mbasi) (ai) i propozoi asaj, (qanë të dy|të dy qanë|që të dy qanë).
         gap: Pasi / Derisa / Pas
       - id: stg7rdhn
         sq: Kush vjen në Berat, dashurohet me qytetin.
         en: Whoever comes to Berat falls in love with the town.
         also:
           - (Kush|Kushdo që|Ai që) vjen në Berat, (dashurohet|bie në dashuri) me qytetin.
+      - id: sndolact
+        sq: Ai më{me} shkroi një letër dashurie shumë romantike.
+        en: He wrote me a very romantic love letter.
+        also:
+          - (Ai) më (shkroi|ka shkruar) një letër (dashurie shumë romantike|shumë romantike dashurie).
   - id: linivoy5
     title: For ever
     words:
@@ -305,6 +343,7 @@ lessons:
         also:
           - (Ne) (po) kursejmë (para|lekë) (që të bëjmë|që ta bëjmë|për të bërë|për ta bërë) dasmën në verë.
           - (Ne) (po) kursejmë (që të bëjmë|që ta bëjmë|për të bërë|për ta bërë) dasmën në verë.
+          - (Ne) (po) kursejmë që të mund (të|ta) bëjmë dasmën në verë.
         gap: bëjmë / bëmë / bënë
       - id: ss3tamy8
         sq: Jemi të fejuar dhe do të martohemi së shpejti.
@@ -323,6 +362,11 @@ lessons:
         en: Happiness is all of us being together.
         also:
           - (Lumturia|Lumturi) është (të|kur) jemi të gjithë (së bashku|bashkë).
+      - id: sn7s1o6s
+        sq: Fejesa ishte sekrete derisa e{it} mori vesh Era{name}.
+        en: The engagement was secret until Era found out.
+        also:
+          - Fejesa ishte (sekrete|sekret|e fshehtë) (derisa|gjersa) (e (mori vesh|zbuloi) Era|Era e (mori vesh|zbuloi)).
 story:
   title: Five minutes
   scene: Arben has booked the whole café for the evening. Ema doesn't know that his family is hiding behind Goni's counter.
@@ -381,7 +425,7 @@ forms:
   marr: { márrësh: you take (after të) }
   planifikoj: { planifikón: you plan; he/she plans }
   vendim: { vendímin: the decision (object) }
-  realizoj: { realizósh: you make come true (after të), realizói: he/she made come true }
+  realizoj: { realizósh: you make come true (after të), realizói: he/she made come true, realizójmë: we achieve }
   caktoj: { caktójmë: we set }
   datë: { dátën: the date (object) }
   shpresë: { shprésën: the hope (object) }
@@ -413,6 +457,11 @@ forms:
   ha: { ha: I eat; eat! }
   rri: { rri: I stay; stay! }
   dal: { dálë: he/she/it comes out (after të) }
+  filloj: { fillójë: he/she/it starts (after të) }
+  besoj: { besója: I believed; I used to believe }
+  dashuri: { dashuríe: (of) love }
+  lëshoj: { lëshóje: let it go! }
+  sekret: { sekréte: secrets; secret (feminine) }
 glosses:
   - { id: wqlnkj1x, sq: búkur, en: beautifully; lovely, pos: adverb }
   - { id: w9zbqu1n, sq: xháxhi, en: uncle (as a child says it), pos: noun, gender: m, def: xháxhi }
