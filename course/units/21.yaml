@@ -59,6 +59,13 @@ lessons:
         en: I don't know where the passports are.
         also:
           - (Unë) nuk (e) di (se) ku janë pasaportat.
+      - id: ssr7ix9h
+        sq: Pasaportën e{it} mbani ju?
+        en: Are you keeping the passport? (polite)
+        also:
+          - (A) (po) e mbani (ju) pasaportën?
+          - (A) do (ta|të) mbani (ju) pasaportën?
+          - Pasaportën ((po) e|do ta) mbani (ju)?
   - id: l1fnx1o3
     title: Wake us at seven
     words:
@@ -104,6 +111,18 @@ lessons:
         en: Don't wake him, he's sleeping! (informal)
         also:
           - Mos e zgjo (atë), (ai) (po fle|është duke fjetur|është në gjumë)!
+      - id: s7hnldpc
+        sq: Mund të{to} na tregosh dhomën?
+        en: Can you show us the room? (informal)
+        also:
+          - (A) mund të na (e) tregosh dhomën?
+          - (A) na (e) tregon dot dhomën?
+      - id: sev9917j
+        sq: Për çdo problem, telefononi në recepsion.
+        en: For any problem, phone reception. (polite)
+        also:
+          - Për (çdo|ndonjë) problem, (telefononi në recepsion|telefononi recepsionin|i telefononi recepsionit|telefonojini recepsionit|merrni në telefon recepsionin).
+          - Telefononi (në recepsion|recepsionin) për çdo problem.
   - id: l3tqasmi
     title: "Can I help you?"
     words:
@@ -157,6 +176,11 @@ lessons:
         en: What shall I tell him?
         also:
           - (Çfarë t'i|Ç't'i|Çfarë duhet t'i|Çfarë do t'i) them (atij)?
+      - id: s4g4q43r
+        sq: Mund ta shikosh në hartë.
+        en: You can see it on the map. (informal)
+        also:
+          - (Ti) mund ta (shikosh|shohësh) (atë) (në hartë|te harta).
   - id: lelq5blq
     title: One more towel
     words:
@@ -207,6 +231,18 @@ lessons:
         also:
           - Mos (e) (merrni|përdorni) ashensorin, (se) nuk (po) (punon|funksionon).
         gap: e / i / ta
+      - id: sjre7fc3
+        sq: Mund të{to} më{me} sjellësh një batanije?
+        en: Can you bring me a blanket? (informal)
+        also:
+          - A mund të më sjellësh një batanije?
+          - (A) më sjell dot një batanije?
+      - id: sxccw1jt
+        sq: Zbresim me ashensor?
+        en: Shall we go down in the lift?
+        also:
+          - (A) (të|do të) zbresim (poshtë) me (ashensor|ashensorin)?
+          - (A) zbresim (poshtë) me (ashensor|ashensorin)?
   - id: l27l5lxf
     title: A room with a view
     words:
@@ -256,6 +292,17 @@ lessons:
         also:
           - (S'ka gjë|S'ka problem), (ne) (do ta|e) (rregullojmë|ndreqim).
           - S'prish punë, (ne) (do ta|e) (rregullojmë|ndreqim).
+      - id: s4i6qesf
+        sq: Na dërgoni fjalëkalimin me mesazh.
+        en: Send us the password by message. (polite)
+        also:
+          - (Na (e) dërgoni|Dërgonani|Na (e) çoni) fjalëkalimin me (një) mesazh.
+          - Fjalëkalimin na e dërgoni me mesazh.
+      - id: s74wo0o8
+        sq: Kjo dhomë ka pamje, të tjerat jo.
+        en: This room has a view, the others don't.
+        also:
+          - Kjo dhomë (ka|është me) pamje, (kurse|ndërsa) të tjerat (jo|nuk kanë).
 story:
   title: A room with a view
   scene: Ema and Leo check in at a hotel in Berat, so as not to trouble Grandad Sokol. The teacher plays the receptionist.
@@ -283,8 +330,8 @@ forms:
   thërras: { thërrísni: you call (polite or plural) }
   dhomë: { dhómën: the room (object), dhómat: the rooms }
   lë: { lë́më: we leave; we let }
-  dërgoj: { dërgójmë: we send }
-  sjell: { síllni: you bring; bring! (polite or plural) }
+  dërgoj: { dërgójmë: we send, dërgóni: you send; send! (polite or plural) }
+  sjell: { síllni: you bring; bring! (polite or plural), sjéllësh: (that) you bring }
   batanije: { bataníjet: the blankets }
   ashensor: { ashensórin: the lift (object) }
   fjalëkalim: { fjalëkalímin: the password (object) }
@@ -293,3 +340,5 @@ forms:
   rezervim: { rezervímin: the booking (object) }
   ndaloj: { ndalójmë: we stop }
   njeri: { njérëzit: the people }
+  tregoj: { tregósh: (that) you show; (that) you tell }
+  mbaj: { mbáni: you keep; you hold (polite or plural) }

@@ -52,6 +52,17 @@ lessons:
           - Nga ky krevat më dhemb (shpina|kurrizi|mesi).
           - (Po) më dhemb (shpina|kurrizi|mesi) nga ky krevat.
           - ((Po) më dhemb (shpina|kurrizi|mesi) nga ky shtrat|Nga ky shtrat më dhemb (shpina|kurrizi|mesi)).
+      - id: sc0mr2ld
+        sq: Të{you} dhemb koka? Pusho pak.
+        en: Does your head hurt? Rest a little. (informal)
+        also:
+          - (A) (po) të dhemb koka? (Pusho|Çlodhu) pak.
+          - (A) ke dhimbje koke? (Pusho|Çlodhu) pak.
+      - id: sbzzhf09
+        sq: Mbani shpinën drejt.
+        en: Keep your back straight. (polite)
+        also:
+          - (Mbani|Mbajeni) ((shpinën|kurrizin) drejt|drejt (shpinën|kurrizin)).
   - id: ldsxeo3a
     title: Head to toe
     words:
@@ -99,6 +110,16 @@ lessons:
         also:
           - (Trupi kërkon|Trupit i duhet) gjumë, jo kafe.
           - Trupi ka nevojë për gjumë, jo (për) kafe.
+      - id: s799yvba
+        sq: Lëvizni krahët, jo trupin.
+        en: Move your arms, not your body. (polite)
+        also:
+          - Lëvizini krahët, jo trupin.
+      - id: s3shws97
+        sq: Mbaji këmbët ngrohtë.
+        en: Keep your feet warm. (informal)
+        also:
+          - (Mbaji|Mbaj) (këmbët (ngrohtë|të ngrohta)|ngrohtë këmbët).
   - id: l8tv8yp7
     title: Under the weather
     words:
@@ -147,6 +168,17 @@ lessons:
         also:
           - Gjyshja (po) (ndihet|ndjehet) shumë më mirë.
         gap: ndihet / ndihem / ndihen
+      - id: s49fcm4a
+        sq: Qëndro në shtëpi, je me grip.
+        en: Stay at home, you have flu. (informal)
+        also:
+          - (Qëndro|Rri) në shtëpi, (se) (ti) (je me|ke) grip.
+      - id: siktd8l1
+        sq: E{it} kam fëmijën të sëmurë.
+        en: My child is ill.
+        also:
+          - Fëmija im është (i) sëmurë.
+          - (Unë) (e) kam fëmijën (të) sëmurë.
   - id: l4vpy6ax
     title: At the chemist's
     words:
@@ -194,6 +226,17 @@ lessons:
           - Kur (duhet) (ta|të) (pi|marr) ilaçin?
           - Ilaçin kur duhet ta (pi|marr)?
         gap: ilaçin / ilaçi / ilaçet
+      - id: sq3lzgzg
+        sq: Jepi ilaçin dy herë në ditë.
+        en: Give him the medicine twice a day. (informal)
+        also:
+          - (Jepi|Jepja) (atij) ilaçin dy herë në ditë.
+          - Ilaçin jepja dy herë në ditë.
+      - id: sun7a4s5
+        sq: Doktori do{will} t'ju japë një recetë.
+        en: The doctor will give you a prescription. (polite)
+        also:
+          - (Doktori|Mjeku|Doktoresha|Mjekja) do t'ju japë (një) recetë.
   - id: lu9kw258
     title: Get well soon
     words:
@@ -246,6 +289,12 @@ lessons:
         also:
           - Gjëja më e rëndësishme është shëndeti.
           - Shëndeti është më i rëndësishmi.
+      - id: sg43wa2l
+        sq: Sapo të{to} kthehemi, shkojmë te doktori.
+        en: As soon as we get back, we'll go to the doctor's.
+        also:
+          - Sapo të kthehemi, (do të) shkojmë te (doktori|mjeku).
+          - (Ne) (do të) shkojmë te (doktori|mjeku) sapo të kthehemi.
 story:
   title: The draught
   scene: Drita has come to Berat to cook for the guests. After lunch Leo lies groaning on the sofa, and phones his cousin Vlora, the doctor.
@@ -278,7 +327,7 @@ forms:
   gojë: { gójën: the mouth (object) }
   këmbë: { kë́mbët: the legs; the feet }
   dorë: { dúart: the hands }
-  krah: { kráhun: the arm (object) }
+  krah: { kráhun: the arm (object), kráhët: the arms }
   hundë: { húndën: the nose (object) }
   ndihem: { ndíhesh: you feel, ndíhet: he/she feels, ndíheni: you feel (polite or plural) }
   kollë: { kóllën: the cough (object) }
@@ -290,3 +339,8 @@ forms:
   kokë: { kókën: the head (object) }
   doktor: { doktoréshë: doctor (a woman) }
   pjatë: { pjáta: plates; the plate }
+  pushoj: { pushó: rest! }
+  shpinë: { shpínën: the back (object) }
+  trup: { trúpin: the body (object) }
+  mbaj: { mbáji: keep them; hold them, mbáni: keep!; hold! (polite or plural) }
+  jap: { jépi: give him; give her; give them, jápë: (that) he/she gives }

@@ -47,6 +47,16 @@ lessons:
         also:
           - (Unë) dua (ta|të) ftoj (edhe|dhe) (vëllanë tënd|vëllain tënd|tët vëlla).
         gap: tënd / yt / tënde
+      - id: shrtlntm
+        sq: Mysafirët arrijnë në orën tetë.
+        en: The guests arrive at eight o'clock.
+        also:
+          - (Mysafirët|Miqtë|Të ftuarit) (do të) (arrijnë|mbërrijnë|vijnë) në (orën) tetë.
+      - id: suf2pp7u
+        sq: Leo harron t'i heqë këpucët.
+        en: Leo forgets to take off his shoes.
+        also:
+          - Leo harron (t'i|të) heqë këpucët (e tij|e veta).
   - id: l2tod4v4
     title: Our house is your house
     words:
@@ -100,6 +110,11 @@ lessons:
         en: I want to get to know your family. (polite)
         also:
           - (Unë) dua (ta njoh|të njoh|të njihem me) familjen tuaj.
+      - id: sq7yakaa
+        sq: Prindërit e saj janë amerikanë.
+        en: Her parents are American.
+        also:
+          - (Ajo) i ka prindërit amerikanë.
   - id: ll37o84n
     title: Never empty-handed
     words:
@@ -147,6 +162,18 @@ lessons:
         also:
           - (A) e (doni|dëshironi) (kafen|kafenë) (të ëmbël|me sheqer)?
           - (Kafen|Kafenë) e doni të ëmbël?
+      - id: sxv4rkw1
+        sq: Mysafirët dëshirojnë raki apo verë{wine}?
+        en: Would the guests like raki or wine?
+        also:
+          - (Mysafirët|Miqtë|Të ftuarit) (dëshirojnë|duan) raki apo verë?
+          - (A) (dëshirojnë|duan) ((mysafirët|miqtë|të ftuarit) raki apo verë|raki apo verë (mysafirët|miqtë|të ftuarit))?
+      - id: sxrf0w66
+        sq: Kjo ëmbëlsirë është me çokollatë.
+        en: This dessert has chocolate in it.
+        also:
+          - Kjo ëmbëlsirë ka çokollatë (brenda).
+          - Në këtë ëmbëlsirë ka çokollatë.
   - id: l2vj635c
     title: Raise your glass
     words:
@@ -193,6 +220,16 @@ lessons:
         en: I'm lucky to have you. (informal)
         also:
           - (Unë) (kam fat|jam me fat) që të kam (ty).
+      - id: s8k0fsnm
+        sq: Kënaqësia është imja!
+        en: The pleasure is mine!
+        also:
+          - Është kënaqësia ime!
+      - id: sqk67xel
+        sq: Kam nderin t'ju ftoj në festë.
+        en: I have the honour of inviting you to the party. (polite)
+        also:
+          - (Unë) kam nderin (që) t'ju ftoj në festë.
   - id: lrd51cfc
     title: Round the table
     words:
@@ -248,6 +285,11 @@ lessons:
           - Sot (ne) (shkojmë|po shkojmë|do të shkojmë) (te|tek) halla e tij.
           - (Ne) (shkojmë|po shkojmë|do të shkojmë) te halla e tij sot.
         gap: e tij / i tij / e saj
+      - id: s9kaj31d
+        sq: Babi dhe xhaxhai nuk duken si vëllezër.
+        en: Dad and my uncle don't look like brothers.
+        also:
+          - (Babi|Babai) (dhe|e) xhaxhai (im) nuk (duken (si)|ngjajnë si) vëllezër.
 story:
   title: No means more
   scene: The whole family has gathered at Sokol's table in Berat. Era has appointed herself Ema's teacher of manners.
@@ -294,3 +336,8 @@ forms:
   hallë: { hállën: the aunt (object) }
   jap: { jépni: you give; give! (polite or plural) }
   pyes: { pýesni: you ask; ask! (polite or plural) }
+  arrij: { arríjnë: they arrive }
+  heq: { héqë: (that) he/she takes off }
+  amerikan: { amerikánë: American (masculine plural) }
+  dëshiroj: { dëshirójnë: they would like }
+  nder: { ndérin: the honour (object) }

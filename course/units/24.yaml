@@ -53,6 +53,19 @@ lessons:
         also:
           - Arbeni (telefonoi|mori në telefon|mori) (një orë më parë|para një ore).
           - (Një orë më parë|Para një ore) (telefonoi Arbeni|Arbeni telefonoi).
+      - id: s35adpuu
+        sq: Më{me} kërkove dje?
+        en: Did you look for me yesterday? (informal)
+        also:
+          - (A|Ti) më (kërkove|ke kërkuar) (mua) dje?
+          - Më ke kërkuar dje?
+          - Dje (a) më kërkove?
+      - id: sipscvij
+        sq: Mbrëmë e{it} ndryshuam planin.
+        en: Last night we changed the plan.
+        also:
+          - (Mbrëmë|Dje në darkë|Dje në mbrëmje) (ne) (e) (ndryshuam|ndërruam) planin.
+          - (Ne) (e) (ndryshuam|ndërruam) planin mbrëmë.
   - id: lomt20xq
     title: A strange story
     words:
@@ -99,6 +112,17 @@ lessons:
         en: It was a strange day.
         also:
           - (Ishte|Qe) (një) ditë e çuditshme.
+      - id: s6fqgkol
+        sq: Në fakt, nuk e{it} kuptuam historinë.
+        en: Actually, we didn't understand the story.
+        also:
+          - (Në fakt|Në të vërtetë), (ne) nuk (e) kuptuam (historinë|tregimin).
+          - (Në fakt|Në të vërtetë), (historinë|tregimin) nuk e kuptuam.
+      - id: soih1kju
+        sq: Ëndrrat janë shpesh të çuditshme.
+        en: Dreams are often strange.
+        also:
+          - (Ëndrrat shpesh|Shpesh ëndrrat) janë të çuditshme.
   - id: l1acm0vj
     title: A day in Berat
     words:
@@ -148,6 +172,17 @@ lessons:
         en: The tourists took a hundred photos by the river.
         also:
           - Turistët bënë njëqind (foto|fotografi) (te lumi|tek lumi|pranë lumit|buzë lumit).
+      - id: s9fumcz7
+        sq: Ku mund ta kaloj lumin?
+        en: Where can I cross the river?
+        also:
+          - Ku mund (ta|të) (kaloj|kapërcej) lumin?
+          - Lumin ku mund ta kaloj?
+      - id: sov96fyr
+        sq: Zbrit menjëherë nga pema!
+        en: Get down from the tree at once! (informal)
+        also:
+          - Zbrit (poshtë) nga pema menjëherë!
   - id: l8314qpx
     title: All day long
     words:
@@ -196,6 +231,18 @@ lessons:
         also:
           - (Ne) ishim (pranë|afër) (kalasë|kështjellës) së Beratit.
           - (Ne) ishim ngjitur me (kalanë|kështjellën) e Beratit.
+      - id: sbyag7ew
+        sq: E{it} kërkuam stacionin në anën tjetër.
+        en: We looked for the station on the other side.
+        also:
+          - (Ne) (e) kërkuam stacionin (në anën|nga ana) tjetër.
+          - Stacionin e kërkuam (në anën|nga ana) tjetër.
+      - id: s5dp1o29
+        sq: Në Berat harrova gjithë problemet.
+        en: In Berat I forgot all my problems.
+        also:
+          - Në Berat (unë) (i) harrova (gjithë|tërë|të gjitha) problemet (e mia).
+          - (Unë) (i) harrova (gjithë|tërë|të gjitha) problemet (e mia) në Berat.
   - id: lkxesrc7
     title: Until next time
     words:
@@ -250,6 +297,12 @@ lessons:
         en: It seems to me as if it was yesterday.
         also:
           - (Mua) më duket sikur (ishte|ka qenë|të ishte) dje.
+      - id: s3q47ajz
+        sq: Po{ing} e{it} hedh çelësin, kape!
+        en: I'm throwing the key, catch it! (informal)
+        also:
+          - (Unë) po (e|ta) hedh çelësin, (kape|prite)!
+          - (Unë) po hedh çelësin, (kape|prite)!
 glosses:
   - { id: w5epnxg9, sq: po, sense: if, en: if, pos: conjunction }
   - { id: wbdv77mw, sq: m', en: me (short for më), pos: pronoun }
@@ -272,10 +325,10 @@ story:
     - { who: leo, sq: "Mua do të më{me} duhet fat në Prizren. Premtova se do ta gjej shtëpinë ku jetoi gjyshja.", en: "I'm going to need luck in Prizren. I promised that I would find the house where my grandmother lived." }
     - { who: goni, sq: "Në Prizren? Pse nuk më{me} tregove më parë? Kam një kushëri atje!", en: "In Prizren? Why didn't you tell me earlier? I have a cousin there!" }
 forms:
-  kap: { kápa: I caught }
+  kap: { kápa: I caught, kápe: catch it; you caught }
   premtoj: { premtóva: I promised }
-  kërkoj: { kërkóva: I looked for; I asked for }
-  kuptoj: { kuptóva: I understood }
+  kërkoj: { kërkóva: I looked for; I asked for, kërkóve: you looked for; you asked for, kërkúam: we looked for; we asked for }
+  kuptoj: { kuptóva: I understood, kuptúam: we understood }
   punoj: { punóva: I worked }
   di: { di: you know; he/she knows }
   jam: { ísha: I was, íshe: you were, íshte: he/she/it was, íshim: we were, íshit: you were (polite or plural), íshin: they were }
@@ -310,4 +363,7 @@ forms:
   ftoj: { ftói: he/she invited }
   mendoj: { mendúam: we thought }
   jetoj: { jetói: he/she lived }
+  ndryshoj: { ndryshúam: we changed }
+  ëndërr: { ë́ndrrat: the dreams }
+  problem: { problémet: the problems }
 names: [ Berátit ]

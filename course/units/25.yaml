@@ -62,6 +62,11 @@ lessons:
         also:
           - Fëmijët luajtën në park (gjithë|tërë) ditën.
           - Fëmijët luajtën (gjithë|tërë) ditën në park.
+      - id: sfk0z7u2
+        sq: A e{it} dërgove fotografinë nga pikniku?
+        en: Did you send the photograph from the picnic?
+        also:
+          - (A) e (dërgove|dërguat|çove|çuat) (fotografinë|foton) (nga pikniku|e piknikut)?
   - id: lvpx0jxo
     title: Saturday chores
     words:
@@ -117,6 +122,12 @@ lessons:
         also:
           - (Ne) filluam në mëngjes (dhe|e) mbaruam në (mbrëmje|darkë).
           - (Ne) (filluam|nisëm) në mëngjes (dhe|e) (mbaruam|përfunduam) në (mbrëmje|darkë).
+      - id: sotg6biq
+        sq: Ti mund të{to} fillosh me enët.
+        en: You can start with the dishes.
+        also:
+          - (Ti) mund (të|ta) (fillosh|nisësh) (me|nga) (enët|pjatat).
+          - (Ju) mund (të|ta) (filloni|nisni) (me|nga) (enët|pjatat).
   - id: lrxon333
     title: At the theatre
     words:
@@ -173,6 +184,12 @@ lessons:
           - (Ju) sa paguat për biletat?
           - Sa paguat ju për biletat?
           - (Ju) sa i paguat biletat?
+      - id: sellb8hs
+        sq: E{it} filluan shfaqjen njëzet minuta me vonesë.
+        en: They started the show twenty minutes late.
+        also:
+          - (Ata|Ato) (e) (filluan|nisën) shfaqjen (njëzet minuta me|me njëzet minuta) vonesë.
+          - ((E) (filluan|nisën) shfaqjen|Shfaqjen e (filluan|nisën)) (njëzet minuta me|me njëzet minuta) vonesë.
   - id: lwjvrwxr
     title: A night out
     words:
@@ -230,6 +247,11 @@ lessons:
           - Pse (ike|ikët) mbrëmë (kaq|aq) (herët|shpejt)?
           - Ti pse ike (kaq|aq) (herët|shpejt) mbrëmë?
           - Pse u (largove|larguat) (kaq|aq) (herët|shpejt) mbrëmë?
+      - id: sh7lk19m
+        sq: Festa përfundoi në mesnatë.
+        en: The party ended at midnight.
+        also:
+          - Festa mbaroi në mesnatë.
   - id: lvau18le
     title: In Grandad's garden
     words:
@@ -284,6 +306,12 @@ lessons:
         en: Grandad sent us a basket of fruit.
         also:
           - Gjyshi na (dërgoi|çoi) një shportë me fruta.
+      - id: segtfcj1
+        sq: Tezja më{me} dërgon qershi çdo vit.
+        en: My aunt sends me cherries every year.
+        also:
+          - ((Tezja|Halla) (ime)) më (dërgon|çon) (qershi çdo vit|çdo vit qershi).
+          - Çdo vit (tezja|halla) (ime) më (dërgon|çon) qershi.
   - id: lpor3bwz
     title: A lazy Sunday
     words:
@@ -339,6 +367,11 @@ lessons:
         also:
           - Ne punuam, (kurse|ndërsa) (ata|ato) biseduan (gjithë|tërë) mëngjesin.
           - Ne punuam, (kurse|ndërsa) (ata|ato) bënë muhabet (gjithë|tërë) mëngjesin.
+      - id: scv2fyqr
+        sq: Ne mbaruam, kurse ata vazhdojnë të{to} punojnë.
+        en: We finished, whereas they continue to work.
+        also:
+          - Ne (mbaruam|përfunduam), (kurse|ndërsa) (ata|ato) vazhdojnë (të punojnë|punën).
 story:
   title: A restful weekend
   scene: Monday morning at Goni's. Ema and Arben are back from Grandad Sokol's.
@@ -405,7 +438,7 @@ forms:
   jam: { íshte: he/she/it was, íshin: they were }
   hekuros: { hekuróse: you ironed; iron it }
   rregulloj: { rregullói: he/she tidied; he/she fixed }
-  filloj: { fillúam: we started }
+  filloj: { fillúam: we started, fillósh: (that) you start, fillúan: they started }
   mbaroj: { mbarúam: we finished }
   shkoj: { shkúam: we went, shkon: you go; he/she goes }
   pëlqej: { pëlqéu: it pleased (someone liked it) }
@@ -422,7 +455,7 @@ forms:
   mbush: { mbúshëm: we filled, mbúsha: I filled }
   ha: { hë́ngri: he/she ate }
   pushoj: { pushúam: we rested, pushói: he/she rested, pushójmë: we rest }
-  dërgoj: { dërgói: he/she sent }
+  dërgoj: { dërgói: he/she sent, dërgón: you send; he/she sends }
   dëgjoj: { dëgjói: he/she heard; he/she listened, dëgjúat: you heard; you listened (polite or plural) }
   bisedoj: { bisedúan: they chatted }
   zgjoj: { zgjói: he/she woke (someone) }
@@ -458,4 +491,8 @@ forms:
   kafe/coffee: { káfen: the coffee (object) }
   ai: { të: him; it (after a preposition) }
   zgjat: { zgjáti: it lasted; he/she stretched out }
+  fotografi: { fotografínë: the photograph (object) }
+  shfaqje: { shfáqjen: the show (object) }
+  përfundoj: { përfundói: it ended; he/she finished }
+  vazhdoj: { vazhdójnë: they continue }
 names: [ Arbénin, Berát ]

@@ -62,6 +62,12 @@ lessons:
           - (Ti) pse nuk (e) more çadrën?
           - (Ju) pse nuk (e) morët çadrën?
           - Pse nuk (e) (more|morët) ombrellën?
+      - id: str04zbc
+        sq: Duhet të{to} kërkosh edhe në xhepa.
+        en: You must look in your pockets too.
+        also:
+          - (Ti) duhet të (kërkosh|shikosh|shohësh) edhe (në|nëpër) (xhepa|xhepat e tu).
+          - (Ju) duhet të (kërkoni|shikoni|shihni) edhe (në|nëpër) (xhepa|xhepat tuaj).
   - id: lapvlbcy
     title: It fell and broke
     words:
@@ -114,6 +120,11 @@ lessons:
         en: Oh, what did Mum say when she saw it?
         also:
           - Oh, (çfarë tha|ç'tha) (mami|mamaja|nëna) kur e pa?
+      - id: s9fl4qvv
+        sq: Kam frikë se do ta thyej shishen.
+        en: I'm afraid that I'll break the bottle.
+        also:
+          - (Unë) kam frikë ((se|që) do (ta|të)|(se) mos (e)) thyej shishen.
   - id: lqya2jf7
     title: Missing the bus
     words:
@@ -170,6 +181,11 @@ lessons:
           - (Unë) (ndenja|qëndrova) (një orë kot|kot një orë) (në stacion|te stacioni).
           - (Unë) (ndenja|qëndrova) (në stacion|te stacioni) (për) një orë kot.
           - (Unë) (ndenja|qëndrova) kot (në stacion|te stacioni) (për) një orë.
+      - id: spmx89sb
+        sq: Vrapova ta kap trenin, por kot.
+        en: I ran to catch the train, but in vain.
+        also:
+          - (Unë) vrapova ((që) (ta|të) (kap|kapja|zë|zija)|për (ta|të) (kapur|zënë)) trenin, (por|po) (më) kot.
   - id: lecgkxx6
     title: "Whose fault was it?"
     words:
@@ -223,6 +239,11 @@ lessons:
         also:
           - Më the të hënën, jo të martën!
           - (Ju) më thatë të hënën, jo të martën!
+      - id: s6vxh3vh
+        sq: Sa turp, harrova gjënë më{more} të rëndësishme!
+        en: How embarrassing, I forgot the most important thing!
+        also:
+          - (Sa turp|Çfarë turpi|Ç'turp), (unë) (e) harrova (gjënë më të rëndësishme|më të rëndësishmen)!
   - id: lu799jly
     title: Call the repairman
     words:
@@ -276,6 +297,11 @@ lessons:
         en: The noise was terrible and we didn't sleep at all.
         also:
           - Zhurma (ishte|qe) e tmerrshme (dhe|e) (ne) nuk fjetëm (fare|aspak).
+      - id: ss7xmwaw
+        sq: Patëm dy ditë të vështira pa{pa} frigorifer.
+        en: We had two difficult days without a fridge.
+        also:
+          - (Ne) (patëm|kaluam|kishim) dy ditë të vështira pa frigorifer.
   - id: ldd7r6sa
     title: It could be worse
     words:
@@ -334,6 +360,11 @@ lessons:
           - Ra (sërish|përsëri|prapë) shi (pothuajse|thuajse|gati) (gjithë|tërë) natën.
           - Ra shi (sërish|përsëri|prapë) (pothuajse|thuajse|gati) (gjithë|tërë) natën.
           - (Sërish|Përsëri|Prapë) ra shi (pothuajse|thuajse|gati) (gjithë|tërë) natën.
+      - id: sa21m46v
+        sq: Për fat të mirë, solla dy palë këpucë.
+        en: Luckily, I brought two pairs of shoes.
+        also:
+          - (Për fat të mirë|Për fat|Fatmirësisht), (unë) (solla|prura|kam sjellë|mora (me vete)) dy palë këpucë.
 story:
   title: The wallet
   scene: Evening at Goni's. Leo comes in, soaked to the skin.
@@ -429,3 +460,6 @@ forms:
   natë: { nátën: at night; the night (object) }
   rri: { ndénja: I stayed; I sat }
   ndodh: { ndódhi: it happened }
+  kërkoj: { kërkósh: (that) you look for }
+  shishe: { shíshen: the bottle (object) }
+  gjë: { gjë́në: the thing (object) }

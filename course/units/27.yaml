@@ -58,6 +58,12 @@ lessons:
         en: Arben's mum knows the owner.
         also:
           - (Mamaja e|Mami i|Mami e|Nëna e|E ëma e) Arbenit (e) njeh (pronarin|pronaren).
+      - id: sc8k91n4
+        sq: Ku e{it} vure kutinë e{of} telefonit?
+        en: Where did you put the phone's box?
+        also:
+          - Ku e (vure|vutë|vendose|vendosët|ke vënë|keni vënë) kutinë e (telefonit|celularit)?
+          - Kutinë e (telefonit|celularit) ku e (vure|vutë)?
   - id: l3n1m491
     title: The corner of the street
     words:
@@ -110,6 +116,11 @@ lessons:
         en: The university is in the centre of the city.
         also:
           - Universiteti (është|ndodhet) në (qendër të|qendrën e) qytetit.
+      - id: swmlvw42
+        sq: Shtëpia e{of} vëllait ka dy hyrje.
+        en: My brother's house has two entrances.
+        also:
+          - Shtëpia e (vëllait tim|tim vëllai) ka dy hyrje.
   - id: l7cnirku
     title: The neighbour's animals
     words:
@@ -162,6 +173,12 @@ lessons:
         also:
           - (A) i (di|dini) emrat e kafshëve (në) shqip?
           - Ti i di emrat e kafshëve (në) shqip?
+      - id: sqg0djne
+        sq: Nga kuzhina dëgjoj zërat e{of} grave.
+        en: I hear the women's voices from the kitchen.
+        also:
+          - (Unë) (po) (i) dëgjoj zërat e grave nga kuzhina.
+          - Nga kuzhina (unë) (po) (i) dëgjoj zërat e grave.
   - id: lp9cty7d
     title: Grandma's ring
     words:
@@ -214,6 +231,11 @@ lessons:
         also:
           - Këto varëse të kujt janë?
           - (Të kujt janë këta gjerdanë|Këta gjerdanë të kujt janë)?
+      - id: ssryxj07
+        sq: Gjyshja e{it} mban arin nën krevat.
+        en: Grandma keeps the gold under the bed.
+        also:
+          - Gjyshja (e) (mban|ruan) (arin|floririn) (nën krevat|nën shtrat|poshtë krevatit|poshtë shtratit).
   - id: l6h6znc8
     title: The land of the eagles
     words:
@@ -263,6 +285,12 @@ lessons:
         also:
           - Rrugët e kryeqytetit janë (plot|mbushur me) flamuj.
           - Rrugët e kryeqytetit janë të mbushura me flamuj.
+      - id: sy21wmi2
+        sq: Dje vizituam qendrën e{of} kryeqytetit.
+        en: Yesterday we visited the centre of the capital.
+        also:
+          - Dje (ne) (e) vizituam qendrën e kryeqytetit.
+          - (Ne) (e) vizituam qendrën e kryeqytetit dje.
   - id: lms73zq6
     title: The title of the book
     words:
@@ -315,6 +343,12 @@ lessons:
         en: This is only the beginning of the story.
         also:
           - Ky është (vetëm|veç|thjesht) fillimi i (historisë|tregimit).
+      - id: salp5aye
+        sq: Cili është kuptimi i{of} emrit tënd?
+        en: What is the meaning of your name?
+        also:
+          - Cili është kuptimi i emrit tuaj?
+          - (Çfarë kuptimi ka|Ç'kuptim ka|Çfarë do të thotë) emri (yt|juaj)?
 story:
   title: Grandma's box
   scene: Vlora is visiting Tirana. Leo shows her their grandmother's box, which has come by post from the Bronx.
@@ -378,12 +412,12 @@ forms:
   kuzhinë: { kuzhínës: "(of, to) the kitchen" }
   vajzë: { vájzës: "(of, to) the girl", vájze: "(of, to) a girl" }
   shtëpi: { shtëpísë: "(of, to) the house" }
-  emër: { émrat: the names }
+  emër: { émrat: the names, émrit: "(of, to) the name" }
   rrugë: { rrúgës: "(of, to) the street", rrúgët: the streets }
   gjysh: { gjýshit: "(of, to) the grandfather" }
   gjyshe: { gjýshes: "(of, to) the grandmother" }
   zog: { zógut: "(of, to) the bird", zógjve: "(of, to) the birds" }
-  vëlla: { vëllánë: the brother (object) }
+  vëlla: { vëllánë: the brother (object), vëlláit: "(of, to) the brother" }
   mësuese: { mësúeses: "(of, to) the teacher" }
   mësues: { mësúesit: "(of, to) the teacher" }
   mama: { mamásë: "(of, to) Mum" }
@@ -399,7 +433,7 @@ forms:
   qytet: { qytétit: "(of, to) the city" }
   fqinj: { fqínjit: "(of, to) the neighbour" }
   kafshë: { káfshëve: "(of, to) the animals" }
-  ar: { árit: (of) gold }
+  ar: { árit: (of) gold, árin: the gold (object) }
   lëkurë: { lëkúrës: "(of, to) the leather; the skin" }
   vlerë: { vlérën: the value (object) }
   unazë: { unázës: "(of, to) the ring" }
@@ -425,4 +459,8 @@ forms:
   fund: { fúndin: the end (object) }
   kush: { kujt: to whom }
   burrë: { búrri: "the man; the husband; (of, to) a man" }
+  telefon: { telefónit: "(of, to) the phone" }
+  zë/voice: { zë́rat: the voices }
+  grua: { gráve: "(of, to) the women" }
+  mbaj: { mban: you keep; he/she keeps }
 names: [ Arbénit, Émës, Gónit, Sokólit, Érës, Drítës, Sulltáni, Sulltánit, Hasán ]

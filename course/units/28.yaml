@@ -64,6 +64,12 @@ lessons:
           - U pëlqejnë lodrat e reja.
           - Lodrat e reja u pëlqejnë (atyre).
           - (Ata|Ato) i pëlqejnë lodrat e reja.
+      - id: snzq5om7
+        sq: Bëji gjyshes një dhuratë të veçantë.
+        en: Give Grandma a special present.
+        also:
+          - (Bëji|Bëjini|Jepi|Jepini) (gjyshes një dhuratë të veçantë|një dhuratë të veçantë gjyshes).
+          - Gjyshes (bëji|bëjini|jepi|jepini) një dhuratë të veçantë.
   - id: ltdjbo6a
     title: Invitations
     words:
@@ -118,6 +124,12 @@ lessons:
         en: This house belongs to Arben's family.
         also:
           - Kjo shtëpi është e familjes së Arbenit.
+      - id: suy7b8va
+        sq: Të tjerëve u{them} dërgova ftesa me postë.
+        en: I sent the others invitations by post.
+        also:
+          - (Unë) u (dërgova|çova|nisa) (të tjerëve ftesa me postë|ftesa të tjerëve me postë|ftesa me postë të tjerëve).
+          - Të tjerëve u (çova|nisa) ftesa me postë.
   - id: lvw3hmad
     title: Don't tell her!
     words:
@@ -173,6 +185,12 @@ lessons:
         also:
           - (Unë) nuk i (tregova|thashë) (askujt|njeriu|asnjeriu) për surprizën.
           - Askujt nuk i (tregova|thashë) për surprizën.
+      - id: sut3mq4j
+        sq: Më{me} premto se do ta mbash sekret.
+        en: Promise me that you'll keep it a secret.
+        also:
+          - (Më premto|Premtomë) (se|që) do ta mbash (sekret|të fshehtë).
+          - (Më premtoni|Premtomëni) (se|që) do ta mbani (sekret|të fshehtë).
   - id: lumfcth6
     title: Make a wish
     words:
@@ -229,6 +247,12 @@ lessons:
           - Ku (ke dëshirë|dëshiron|do|ke qejf) ta festosh?
           - Ku (keni dëshirë|dëshironi|doni|keni qejf) ta festoni?
           - Ku do të (doje ta festoje|donit ta festonit)?
+      - id: smhx6ppa
+        sq: Mos e{it} thuaj dëshirën me zë{voice}!
+        en: Don't say your wish out loud!
+        also:
+          - Mos e (thuaj dëshirën (tënde)|thoni dëshirën (tuaj)) me zë (të lartë)!
+          - Mos e (thuaj|thoni) me zë (të lartë) dëshirën!
   - id: lrtl8mzv
     title: It's my treat
     words:
@@ -290,6 +314,11 @@ lessons:
           - Goni i solli (secilit|secilës) (nga) një kafe.
           - Goni i solli (nga) një kafe (secilit|secilës).
         gap: secilit / secili / secilin
+      - id: sil4tqbw
+        sq: Leo do{dua} të{to} paguajë, por sot qeras unë.
+        en: Leo wants to pay, but today it's my treat.
+        also:
+          - Leo (do|dëshiron) të paguajë, (por|po) (sot (po) qeras unë|(po) qeras unë sot|sot e kam unë).
   - id: lly6uz3y
     title: Just what I wanted
     words:
@@ -342,6 +371,11 @@ lessons:
           - (Natyrisht|Sigurisht), (babait|babit) i (dhuruam|dhamë) (sërish|përsëri|prapë) çorape.
           - (Natyrisht|Sigurisht), (ne) i (dhuruam|dhamë) (babait|babit) ((sërish|përsëri|prapë) çorape|çorape (sërish|përsëri|prapë)).
         gap: babait / babai / babanë
+      - id: scup0hvo
+        sq: Më{me} bëhet qejfi që je e kënaqur.
+        en: I'm glad that you're pleased.
+        also:
+          - (Më bëhet qejfi|Më vjen mirë|Gëzohem) që (je (i|e)|jeni (i|e|të)) kënaqur.
 story:
   title: The surprise
   scene: It is Drita's birthday. The family is whispering outside her kitchen.
@@ -396,7 +430,7 @@ forms:
   orë: { óre: time; hour (after çfarë) }
   di: { di: you know; he/she knows }
   pëlqej: { pëlqéjnë: they please (someone likes them) }
-  dërgoj: { dërgúam: we sent }
+  dërgoj: { dërgúam: we sent, dërgóva: I sent }
   vij: { víjnë: they come }
   them: { thúaj: say; tell (command) }
   jap: { dha: he/she gave }
@@ -446,4 +480,9 @@ forms:
   tullumbace: { tullumbácet: the balloons }
   dhuroj: { dhurúam: we gave (as a gift), dhuróva: I gave (as a gift) }
   dritë: { drítën: the light (object) }
+  bëj: { bë́ji: make for him or her; make them }
+  tjetër: { të tjérëve: "(of, to) the others" }
+  premtoj: { premtó: promise (command) }
+  dëshirë: { dëshírën: the wish (object) }
+  paguaj: { pagúajë: (that) he/she pays }
 names: [ Drítën ]

@@ -61,6 +61,12 @@ lessons:
           - (Apartamenti|Shtëpia) nuk është larg (qendrës|nga qendra).
           - Banesa nuk është larg (qendrës|nga qendra).
         gap: qendrës / qendra / qendrën
+      - id: sm4szp3l
+        sq: Jam i interesuar për këtë apartament.
+        en: I'm interested in this flat.
+        also:
+          - (Unë) jam (i|e) interesuar për këtë (apartament|banesë|shtëpi).
+          - Më intereson (ky apartament|kjo banesë|kjo shtëpi).
   - id: l5qpzgru
     title: Behind the wardrobe
     words:
@@ -113,6 +119,12 @@ lessons:
         en: What is there behind the wall?
         also:
           - (Çfarë ka|Ç'ka|Çfarë është) (prapa|pas|mbrapa|mbas) murit?
+      - id: sekq5k4e
+        sq: Sipër dollapit fëmijët nuk i{them} gjejnë karamelet.
+        en: The children won't find the sweets on top of the cupboard.
+        also:
+          - Fëmijët nuk (i gjejnë (dot)|do t'i gjejnë|do të gjejnë) karamelet (sipër dollapit|mbi dollap).
+          - (Sipër dollapit|Mbi dollap) fëmijët nuk (i gjejnë (dot)|do t'i gjejnë) karamelet.
   - id: lpcz3ppx
     title: Furnished
     words:
@@ -166,6 +178,11 @@ lessons:
         en: Which of you chose these curtains?
         also:
           - (Kush|Cili|Cila) (prej jush|nga ju) (i) zgjodhi këto perde?
+      - id: s3h7err3
+        sq: Mbylli perdet, ka shumë diell.
+        en: Close the curtains, it's very sunny.
+        also:
+          - (Mbylli|Mbyll|Mbyllini|Mbyllni) perdet, (se) (ka|është) shumë diell.
   - id: loxqgko3
     title: "Does it work?"
     words:
@@ -221,6 +238,11 @@ lessons:
         also:
           - Të gjithë kanë (një) kondicioner, (përveç|veç) meje.
           - Përveç meje, të gjithë kanë (një) kondicioner.
+      - id: s22oygvu
+        sq: Arbeni nuk di ta përdorë lavatriçen.
+        en: Arben doesn't know how to use the washing machine.
+        also:
+          - Arbeni nuk (di|(e) di (se) si) (ta|të) përdorë (lavatriçen|makinën larëse).
   - id: l677b6yy
     title: Peace and quiet
     words:
@@ -275,6 +297,13 @@ lessons:
           - (Pranë|Afër) (teje|jush) ndihem rehat.
           - ((Unë) ndihem (i|e) qetë (pranë|afër) (teje|jush)|(Pranë|Afër) (teje|jush) ndihem (i|e) qetë).
         gap: teje / ti / ty
+      - id: sqblug1p
+        sq: Më{me} pëlqen qetësia e{of} mëngjesit.
+        en: I like the quiet of the morning.
+        also:
+          - Mua më pëlqen qetësia e mëngjesit.
+          - Qetësia e mëngjesit më pëlqen.
+          - (Unë) e pëlqej qetësinë e mëngjesit.
   - id: l84darvo
     title: Signing the contract
     words:
@@ -329,6 +358,11 @@ lessons:
         also:
           - Kontratën do ta marrim nga agjencia.
           - (Ne) do (ta|të) marrim kontratën (prej agjencisë|nga agjencia).
+      - id: sbufxbn7
+        sq: Sipas marrëveshjes, qiranë e{it} paguan kompania.
+        en: According to the agreement, the company pays the rent.
+        also:
+          - Sipas marrëveshjes, ((kompania|firma) (e) paguan qiranë|qiranë e paguan firma).
 story:
   title: The perfect flat
   scene: Ema and Arben need more room. The teacher plays the letting agent.
@@ -382,7 +416,7 @@ forms:
   rregulloj: { rregullójë: (that) he/she fixes }
   kërkoj: { kërkójmë: we look for }
   zgjedh: { zgjódhi: he/she chose }
-  përdor: { përdórni: you use; use! (polite or plural) }
+  përdor: { përdórni: you use; use! (polite or plural), përdórë: (that) he/she uses }
   përfshij: { përfshín: it includes; you include }
   rri: { rríjë: (that) he/she stays, rri: you stay; he/she stays; stay! }
   javë: { jávës: "(of, to) the week" }
@@ -410,7 +444,7 @@ forms:
   qilim: { qilímin: the rug (object), qilímit: "(of, to) the rug" }
   kolltuk: { kolltúkut: "(of, to) the armchair" }
   ballkon: { ballkónit: "(of, to) the balcony" }
-  perde: { pérdes: "(of, to) the curtain" }
+  perde: { pérdes: "(of, to) the curtain", pérdet: the curtains }
   dimër: { dímrit: "(of, to) the winter" }
   lavatriçe: { lavatríçes: "(of, to) the washing machine", lavatríçen: the washing machine (object) }
   rubinet: { rubinétin: the tap (object) }
@@ -426,3 +460,7 @@ forms:
   darkë: { dárkës: "(of, to) the dinner" }
   në fillim: { në fillím: at the beginning }
   dru: { drúri: the wood; (of) wood }
+  interesohem: { i interesúar: interested }
+  mbyll: { mbýlli: close them; he/she closed }
+  mëngjes: { mëngjésit: "(of, to) the morning" }
+  marrëveshje: { marrëvéshjes: "(of, to) the agreement" }

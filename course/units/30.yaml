@@ -58,6 +58,12 @@ lessons:
         en: Wake up, the coffee is ready!
         also:
           - (Zgjohu|Zgjohuni|Çohu|Çohuni), (kafeja është gati|kafja është gati|është gati kafeja)!
+      - id: s3g9gyv8
+        sq: Përpiqu të{to} zgjohesh herët nesër.
+        en: Try to wake up early tomorrow.
+        also:
+          - ((Përpiqu|Mundohu) të zgjohesh|(Përpiquni|Mundohuni) të zgjoheni) (herët nesër|nesër herët).
+          - Nesër ((përpiqu|mundohu) të zgjohesh|(përpiquni|mundohuni) të zgjoheni) herët.
   - id: l709wut5
     title: Getting ready
     words:
@@ -110,6 +116,11 @@ lessons:
         also:
           - (Bëhu|Bëhuni) gati, (se) po bëhet vonë!
           - (Përgatitu|Përgatituni), (se) po bëhet vonë!
+      - id: smqplyxn
+        sq: Largohu nga pasqyra, dua të{to} rruhem!
+        en: Get away from the mirror, I want to shave!
+        also:
+          - (Largohu|Largohuni|Ik|Ikni|Hiqu) nga pasqyra, (se) (unë) dua të rruhem!
   - id: lvfx6m5c
     title: Out of the door
     words:
@@ -169,6 +180,12 @@ lessons:
           - (Ata|Ato) (largohen|ikin|dalin) nga zyra në (orën) pesë.
           - (Largohen|Ikin|Dalin) nga zyra në (orën) pesë.
         gap: largohen / largohemi / largohet
+      - id: syckz6ly
+        sq: Mundohu të{to} mos vonohesh këtë herë.
+        en: Try not to be late this time.
+        also:
+          - ((Mundohu|Përpiqu) të mos vonohesh|(Mundohuni|Përpiquni) të mos vonoheni) (këtë herë|këtë radhë|kësaj here).
+          - (Këtë herë|Këtë radhë) ((mundohu|përpiqu) të mos vonohesh|(mundohuni|përpiquni) të mos vonoheni).
   - id: lpz5u8k9
     title: A long day
     words:
@@ -227,6 +244,12 @@ lessons:
           - (A) nuk lodheni (kurrë|asnjëherë|ndonjëherë) (ju)?
           - Ju nuk lodheni (kurrë|asnjëherë|ndonjëherë)?
         gap: lodheni / lodhemi / lodhen
+      - id: stlhnhiy
+        sq: Kur mërzitem, orët kalojnë ngadalë.
+        en: When I get bored, the hours pass slowly.
+        also:
+          - Kur (unë) mërzitem, orët (kalojnë|ecin) (ngadalë|avash).
+          - Orët (kalojnë|ecin) (ngadalë|avash) kur mërzitem.
   - id: ltd76xq9
     title: The evening
     words:
@@ -282,6 +305,11 @@ lessons:
         en: Calm down, I'm not going away!
         also:
           - (Qetësohu|Qetësohuni), (unë) nuk po (largohem|iki)!
+      - id: s7ydu34l
+        sq: Po{ing} kënaqemi, nuk duam të{to} largohemi!
+        en: We're enjoying ourselves, we don't want to leave!
+        also:
+          - (Ne) po (kënaqemi|argëtohemi), nuk duam të (largohemi|ikim)!
   - id: l7oeeuxw
     title: Lights out
     words:
@@ -337,6 +365,11 @@ lessons:
         also:
           - (Unë) (e) fik llambën (dhe|e) (më zë gjumi menjëherë|menjëherë më zë gjumi).
           - (Unë) (e) fik llambën (dhe|e) fle menjëherë.
+      - id: sz7inzxh
+        sq: Ndize dritën{dritë}, nuk shoh asgjë.
+        en: Switch on the light, I can't see anything.
+        also:
+          - (Ndize|Ndiz|Ndizeni|Ndizni|Hape|Hap) dritën, (se) nuk ((po) (shoh|shikoj) (dot)|mund të (shoh|shikoj)) (asgjë|gjë).
 story:
   title: The new Arben
   scene: Arben has written out a new daily routine. Era is checking it.
@@ -384,12 +417,12 @@ glosses:
   - { id: w24v1s71, sq: diskutím, en: discussion, pos: noun, gender: m, def: diskutími, pl: diskutíme }
 forms:
   bie: { bíe: it falls; it rings }
-  orë: { óre: of an hour; time (after çfarë) }
+  orë: { óre: of an hour; time (after çfarë), órët: the hours }
   zgjohem: { zgjóhesh: you wake up, zgjóhet: he/she wakes up, zgjóhemi: we wake up, zgjóheni: you wake up (polite or plural), zgjóhen: they wake up, zgjóhu: wake up (command) }
   vishem: { víshesh: you get dressed, víshet: he/she gets dressed, víshemi: we get dressed, vísheni: you get dressed (polite or plural), víshen: they get dressed }
   takohem: { takóhemi: we meet }
   ulem: { úluni: sit down (polite or plural command), úlesh: you sit down }
-  vonohem: { u vonó: be late (after mos), vonóhet: he/she/it is late }
+  vonohem: { u vonó: be late (after mos), vonóhet: he/she/it is late, vonóhesh: you are late }
   lodhem: { lódhesh: you get tired, lódhet: he/she gets tired, lódheni: you get tired (polite or plural) }
   mërzitem: { mërzítesh: you get bored; you get upset, u mërzít: he/she got upset; get upset (after mos) }
   çohem: { çóhesh: you get up, çóhemi: we get up }
@@ -399,14 +432,14 @@ forms:
   lahem: { láhesh: you wash, láhen: they wash }
   bëhem: { bë́hu: become; get (command), bë́het: he/she/it becomes; it gets; it is done }
   futem: { fútesh: you go in }
-  largohem: { u largó: go away (after mos), largóhen: they go away; they leave }
+  largohem: { u largó: go away (after mos), largóhen: they go away; they leave, largóhu: go away (command), largóhemi: we go away; we leave }
   nisem: { nísemi: we set off }
   merrem: { mérresh: you deal (with); you do (for a living) }
   kujdesem: { kujdéset: he/she takes care }
   mblidhem: { mblídhemi: we get together }
   kthehem: { kthéhet: he/she comes back }
   çlodhem: { çlódhesh: you relax }
-  kënaqem: { kënáqen: they enjoy themselves }
+  kënaqem: { kënáqen: they enjoy themselves, kënáqemi: we enjoy ourselves }
   qetësohem: { qetësóhu: calm down (command) }
   fik: { fíkësh: (that) you switch off }
   shtrihem: { shtríhet: he/she lies down }
@@ -422,4 +455,6 @@ forms:
   llambë: { llámbën: the lamp (object) }
   plan: { plánit: "(of, to) the plan" }
   i parë: { i pári: the first one }
-  ndez: { ndez: you switch on; he/she switches on }
+  ndez: { ndez: you switch on; he/she switches on, ndíze: switch it on; light it }
+  përpiqem: { përpíqu: try (command), përpíqen: they try }
+  mundohem: { mundóhu: try (command), mundóhesh: you try hard }

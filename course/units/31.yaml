@@ -59,6 +59,12 @@ lessons:
         also:
           - Më mirë vonë se kurrë!
         gap: sesa / sepse / sipas
+      - id: sl3ulwlh
+        sq: Do ta kuptosh menjëherë ndryshimin.
+        en: You'll understand the difference straight away.
+        also:
+          - Do (ta|të) (kuptosh|kuptoni) (menjëherë (ndryshimin|dallimin)|(ndryshimin|dallimin) menjëherë).
+          - (Ti do (ta|të) kuptosh|Ju do (ta|të) kuptoni) (menjëherë (ndryshimin|dallimin)|(ndryshimin|dallimin) menjëherë).
   - id: lxrxclxn
     title: Thicker and softer
     words:
@@ -111,6 +117,11 @@ lessons:
         also:
           - Këto këpucë janë (pak|ca) të ngushta.
           - Këto këpucë më rrinë (pak|paksa) ngushtë.
+      - id: sj67m75d
+        sq: I{them} kam gishtat më{more} të hollë se ti.
+        en: I have thinner fingers than you.
+        also:
+          - (Unë) (i kam gishtat|kam gishta) më të hollë (se|sesa) (ti|ju).
   - id: lgc6cfd7
     title: In the sales
     words:
@@ -164,6 +175,12 @@ lessons:
         also:
           - (Te Goni kafeja|Kafeja te Goni) kushton më (pak|lirë) (se|sesa) një dollar.
           - (Te Goni kafja|Kafja te Goni) kushton më (pak|lirë) (se|sesa) një dollar.
+      - id: ser34ihb
+        sq: Sot i{them} shesim të gjitha me ulje.
+        en: Today we're selling everything at a discount.
+        also:
+          - Sot (ne) (po) (i shesim të gjitha|shesim (gjithçka|çdo gjë)) me (ulje|zbritje).
+          - (Ne) (po) (i shesim të gjitha|shesim (gjithçka|çdo gjë)) me (ulje|zbritje) sot.
   - id: lalkr009
     title: The fastest of all
     words:
@@ -217,6 +234,11 @@ lessons:
         en: Now you speak quite a lot better than last year.
         also:
           - Tani (flet|ti flet|flisni|ju flisni) (goxha|shumë|mjaft) më mirë (se|sesa) (vjet|vitin e kaluar).
+      - id: sgzpb3nz
+        sq: Besomë, është më{more} e thjeshtë sesa duket.
+        en: Believe me, it's simpler than it looks.
+        also:
+          - (Besomë|Më beso|Besomëni|Më besoni), është më (e|i) thjeshtë (sesa duket|se duket|se ç'duket|nga sa duket).
   - id: l58zi207
     title: "Is it worth it?"
     words:
@@ -270,6 +292,12 @@ lessons:
           - Nuk (gjen|gjeni|do të gjesh|do të gjeni) askund (një) cilësi të tillë.
           - Nuk (gjen|gjeni|do të gjesh|do të gjeni) (një) cilësi të tillë askund.
           - Cilësi të tillë nuk (gjen|gjeni|do të gjesh|do të gjeni) askund.
+      - id: skohcf54
+        sq: Këpucë të tilla kushtojnë më{more} pak në treg.
+        en: Shoes like that cost less at the market.
+        also:
+          - (Këpucë të tilla|Këpucë si ato) kushtojnë më (pak|lirë) në (treg|pazar).
+          - Në (treg|pazar) këpucë të tilla kushtojnë më (pak|lirë).
   - id: l1aro6k0
     title: Taking it back
     words:
@@ -322,6 +350,11 @@ lessons:
         also:
           - Në shumicën e dyqaneve mund të (paguani|paguhet) me kartë.
           - Mund të (paguash|paguani) me kartë në shumicën e dyqaneve.
+      - id: s6o47cwe
+        sq: Ktheje në dyqan, është ende në garanci.
+        en: Take it back to the shop, it's still under guarantee.
+        also:
+          - (Ktheje|Kthejeni) (në dyqan|te dyqani), (se) (është (ende|akoma) në|(ende|akoma) është në|ka (ende|akoma)) garanci.
 story:
   title: The best phone
   scene: Era has dragged Grandad Sokol to a phone shop. The teacher plays the assistant.
@@ -402,4 +435,10 @@ forms:
   furrë: { fúrrës: "(of, to) the bakery" }
   shumicë: { shumícën: the majority (object) }
   dyqan: { dyqáneve: "(of, to) the shops" }
+  kuptoj: { kuptósh: (that) you understand }
+  ndryshim: { ndryshímin: the difference; the change (object) }
+  gisht: { gíshtat: the fingers }
+  besoj: { besómë: believe me }
+  i tillë: { të tílla: such; like that (feminine plural) }
+  kthej: { kthéje: take it back; turn it }
 names: [ Beráti, Berátit ]

@@ -65,6 +65,11 @@ lessons:
           - Sallatën (përgatite|bëje) ti, (se) (unë) nuk kam kohë.
           - Përgatiteni ju sallatën, (unë) nuk kam kohë.
           - Ti (përgatit|përgatite|bëj|bëje) sallatën, (se) (unë) nuk kam kohë.
+      - id: soawp53a
+        sq: Gjeje ti vajin, unë nuk po{ing} e{it} shoh.
+        en: You find the oil, I can't see it.
+        also:
+          - ((Gjeje|Gjej) ti vajin|Ti (gjej|gjeje) vajin|Vajin gjeje ti|Gjejeni ju vajin), (se) (unë) nuk ((po) e (shoh|shikoj) (dot)|mund ta shoh).
   - id: ltcnokjx
     title: Pots and pans
     words:
@@ -119,6 +124,12 @@ lessons:
           - (Laj|Lani|Lajeni) tepsinë me ujë të nxehtë.
           - Tepsinë (laje|lajeni) me ujë të nxehtë.
           - (Laje|Laj|Lani|Lajeni) (tepsinë|tavën) me ujë të (nxehtë|ngrohtë).
+      - id: s1pnv2go
+        sq: Kujdes kur ta kapësh tenxheren!
+        en: Careful when you grab the pot!
+        also:
+          - (Ki) kujdes kur ((ta|të) kapësh|(e) kap) tenxheren!
+          - (Kini) kujdes kur (ta|të|e) kapni tenxheren!
   - id: l2fy262s
     title: Peel and chop
     words:
@@ -174,6 +185,12 @@ lessons:
           - (Po) ta qëroj unë hudhrën, ti (shiko|shikoji|shih) fasulet.
           - Unë (po|do) ta qëroj hudhrën, ti (shiko|shikoji|shih) fasulet.
           - (Hudhrën (po) ta qëroj unë|(Unë) do (ta|të) qëroj hudhrën për ty|(Unë) do të ta qëroj hudhrën), ti (shiko|shikoji|shih|shihi) fasulet.
+      - id: spcjv2h1
+        sq: Prite specin në copa të vogla.
+        en: Cut the pepper into small pieces.
+        also:
+          - (Prite|Prit|Priteni|Prisni|Grije|Grijeni) specin në copa të vogla.
+          - Specin (prite|priteni) në copa të vogla.
   - id: lbxjd83c
     title: Making the dough
     words:
@@ -225,6 +242,13 @@ lessons:
         en: Cover the peppers, we'll eat them tomorrow.
         also:
           - (Mbuloji|Mbulo|Mbulojini|Mbuloni) specat, (do t'i|i) hamë nesër.
+      - id: synywheh
+        sq: Brumin duhet ta fusësh në frigorifer.
+        en: You must put the dough in the fridge.
+        also:
+          - (Ti) duhet (ta|të) (fusësh|vësh|vendosësh) brumin në frigorifer.
+          - (Ju) duhet (ta|të) (futni|fusni|vini|vendosni) brumin në frigorifer.
+          - Brumin duhet ta (vësh|vendosësh|futni|fusni|vini|vendosni) në frigorifer.
   - id: lyo3qic2
     title: On the heat
     words:
@@ -278,6 +302,11 @@ lessons:
           - (Më sill|Sillmë) një lëng portokalli, të lutem.
           - Më sillni një lëng portokalli, ju lutem.
           - Të lutem, (më sill|sillmë) një lëng portokalli.
+      - id: sanwvq92
+        sq: Silleni mishin, zjarri është gati!
+        en: Bring the meat, the fire is ready!
+        also:
+          - (Sille|Sill|Sillni|Silleni) mishin, (se) (zjarri është gati|është gati zjarri)!
   - id: llvw8ekg
     title: Taste it!
     words:
@@ -332,6 +361,12 @@ lessons:
         en: Take these walnuts, we have plenty.
         also:
           - (Merri|Merr|Merrini|Merrni) këto arra, (se) (ne) kemi (boll|plot|shumë|mjaft).
+      - id: soqco2xz
+        sq: Thuaje të vërtetën, të{you} pëlqen gjella?
+        en: Tell the truth, do you like the stew?
+        also:
+          - (Thuaje|Thuaj|Trego|Tregoje) të vërtetën, (a) të pëlqen gjella?
+          - (Thoni|Thuajeni|Tregoni) të vërtetën, (a) ju pëlqen gjella?
 story:
   title: By eye
   scene: Ema has brought a notebook and kitchen scales to learn Drita's byrek.
@@ -396,7 +431,7 @@ forms:
   jap: { jep: give (command); you give; he/she gives, jépma: give it to me }
   nxjerr: { nxírre: take it out }
   thyej: { thýeji: break them }
-  sjell: { sill: bring (command) }
+  sjell: { sill: bring (command), sílleni: bring it (polite or plural) }
   fik: { fíke: switch it off; you switched off }
   shtoj: { shto: add (command), shtóni: you add; add (polite or plural) }
   hedh: { hidh: throw; put in (command), hídhni: you throw; put in (polite or plural), hídhi: put into it; throw them, hídhe: throw it; pour it }
@@ -404,7 +439,7 @@ forms:
   duhet: { dúhen: they are needed }
   ndihmoj: { ndihmó: help (command) }
   përgatit: { përgatíte: prepare it; you prepared }
-  fut: { fúte: put it in; you put in }
+  fut: { fúte: put it in; you put in, fúsësh: (that) you put in }
   heq: { híqe: take it off }
   qëroj: { qëróji: peel them }
   grij: { gríje: chop it }
@@ -444,3 +479,8 @@ forms:
   jam: { jétë: (that) he/she/it is }
   portokall: { portokálli: the orange; (of) orange }
   prek: { prek: touch (command) }
+  gjej: { gjéje: find it }
+  kap: { kápësh: (that) you grab; (that) you catch }
+  pres: { príte: cut it; wait for him or her; you waited }
+  them: { thúaje: say it; tell it }
+  ndaloj: { ndalóje: stop it; stop him or her }

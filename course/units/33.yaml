@@ -59,6 +59,12 @@ lessons:
         also:
           - (Prit|Prisni) (njëherë|pak|një moment), (unë) (nuk kam mbaruar (ende|akoma)|(ende|akoma) nuk kam mbaruar)!
           - (Prit|Prisni) (njëherë|pak|një moment), (unë) (nuk kam përfunduar (ende|akoma)|(ende|akoma) nuk kam përfunduar)!
+      - id: sxzzxozm
+        sq: Deri tani nuk kemi biseduar për këtë.
+        en: So far we haven't talked about this.
+        also:
+          - Deri tani (ne) nuk kemi (biseduar|folur) për këtë (gjë).
+          - (Ne) nuk kemi (biseduar|folur) për këtë (gjë) deri tani.
   - id: lkrk5zyo
     title: Abroad
     words:
@@ -112,6 +118,12 @@ lessons:
         en: I've told you a million times!
         also:
           - (Unë) (ta|të|jua|ju) kam thënë një milion herë!
+      - id: sy5kckja
+        sq: Kam pasur fatin të{to} jetoj jashtë shtetit.
+        en: I have had the luck to live abroad.
+        also:
+          - (Unë) kam pasur (fatin|fat) (që) të (jetoj|jetoja) jashtë (shtetit|vendit).
+          - (Unë) kam pasur fatin të (jetoj|jetoja) jashtë.
   - id: lhank8a0
     title: Sights to see
     words:
@@ -166,6 +178,13 @@ lessons:
         also:
           - (Pse|Përse) (bunkerët janë|janë bunkerët) kaq të famshëm?
           - Përse janë kaq të famshëm bunkerët?
+      - id: s9rxn6xa
+        sq: Kanë zbuluar një mur të lashtë nën shesh.
+        en: They have discovered an ancient wall under the square.
+        also:
+          - (Ata|Ato) kanë zbuluar një mur (të lashtë|antik) (nën shesh|poshtë sheshit).
+          - Kanë zbuluar një mur (të lashtë|antik) (nën shesh|poshtë sheshit).
+          - (Nën shesh|Poshtë sheshit) kanë zbuluar një mur (të lashtë|antik).
   - id: leblds1y
     title: On the farm
     words:
@@ -218,6 +237,11 @@ lessons:
         en: The donkey has gone, but the horse is here.
         also:
           - Gomari (ka ikur|iku), (por|po|kurse) kali është këtu.
+      - id: sze75pi4
+        sq: Kuajt kanë ngrënë të gjitha mollët.
+        en: The horses have eaten all the apples.
+        also:
+          - Kuajt (i) (kanë ngrënë|hëngrën) (të gjitha|gjithë) mollët.
   - id: lq8ba0m8
     title: "Would you dare?"
     words:
@@ -274,6 +298,11 @@ lessons:
         also:
           - Leo ka bërë plot gjëra të çmendura.
           - Leo ka bërë (shumë|plot) çmenduri.
+      - id: s2w2rv39
+        sq: Drita{name} ka përgatitur një darkë fantastike.
+        en: Drita has prepared a fantastic dinner.
+        also:
+          - Drita ka (gatuar|bërë gati) një darkë fantastike.
   - id: l2g14hv2
     title: Famous faces
     words:
@@ -329,6 +358,12 @@ lessons:
         en: The president has shaken Grandad's hand.
         also:
           - Presidenti i ka (dhënë|shtrënguar) (gjyshit dorën|dorën gjyshit).
+      - id: siieho5u
+        sq: E{it} kam ndjekur këtë këngëtar në çdo koncert.
+        en: I have followed this singer to every concert.
+        also:
+          - (Unë) e kam ndjekur këtë (këngëtar|këngëtare) në çdo koncert.
+          - Këtë (këngëtar|këngëtare) e kam ndjekur në çdo koncert.
 story:
   title: Been everywhere
   scene: On Grandad Sokol's doorstep in Berat, Leo shows off his travel photos.
@@ -408,4 +443,7 @@ forms:
   jap: { dhë́në: given }
   vij: { árdhur: come (participle) }
   ha: { ngrë́në: eaten }
+  fat: { fátin: the luck (object) }
+  kalë: { kúajt: the horses }
+  mollë: { móllët: the apples }
 names: [ Fíer, Japonía ]

@@ -59,6 +59,11 @@ lessons:
         also:
           - Fëmijët dikur rriteshin pa internet.
           - (Shumë) kohë më parë fëmijët rriteshin pa internet.
+      - id: szf8b0im
+        sq: Vogëlushja besonte gjithçka që i{him} thoshim.
+        en: The little girl believed everything that we told her.
+        also:
+          - (Vogëlushja|Vajza e vogël) besonte (gjithçka|çdo gjë) (që) (ne) i (thoshim|tregonim).
   - id: ld5chmlf
     title: Games in the yard
     words:
@@ -109,6 +114,12 @@ lessons:
         en: The boys used to quarrel over the ball in the yard.
         also:
           - Djemtë (ziheshin|grindeshin) (për topin në oborr|në oborr për topin).
+      - id: se35a367
+        sq: Kur kthehesha nga shkolla, luaja në oborr.
+        en: When I came back from school, I used to play in the yard.
+        also:
+          - Kur (unë) (kthehesha|vija) nga shkolla, (unë) luaja në oborr.
+          - (Unë) luaja në oborr kur (kthehesha|vija) nga shkolla.
   - id: lk9b4gmh
     title: Schooldays
     words:
@@ -159,6 +170,12 @@ lessons:
         en: I knew the answer, but I was embarrassed.
         also:
           - (Unë) (e) dija përgjigjen, (por|po) (kisha|më vinte) turp.
+      - id: sg7vvsve
+        sq: Më{me} lejo ta përdor pak lapsin tënd.
+        en: Let me use your pencil for a moment.
+        also:
+          - (Më lejo|Lejomë|Më lër|Lërmë) (ta|të) përdor ((pak|një moment|për një moment) lapsin tënd|lapsin tënd për (pak|një moment|një çast)).
+          - (Më lejoni|Lejomëni|Më lini) (ta|të) përdor ((pak|një moment|për një moment) lapsin tuaj|lapsin tuaj për (pak|një moment|një çast)).
   - id: luvarrwc
     title: Summers in the village
     words:
@@ -212,6 +229,11 @@ lessons:
         also:
           - (Mua) lopa më dukej (aq) e madhe sa (një autobus|autobusi).
           - (Mua) lopa më dukej sa një autobus.
+      - id: s9bc1xkm
+        sq: E{it} ndihmoja gjyshin të{to} mblidhte ullinjtë.
+        en: I used to help Grandad pick the olives.
+        also:
+          - (Unë) (e) ndihmoja gjyshin (që) (të|t'i) (mblidhte|vilte) ullinjtë.
   - id: lgoa7efv
     title: Bedtime stories
     words:
@@ -270,6 +292,12 @@ lessons:
         also:
           - Në (fund të|fundin e) përrallës heroi (fitonte (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) fitonte).
           - Në (fund të|fundin e) përrallës (fitonte (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) fitonte) heroi.
+      - id: sx4eyqt9
+        sq: Kur isha i vogël, nuk flija dot në errësirë.
+        en: When I was little, I couldn't sleep in the dark.
+        also:
+          - Kur isha (i vogël|e vogël|fëmijë), (unë) nuk (flija dot|mund të flija) në errësirë.
+          - (Unë) nuk (flija dot|mund të flija) në errësirë kur isha (i vogël|e vogël|fëmijë).
   - id: l4e6ca0c
     title: "Do you remember?"
     words:
@@ -324,6 +352,11 @@ lessons:
         also:
           - (Më kujtohet|Mbaj mend|E mbaj mend) (se) sa (shumë) (të|ju) pëlqente deti.
           - (Më kujtohet|Mbaj mend|E mbaj mend) (se) sa (shumë) e (doje|pëlqeje) detin.
+      - id: s47e2ytl
+        sq: I{them} njihja të gjithë, por tani mbaj mend vetëm fytyrat.
+        en: I used to know them all, but now I only remember the faces.
+        also:
+          - (Unë) i njihja të (gjithë|gjitha), (por|po) tani ((u) mbaj mend|më kujtohen) vetëm fytyrat.
 story:
   title: The good child
   scene: Era has come home with a nine out of ten and a torn dress. Leo and Grandad Sokol are at lunch.
@@ -403,13 +436,13 @@ forms:
   ngjitem: { ngjítesh: you climb, ngjítej: he/she used to climb; he/she was climbing, ngjíteshim: we used to climb; we were climbing }
   fshihem: { fshíhesha: I used to hide; I was hiding, fshíhej: he/she used to hide; he/she was hiding }
   zihem: { zíhesha: I used to quarrel; I was quarrelling, zíheshe: you used to quarrel; you were quarrelling, zíheshin: they used to quarrel; they were quarrelling }
-  lejoj: { lejónte: he/she allowed; he/she used to let }
+  lejoj: { lejónte: he/she allowed; he/she used to let, lejó: allow; let (command) }
   sillem: { síllesha: I used to behave; I was behaving, síllej: he/she used to behave; he/she was behaving }
   di: { díja: I knew, dínte: he/she knew }
-  mbledh: { mblídhnim: we used to pick; we were picking }
+  mbledh: { mblídhnim: we used to pick; we were picking, mblídhte: he/she used to pick; he/she was picking }
   dukem: { dúkej: he/she/it seemed; it could be seen }
   mbroj: { mbrónte: he/she used to protect; he/she was protecting }
-  besoj: { besónim: we believed; we used to believe }
+  besoj: { besónim: we believed; we used to believe, besónte: he/she believed; he/she used to believe }
   fitoj: { fitónte: he/she used to win; he/she was winning }
   kujtohem: { kujtóhet: it comes to mind; he/she recalls }
   ndihem: { ndíheshim: we used to feel; we were feeling }
@@ -435,4 +468,12 @@ forms:
   shqiptar: { shqiptári: the Albanian }
   dhjetë: { dhjéta: tens (top marks) }
   nëntë: { në́nta: the nine }
+  vogëlush: { vogëlúshja: the little girl }
+  them: { thóshim: we used to say; we were telling }
+  kthehem: { kthéhesha: I used to come back; I was coming back }
+  laps: { lápsin: the pencil (object) }
+  ndihmoj: { ndihmója: I used to help; I was helping }
+  ulli: { ullínjtë: the olives }
+  njoh: { njíhja: I knew; I used to know }
+  fytyrë: { fytýrat: the faces }
 names: [ Dúrrës, Léon ]
