@@ -1,7 +1,7 @@
 title: Café
 titleSq: Në kafene
 pic: hot-beverage
-reasons: [partner, family, roots, travel]
+reasons: [ partner, family, roots, travel ]
 scene: The teacher is your waitress today. Order a coffee, chat a little and pay.
 turns:
   - teacher: { sq: Mirëdita!, en: Good afternoon! }
@@ -33,12 +33,12 @@ quiz:
     ask: listen
     sq: Çfarë dëshironi?
     en: What would you like?
-    wrong: ["How are you?", "Anything else?"]
+    wrong: [ "How are you?", "Anything else?" ]
   - id: q1ox98q8
     ask: listen
     sq: Me sheqer?
     en: With sugar?
-    wrong: ["Without sugar?", "With water?"]
+    wrong: [ "Without sugar?", "With water?" ]
   - id: qwrq37yj
     ask: complete
     sq: Jo, pa{pa} sheqer.
@@ -50,9 +50,11 @@ quiz:
     en: A coffee, please.
     also:
       - Ju lutem, një kafe.
+      - (Një kafe, të lutem|Të lutem, një kafe).
   - id: q443au22
     ask: build
     sq: Faturën, ju lutem.
     en: The bill, please.
     also:
       - Ju lutem, faturën.
+      - (Faturën|Llogarinë), (ju|të) lutem.

@@ -1,7 +1,7 @@
 title: Market
 titleSq: Në treg
 pic: tomato
-reasons: [roots, travel]
+reasons: [ roots, travel ]
 scene: The teacher keeps a fruit and vegetable stall. Do your shopping, and don't faint at the price, as she counts in old lekë.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Provoni edhe rrushin!
     en: Try the grapes too!
-    wrong: ["Try the cheese too!", "Take a bag too!"]
+    wrong: [ "Try the cheese too!", "Take a bag too!" ]
   - id: qrw7ep84
     ask: listen
     sq: Treqind lekë.
     en: Three hundred lekë.
-    wrong: ["Three thousand lekë.", "Thirty lekë."]
+    wrong: [ "Three thousand lekë.", "Thirty lekë." ]
   - id: qqv3xs12
     ask: complete
     sq: Sa kushtojnë domatet?
@@ -90,5 +90,6 @@ quiz:
     also:
       - (A) keni (një) qese?
       - Ju (a) keni (një) qese?
+      - (A) keni një çantë?
 forms:
   provoj: { provóni: try!; you try (polite or plural) }

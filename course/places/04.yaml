@@ -1,7 +1,7 @@
 title: Restaurant
 titleSq: Në restorant
 pic: fork-and-knife-with-plate
-reasons: [partner, travel]
+reasons: [ partner, travel ]
 scene: It's dinner for two, and you do the talking. The teacher is your waitress.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Çfarë do të pini?
     en: What will you have to drink?
-    wrong: ["What will you have to eat?", "How will you pay?"]
+    wrong: [ "What will you have to eat?", "How will you pay?" ]
   - id: qvptjtxu
     ask: listen
     sq: Sonte nuk kemi peshk.
     en: We have no fish tonight.
-    wrong: ["We only have fish tonight.", "We have no meat today."]
+    wrong: [ "We only have fish tonight.", "We have no meat today." ]
   - id: qj1qywmx
     ask: complete
     sq: Më falni, nuk kam pirun.
@@ -89,6 +89,7 @@ quiz:
     also:
       - Është shumë i shijshëm ushqimi.
       - Shumë i shijshëm është ushqimi.
+      - Gjella është shumë e shijshme.
 glosses:
   - { id: wx1ysox4, sq: távë kósi, en: lamb baked in yoghurt, pos: phrase }
   - { id: w9i5fcy1, sq: sa véta, en: how many people, pos: phrase }

@@ -1,7 +1,7 @@
 title: Taxi
 titleSq: Në taksi
 pic: taxi
-reasons: [family, roots]
+reasons: [ family, roots ]
 scene: The teacher drives a taxi in Tirana. You are on your way to your grandmother's, and there is plenty of time to chat.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Ku t'ju çoj?
     en: Where shall I take you?
-    wrong: ["Where shall I wait for you?", "When shall I wake you?"]
+    wrong: [ "Where shall I wait for you?", "When shall I wake you?" ]
   - id: qu91m6ac
     ask: listen
     sq: Mos harroni çantën!
     en: Don't forget your bag!
-    wrong: ["Don't open your bag!", "Don't forget the address!"]
+    wrong: [ "Don't open your bag!", "Don't forget the address!" ]
   - id: qvlmpwgc
     ask: complete
     sq: Majtas, pastaj drejt.
@@ -82,6 +82,7 @@ quiz:
     en: Stop here, please. (polite)
     also:
       - Ju lutem, ndaloni këtu.
+      - Ndalni këtu, ju lutem.
   - id: q7p38u2u
     ask: build
     sq: Sa kushton deri në qendër?
@@ -89,5 +90,6 @@ quiz:
     also:
       - Deri në qendër sa (kushton|bën)?
       - Sa bën deri në qendër?
+      - Sa (kushton|bën|është) deri (në qendër|te qendra)?
 forms:
   harroj: { harróni: forget!; you forget (polite or plural) }

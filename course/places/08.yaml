@@ -91,7 +91,7 @@ glosses:
   - { id: wetb645r, sq: antibiotík, en: antibiotic, pos: noun, gender: m, def: antibiotíku, pl: antibiotíkë }
   - { id: wt0dbtzp, sq: shurúp, en: syrup, pos: noun, gender: m, def: shurúpi, pl: shurúpe }
 forms:
-  di: { di: he/she knows; I know; you know }
+  di: { di: you know; he/she knows }
   mal: { máli: (of the) mountain }
   pi: { píni: drink!; you drink (polite or plural) }
   ushqim: { ushqímit: "the food (after para, pas); of the food" }

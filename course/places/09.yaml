@@ -1,7 +1,7 @@
 title: Clothes shop
 titleSq: Në dyqanin e rrobave
 pic: coat
-reasons: [partner]
+reasons: [ partner ]
 scene: You need a jacket for an important dinner. The teacher runs the shop, and is more honest than most.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Si ju rri xhaketa?
     en: How does the jacket fit you?
-    wrong: ["Where is your jacket?", "How much is your jacket?"]
+    wrong: [ "Where is your jacket?", "How much is your jacket?" ]
   - id: qxqq38qf
     ask: listen
     sq: E{it} kam vetëm blu ose të verdhë.
     en: I only have it in blue or yellow.
-    wrong: ["I only have it in blue or black.", "I don't have it in blue or yellow."]
+    wrong: [ "I only have it in blue or black.", "I don't have it in blue or yellow." ]
   - id: qg1c71r3
     ask: complete
     sq: Keni një masë më{more} të madhe?
@@ -91,6 +91,7 @@ quiz:
       - (Mua) nuk më shkon kjo ngjyrë.
       - Kjo ngjyrë nuk më shkon mua.
       - Mua kjo ngjyrë nuk më shkon.
+      - Kjo ngjyrë nuk më rri (mirë|bukur).
 forms:
   shkoj: { shkon: it suits; it goes }
   rri: { rri: it fits; it stays }

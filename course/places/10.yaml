@@ -1,7 +1,7 @@
 title: The family's table
 titleSq: Në drekë me familjen
 pic: pot-of-food
-reasons: [partner, family]
+reasons: [ partner, family ]
 scene: It's Sunday lunch, and the teacher is the mother of the house. Praise the food, and see if you can stop it coming.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Si i{them} ke prindërit?
     en: How are your parents?
-    wrong: ["Where are your parents?", "How old are your parents?"]
+    wrong: [ "Where are your parents?", "How old are your parents?" ]
   - id: q1bjas7n
     ask: listen
     sq: Po{but} ti s'ke ngrënë asgjë!
     en: But you haven't eaten anything!
-    wrong: ["But you haven't drunk anything!", "But you've eaten everything!"]
+    wrong: [ "But you haven't drunk anything!", "But you've eaten everything!" ]
   - id: q9v4i7on
     ask: complete
     sq: Byreku më{me} pëlqeu shumë.
@@ -89,6 +89,7 @@ quiz:
     en: Thank you, but I can't eat any more.
     also:
       - Faleminderit, (por|po) nuk (ha më dot|ha dot më|mund të ha më).
+      - Faleminderit, (por|po) nuk (mund të ha|ha dot) më shumë.
 glosses:
   - { id: wtb4zfg9, sq: ngópem, en: I get full; I have enough, pos: verb, past: u ngópa, part: ngópur }
 forms:

@@ -92,7 +92,7 @@ quiz:
       - Çantën (a) mund ta lë këtu?
 forms:
   them: { thóni: tell!; you say (polite or plural) }
-  djeg: { djeg: it burns; I burn }
+  djeg: { djeg: it burns }
   krem: { krémin: the cream (object) }
   bëhem: { bë́heni: you become (polite or plural) }
   mbaj: { mbájë: (that) he/she keeps or holds }

@@ -1,7 +1,7 @@
 title: Doctor's
 titleSq: Te mjekja
 pic: stethoscope
-reasons: [family]
+reasons: [ family ]
 scene: Your stomach has not been right since a day of family visits. The teacher is the doctor, and has seen this before.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Kur ju filloi dhimbja?
     en: When did the pain start?
-    wrong: ["Where do you feel the pain?", "When did the pain stop?"]
+    wrong: [ "Where do you feel the pain?", "When did the pain stop?" ]
   - id: q2avzxvf
     ask: listen
     sq: Do{will} t'ju kalojë vetë.
     en: It will pass by itself.
-    wrong: ["You will have to come yourself.", "It has already passed."]
+    wrong: [ "You will have to come yourself.", "It has already passed." ]
   - id: qi4oqpuk
     ask: complete
     sq: Kam pirë vetëm çaj.
@@ -90,6 +90,7 @@ quiz:
     also:
       - Dhimbja (më) (filloi|nisi) (pas|mbas) darkës.
       - Pas darkës (më) (filloi|nisi) dhimbja.
+      - Dhimbja (më) (filloi|nisi) (pas|mbas) darke.
 forms:
   shqetësoj: { shqetësón: he/she/it troubles; you trouble }
   shtrihem: { shtríhuni: lie down! (polite or plural) }

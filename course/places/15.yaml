@@ -1,7 +1,7 @@
 title: Hairdresser's
 titleSq: Te parukierja
 pic: scissors
-reasons: [partner]
+reasons: [ partner ]
 scene: There is an engagement party on Saturday. The teacher is the hairdresser, and talks as fast as she cuts.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Si do{will} t'i presim flokët sot?
     en: How are we cutting your hair today?
-    wrong: ["Shall we wash your hair today?", "Who cut your hair last time?"]
+    wrong: [ "Shall we wash your hair today?", "Who cut your hair last time?" ]
   - id: qrh1oaf5
     ask: listen
     sq: Shikoni në pasqyrë.
     en: Look in the mirror.
-    wrong: ["Sit by the mirror.", "Look at the photo."]
+    wrong: [ "Sit by the mirror.", "Look at the photo." ]
   - id: qicfo0iu
     ask: complete
     sq: Flokët më{me} pëlqejnë kështu.
@@ -90,6 +90,7 @@ quiz:
     also:
       - Sa duhet të paguaj unë?
       - Unë sa duhet të paguaj?
+      - Sa kam për të paguar?
 forms:
   pres: { présim: we cut; we wait, prísja: I was cutting; I was waiting, prísni: cut!; wait! (polite or plural) }
   burrë: { búrrin: the husband; the man (object) }

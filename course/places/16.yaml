@@ -1,7 +1,7 @@
 title: Bank
 titleSq: Në bankë
 pic: bank
-reasons: [travel]
+reasons: [ travel ]
 scene: The cash machine has swallowed your card, the day before a trip. The teacher is the clerk at the counter.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Mos e{it} keni futur{fut} kodin gabim?
     en: Could you have put in the wrong code?
-    wrong: ["Don't put in the wrong code.", "Have you forgotten your code?"]
+    wrong: [ "Don't put in the wrong code.", "Have you forgotten your code?" ]
   - id: qn9zxgaa
     ask: listen
     sq: Keni ndonjë dokument me vete?
     en: Do you have any ID with you?
-    wrong: ["Did you sign the document yourself?", "Do you need a copy of the document?"]
+    wrong: [ "Did you sign the document yourself?", "Do you need a copy of the document?" ]
   - id: qfbm4bsv
     ask: complete
     sq: Bankomati ma mbajti kartën.
@@ -82,12 +82,14 @@ quiz:
     en: I would like to change two hundred euros.
     also:
       - (Unë) do të (doja|dëshiroja) të (këmbeja|këmbej|ndërroja|thyeja) dyqind euro.
+      - (Unë) dëshiroj të (këmbej|ndërroj|thyej) dyqind euro.
   - id: qsf1jwxt
     ask: build
     sq: A ka ndonjë pagesë shtesë?
     en: Is there any extra charge?
     also:
       - (A) ka (ndonjë) pagesë shtesë?
+      - (A) ka (ndonjë) (tarifë|kosto) shtesë?
 glosses:
   - { id: wbco08on, sq: kurs, en: exchange rate; course, pos: noun, gender: m, def: kúrsi }
   - { id: wlkwuqih, sq: komisión, en: commission, pos: noun, gender: m, def: komisióni, pl: komisióne }
@@ -99,3 +101,4 @@ forms:
   fut: { fúsja: I was putting in; (that) I put in }
   këmbej: { këmbéja: I was changing; (that) I changed }
   bankomat: { bankomátin: the cash machine (object) }
+  vendos: { vendós: you decide; he/she decides }

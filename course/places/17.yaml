@@ -1,7 +1,7 @@
 title: Flat viewing
 titleSq: Shtëpi me qira
 pic: key
-reasons: [partner]
+reasons: [ partner ]
 scene: You and your partner are looking for a flat. The teacher is the landlady, who sees only its good side.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Uji dhe dritat paguhen veç.
     en: Water and electricity are paid separately.
-    wrong: ["Water and electricity are included.", "Water and electricity have been paid."]
+    wrong: [ "Water and electricity are included.", "Water and electricity have been paid." ]
   - id: qzofm9o5
     ask: listen
     sq: Më{more} lirë nuk gjeni në këtë zonë.
     en: You won't find cheaper in this area.
-    wrong: ["You won't find quieter in this area.", "There is nothing free in this building."]
+    wrong: [ "You won't find quieter in this area.", "There is nothing free in this building." ]
   - id: qpu74r93
     ask: complete
     sq: Tubi duhet riparuar këtë javë.
@@ -84,6 +84,7 @@ quiz:
       - (A) përfshihet (interneti në çmim|në çmim interneti)?
       - Interneti (a) (përfshihet|është i përfshirë) në çmim?
       - (A) është i përfshirë interneti në çmim?
+      - (A) është interneti i përfshirë në çmim?
   - id: q1hj7cct
     ask: build
     sq: Do të donim ta lexonim kontratën.
@@ -91,6 +92,7 @@ quiz:
     also:
       - (Ne) do të (donim|dëshironim) (ta|të) (lexonim|lexojmë) kontratën.
       - Kontratën do të donim ta lexonim.
+      - (Ne) dëshirojmë (ta|të) lexojmë kontratën.
 forms:
   gjej: { gjétët: you found (polite or plural) }
   komshi: { komshíut: to or of the neighbour }
@@ -104,4 +106,4 @@ forms:
   ujis: { ujísni: you water (polite or plural) }
   lexoj: { lexónim: we were reading; (that) we read }
   vonohem: { u vonóni: "be late (after mos; polite or plural)" }
-names: [Dájtin]
+names: [ Dájtin ]

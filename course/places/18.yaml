@@ -28,10 +28,10 @@ turns:
   - teacher:
       sq: Mos më thuaj! Qenka Petriti ynë! Kjo vajza e vogël pranë tij jam unë!
       en: You don't say! It's our Petrit! This little girl next to him is me!
-    cue: Say "What a coincidence!" and ask what Grandpa was like in his youth.
+    cue: Say "What a coincidence!" and ask what Grandad was like in his youth.
     answer:
       sq: Çfarë rastësie! Si ka qenë gjyshi në rini?
-      en: What a coincidence! What was Grandpa like in his youth?
+      en: What a coincidence! What was Grandad like in his youth?
   - teacher:
       sq: Kokëfortë, por me zemër të artë. Të{you} fliste ndonjëherë për fshatin?
       en: Stubborn, but with a heart of gold. Did he ever talk to you about the village?
@@ -79,7 +79,7 @@ quiz:
   - id: qjwmf4pz
     ask: build
     sq: Kjo është shtëpia ku ka lindur gjyshi.
-    en: This is the house where Grandpa was born.
+    en: This is the house where Grandad was born.
     also:
       - Kjo është shtëpia ku (ka lindur|lindi) gjyshi (im).
       - Shtëpia ku ka lindur gjyshi është kjo.

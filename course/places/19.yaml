@@ -1,7 +1,7 @@
 title: Town hall
 titleSq: Në bashki
 pic: classical-building
-reasons: [roots]
+reasons: [ roots ]
 scene: You need your mother's birth certificate to apply for citizenship. The teacher is the clerk at the registry office.
 turns:
   - teacher:
@@ -65,12 +65,12 @@ quiz:
     ask: listen
     sq: Mbiemri është shkruar ndryshe.
     en: The surname is spelt differently.
-    wrong: ["The surname has been left out.", "The first name is spelt correctly."]
+    wrong: [ "The surname has been left out.", "The first name is spelt correctly." ]
   - id: quezapww
     ask: listen
     sq: Ejani të premten, deri atëherë do ta kem mbaruar.
     en: Come on Friday, I'll have finished it by then.
-    wrong: ["Come on Thursday, I'll have found it by then.", "Come on Friday, I'll start it then."]
+    wrong: [ "Come on Thursday, I'll have found it by then.", "Come on Friday, I'll start it then." ]
   - id: qj7ygd6j
     ask: complete
     sq: Kërkesa duhet firmosur nga nëna juaj.
@@ -89,6 +89,7 @@ quiz:
     en: I want to apply for Albanian citizenship.
     also:
       - (Unë) (dua|dëshiroj) të aplikoj për (shtetësinë|shtetësi) shqiptare.
+      - (Unë) (dua|dëshiroj) të aplikoj për (nënshtetësinë|nënshtetësi) shqiptare.
 glosses:
   - { id: wbyy94fe, sq: prokúrë, en: power of attorney, pos: noun, gender: f, def: prokúra, pl: prokúra }
 forms:

@@ -94,7 +94,7 @@ quiz:
 glosses:
   - { id: w3cxs1qg, sq: shamí, en: handkerchief; headscarf, pos: noun, gender: f, def: shamía, pl: shamí }
 forms:
-  di: { di: he/she knows; I know; you know }
+  di: { di: you know; he/she knows }
   nderoj: { nderóve: you honoured }
   u trashëgofshi: { u trashëgófshin: may they have a long and happy marriage }
   nuse: { núsen: the bride (object) }

@@ -20,6 +20,7 @@ lessons:
         also:
           - Vëllai i (nënës|mamasë) sime (emigroi|ka emigruar) (kur ishte|në moshën) njëzet vjeç.
           - Vëllai i mamit tim emigroi kur ishte njëzet vjeç.
+          - (Daja im|Vëllai i (nënës|mamit|mamasë)) (emigroi|ka emigruar) kur ishte njëzet vjeç.
         gap: sime / ime / time
       - id: so9aoxhz
         sq: Shumë të rinj largohen nga vendi ynë prej papunësisë.
@@ -27,6 +28,7 @@ lessons:
         also:
           - Shumë të rinj (largohen|ikin) nga vendi ynë (nga papunësia|prej papunësisë|për shkak të papunësisë).
           - (Nga papunësia|Për shkak të papunësisë) shumë të rinj (largohen|ikin) nga vendi ynë.
+          - Shumë të rinj (e) lënë vendin tonë (nga papunësia|prej papunësisë|për shkak të papunësisë).
         gap: ynë / tonë / sonë
       - id: snizh41i
         sq: Nesër kam takim në ambasadë për vizën time.
@@ -52,6 +54,18 @@ lessons:
         also:
           - (A) (ia|i) dhanë (vizën motrës sate|motrës sate vizën)?
           - Motrës sate (a) ia dhanë vizën?
+      - id: sxtchodw
+        sq: Miliona emigrantë kthehen në shtëpi për festa.
+        en: Millions of emigrants return home for the holidays.
+        also:
+          - (Me) miliona emigrantë (kthehen|rikthehen) në shtëpi (për festa|për festat|gjatë festave).
+          - Për (festa|festat) miliona emigrantë (kthehen|rikthehen) në shtëpi.
+      - id: sgtjwrdg
+        sq: Gruas sime i{him} duhet vizë për Shtetet e Bashkuara.
+        en: My wife needs a visa for the United States.
+        also:
+          - (Gruas sime|Sime shoqeje|Bashkëshortes sime) i (duhet|nevojitet) (një) vizë për (në) Shtetet e Bashkuara.
+          - (Gruaja ime|Ime shoqe|Bashkëshortja ime) ka nevojë për (një) vizë për (në) Shtetet e Bashkuara.
   - id: lu54n6dz
     title: "Mine or yours?"
     words:
@@ -67,6 +81,7 @@ lessons:
         en: Excuse me, this luggage is mine, not yours (polite).
         also:
           - Më falni, ky bagazh është (i) imi, (dhe|e|) jo (i) juaji.
+          - Më falni, këto bagazhe janë të miat, (dhe|e|) jo tuajat.
         gap: imi / imja / timin
       - id: srx7e2x0
         sq: Valixhja ime është këtu, po{but} jotja ku është?
@@ -92,12 +107,24 @@ lessons:
         also:
           - Në (aeroplan|avion) vendi im ishte larg (nga (i) yti|tëndit).
           - Vendi im (në (aeroplan|avion) ishte larg nga (i) yti|ishte larg nga (i) yti në (aeroplan|avion)).
+          - Në (aeroplan|avion) ndenjësja ime ishte larg nga (e) jotja.
       - id: skhol7rs
         sq: Nëse çanta jote është plot, përdor timen.
         en: If your (informal) bag is full, use mine.
         also:
           - (Nëse|Në qoftë se) (çanta jote është plot|e ke çantën plot), (përdor|përdore) timen.
           - (Përdor|Përdore) timen (nëse|në qoftë se) çanta jote është plot.
+          - Po qe se (çanta jote është plot|e ke çantën plot), (përdor|përdore) timen.
+      - id: sozuyor6
+        sq: Bagazhin tënd e{it} gjeta, por timin jo.
+        en: I found your (informal) luggage, but not mine.
+        also:
+          - (Bagazhin tënd e gjeta|(Unë) (e) gjeta bagazhin tënd), (por|po) (timin jo|jo timin).
+      - id: sajbaqps
+        sq: Kjo kompani ajrore lejon vetëm një bagazh në bord.
+        en: This airline allows only one piece of luggage on board.
+        also:
+          - Kjo (kompani|linjë|shoqëri) ajrore lejon ((vetëm|veç) një bagazh në bord|në bord (vetëm|veç) një bagazh).
   - id: lr8avusq
     title: Saying goodbye
     words:
@@ -121,6 +148,7 @@ lessons:
           - (Pas|Mbas) mbërritjes, mos harro t'i telefonosh (nënës|mamasë) (sate).
           - Mos harro t'i telefonosh (nënës|mamasë) (sate) (pas|mbas) mbërritjes.
           - (Pas|Mbas) mbërritjes, mos harro (ta|të) marrësh (nënën|mamanë) (tënde) në telefon.
+          - (Pas|Mbas) mbërritjes, mos harro (ta|të) marrësh në telefon (nënën|mamanë) (tënde).
         gap: sate / jote / yt
       - id: s3mrf7m0
         sq: Babai im përlotet sa herë që më{me} përcjell në aeroport.
@@ -144,6 +172,16 @@ lessons:
         en: My flight is in the morning, whereas yours (informal) is in the evening.
         also:
           - Fluturimi im është në mëngjes, (kurse|ndërsa) (i) yti (është) në (mbrëmje|darkë).
+      - id: sim5yzxw
+        sq: Nxitoni, se fluturimi juaj niset për njëzet minuta!
+        en: Hurry up, your flight leaves in twenty minutes! (plural)
+        also:
+          - (Nxitoni|Shpejtoni|Nxitohuni), (se|sepse|) fluturimi juaj niset (për njëzet minuta|pas njëzet minutash)!
+      - id: s5ovqbz4
+        sq: Përlotem kur shoh fotografitë, se më{me} mungojnë prindërit.
+        en: I well up when I see the photographs, because I miss my parents.
+        also:
+          - (Unë) përlotem kur (i) (shoh|shikoj) (fotografitë|fotot), (se|sepse) (më mungojnë|më merr malli për|kam mall për) prindërit (e mi).
   - id: l1gjgp7j
     title: A new country
     words:
@@ -173,6 +211,7 @@ lessons:
         also:
           - Ju lutem, shkruani (këtu adresën e (banesës|shtëpisë) suaj|adresën e (banesës|shtëpisë) suaj këtu).
           - Shkruani (këtu adresën e (banesës|shtëpisë) suaj|adresën e (banesës|shtëpisë) suaj këtu), ju lutem.
+          - (Ju lutem, shkruajeni këtu adresën e (banesës|shtëpisë) suaj|Shkruajeni këtu adresën e (banesës|shtëpisë) suaj, ju lutem).
         gap: suaj / juaj / tuaja
       - id: sw7tczu0
         sq: Fëmijët tanë u integruan më{more} shpejt se ne.
@@ -186,12 +225,24 @@ lessons:
         also:
           - (Në qytetin tonë|Qyteti ynë) ka një komunitet të madh (shqiptar|shqiptarësh).
           - Ka një komunitet të madh (shqiptar|shqiptarësh) në qytetin tonë.
+          - Në qytetin tonë ka një bashkësi të madhe (shqiptare|shqiptarësh).
       - id: s22gmfuo
         sq: Që të integrohesh, duhet të{to} flasësh me banorët vendas.
         en: In order to settle in, you (informal) have to talk to the local residents.
         also:
           - (Që të integrohesh|Për t'u integruar), (ti) duhet të (flasësh|bisedosh) me (banorët vendas|vendasit).
           - (Ti) duhet të (flasësh|bisedosh) me (banorët vendas|vendasit) (që të integrohesh|për t'u integruar).
+          - (Që të (përshtatesh|ambientohesh)|Për t'u (përshtatur|ambientuar)), (ti) duhet të (flasësh|bisedosh) me (banorët vendas|vendasit).
+      - id: shi93ewf
+        sq: Sa kohë mund të{to} qëndroj këtu pa{pa} leje qëndrimi?
+        en: How long can I stay here without a residence permit?
+        also:
+          - (Sa kohë|Për sa kohë|Sa gjatë|Sa) mund të (qëndroj|rri) këtu pa (një) leje qëndrimi?
+      - id: sdlsfced
+        sq: Vëllai im përpiqet të{to} mbajë kontakt me komunitetin tonë.
+        en: My brother tries to keep in contact with our community.
+        also:
+          - (Vëllai im|Im vëlla) (përpiqet|mundohet) (që) të (mbajë kontakt|mbajë kontakte|mbajë lidhje|qëndrojë në kontakt|rrijë në kontakt) me (komunitetin|bashkësinë) tonë.
   - id: lalbgeek
     title: Between two homes
     words:
@@ -207,6 +258,7 @@ lessons:
         en: I want to teach my children their mother tongue.
         also:
           - (Unë) dua (t'ua|t'u) mësoj (fëmijëve (të mi) gjuhën (e tyre) amtare|gjuhën (e tyre) amtare fëmijëve (të mi)).
+          - (Unë) dua (t'ua|t'u) mësoj fëmijëve (të mi) gjuhën e nënës.
         gap: të mi / të mia / tim
       - id: ssidvkps
         sq: Çdo verë{summer} diaspora kthehet në atdhe me makinat plot.
@@ -214,6 +266,7 @@ lessons:
         also:
           - Çdo verë diaspora (kthehet|rikthehet) në atdhe me (makinat plot|makina plot|makinat e mbushura).
           - Diaspora (kthehet|rikthehet) (çdo verë në atdhe|në atdhe çdo verë) me (makinat|makina) plot.
+          - (Çdo verë diaspora (kthehet|rikthehet) në atdhe|Diaspora (kthehet|rikthehet) në atdhe çdo verë) me makinat e (saj|veta) plot.
       - id: sgd1hm39
         sq: Gjuha është pjesë e{of} identitetit tonë.
         en: Language is part of our identity.
@@ -230,6 +283,7 @@ lessons:
         en: She was my grandmother's closest friend.
         also:
           - (Ajo) (ishte|ka qenë) (shoqja|mikja) më e (afërt|ngushtë) e gjyshes sime.
+          - (Ajo) (ishte|ka qenë) mikesha më e (afërt|ngushtë) e gjyshes sime.
         gap: sime / time / ime
       - id: slenz1lc
         sq: Atdheu yt tani është bërë{bëhem} edhe imi.
@@ -237,6 +291,16 @@ lessons:
         also:
           - Atdheu yt (tani|tashmë) (është bërë|u bë) edhe (i) imi.
           - (Tani|Tashmë) atdheu yt (është bërë|u bë) edhe (i) imi.
+      - id: svdxlsev
+        sq: Djemve të mi u{them} flas vetëm në gjuhën amtare.
+        en: I speak to my sons only in our mother tongue.
+        also:
+          - (Djemve të mi u flas|(Unë) u flas djemve (të mi)|(Unë) flas me djemtë (e mi)|Me djemtë (e mi) flas) (vetëm|veç) në gjuhën (tonë) amtare.
+      - id: si8xif6q
+        sq: Dëshira e vetme e{of} gjyshit tim ishte të{to} shihte atdheun.
+        en: My grandfather's only wish was to see his homeland.
+        also:
+          - (Dëshira e vetme|E vetmja dëshirë) e (gjyshit tim|gjyshit|tim gjyshi) ishte (që) (të|ta) (shihte|shikonte) atdheun (e tij|e vet|).
   - id: lmr3mx6m
     title: Coming home
     words:
@@ -283,6 +347,17 @@ lessons:
         also:
           - (Këtë herë|Këtë radhë|Kësaj here) (unë) nuk ((e) bleva biletën e kthimit|bleva biletë kthimi).
           - (Unë) nuk (e) bleva biletën e kthimit këtë (herë|radhë).
+      - id: spbprlg2
+        sq: Prona jonë nuk është në shitje.
+        en: Our property isn't for sale.
+        also:
+          - Prona jonë nuk (është për shitje|shitet|është për t'u shitur).
+      - id: sjx25psb
+        sq: Udhëtimi i{of} kthimit më{me} duket gjithmonë më{more} i shkurtër.
+        en: The return journey always seems shorter to me.
+        also:
+          - (Mua) udhëtimi i kthimit (më duket (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) më duket) më i shkurtër.
+          - (Mua) rruga e kthimit (më duket (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) më duket) më e shkurtër.
 story:
   title: Whose suitcase?
   scene: Prizren. The house is nearly finished. Vlora finds Leo in the hall with four suitcases.
@@ -340,13 +415,17 @@ glosses:
   - { id: wssnf0gg, sq: júaji, en: yours (polite or plural), pos: pronoun }
   - { id: wq4sr7ev, sq: e jémja, en: mine (feminine) (Kosovo), pos: pronoun }
   - { id: wr88cvkk, sq: gurbét, en: life abroad (Kosovo), pos: noun, gender: m, def: gurbéti }
+  - { id: wehg21a9, sq: Shtétet e Bashkúara, en: the United States, pos: phrase }
+  - { id: whdbzv4e, sq: ajrór, en: air (as in airline), pos: adjective, fem: ajróre }
+  - { id: wldug7pu, sq: në bord, en: on board, pos: phrase }
+  - { id: wcpuwbuh, sq: shítje, en: sale, pos: noun, gender: f, def: shítja }
 forms:
   yni: { jóna: ours (feminine) }
   motër: { mótrës: of the sister; to the sister }
   yt: { sáte: 'your (feminine, after "of" or "to")' }
-  ynë: { sónë: 'our (feminine, after "of" or "to")' }
+  ynë: { sónë: 'our (feminine, after "of" or "to")', tónë: 'our (object; masculine after "of" or "to")' }
   juaj: { súaj: 'your (polite or plural; feminine, after "of" or "to")' }
-  imi: { ímja: mine (feminine), tímen: mine (feminine object) }
+  imi: { ímja: mine (feminine), tímen: mine (feminine object), tímin: mine (masculine object) }
   yti: { jótja: yours (feminine) }
   emigroj: { emigrói: he/she emigrated }
   papunësi: { papunësísë: (of) unemployment }
@@ -370,9 +449,21 @@ forms:
   kthim: { kthímin: the return (object), kthímit: of the return }
   mirëpres: { mirëprítën: they welcomed }
   gjej: { gjesh: (that you) find }
-  kthehem: { kthéhesh: you come back }
+  kthehem: { kthéhesh: you come back, kthéhen: they come back }
   i kuq: { e kúqja: the red one }
   shtëpi: { shtëpíve: (of) the homes }
   jap: { jépja: give it to him/her! }
   dal: { dálësh: (that you) go out }
   kthej: { kthe: give back! }
+  milion: { milióna: millions }
+  grua: { grúas: to the wife; of the wife; of the woman }
+  lejoj: { lejón: you allow; he/she/it allows }
+  fotografi: { fotografítë: the photographs }
+  mungoj: { mungójnë: 'they are missing (më mungojnë is "I miss them")' }
+  përpiqem: { përpíqet: he/she tries }
+  komunitet: { komunitétin: the community (object) }
+  djalë: { djémve: to the sons; of the boys }
+  atdhe: { atdhéun: the homeland (object) }
+  im: { tim: 'my (masculine; object, or after "of" or "to")' }
+  përdor: { përdór: you use; he/she uses; use! }
+  hesht: { hesht: be quiet! }

@@ -7,7 +7,7 @@ lessons:
   - id: l4k4gb22
     title: Under stress
     words:
-      - { id: w1qv48xm, sq: édhe pse, en: even though, pos: conjunction, also: [ megjithëse, ndonëse ] }
+      - { id: w1qv48xm, sq: edhé pse, en: even though, pos: conjunction, also: [ megjithëse, ndonëse ] }
       - { id: wtujwsn4, sq: stres, en: stress, pos: noun, gender: m, def: strési }
       - { id: wlv6ndc0, sq: ankth, en: anxiety, pos: noun, gender: m, def: ánkthi, pl: ánkthe, pic: anxious-face-with-sweat }
       - { id: w44fifwj, sq: lódhje, en: tiredness, pos: noun, gender: f, def: lódhja, pic: yawning-face }
@@ -16,10 +16,10 @@ lessons:
     sentences:
       - id: s9y7erd9
         sq: Edhe pse fjeta tetë orë, ndiej ende lodhje.
-        en: Even though I slept for eight hours, I still feel tiredness.
+        en: Even though I slept for eight hours, I still feel tired.
         also:
-          - (Edhe pse|Megjithëse|Ndonëse) (fjeta|kam fjetur) tetë orë, (ndiej (ende|akoma)|(ende|akoma|prapë) ndiej) lodhje.
-          - (Edhe pse|Megjithëse|Ndonëse) fjeta tetë orë, (ndihem (ende|akoma)|(ende|akoma|prapë) ndihem) (i|e) lodhur.
+          - (Edhe pse|Megjithëse|Ndonëse) (fjeta|kam fjetur) (për) tetë orë, (ndiej ende|ndiej akoma|ende ndiej|akoma ndiej|prapë ndiej|përsëri ndiej) lodhje.
+          - (Edhe pse|Megjithëse|Ndonëse) (fjeta|kam fjetur) (për) tetë orë, (ndihem ende|ndihem akoma|ende ndihem|akoma ndihem|prapë ndihem|përsëri ndihem) (i|e) lodhur.
         gap: fjeta / fjetur / fjeti
       - id: sf771bpk
         sq: Normalisht jam i qetë, por këto ditë kam shumë stres.
@@ -50,6 +50,17 @@ lessons:
           - (Ajo) (po) buzëqeshte, (edhe pse|megjithëse|ndonëse) (po) (e) priste (përgjigjen me ankth|me ankth përgjigjen).
           - (Edhe pse|Megjithëse|Ndonëse) (po) (e) priste (përgjigjen me ankth|me ankth përgjigjen), (ajo) (po) buzëqeshte.
         gap: priste / presë / pritur
+      - id: sw2ig9cs
+        sq: Kur ke ankth, duhet të{to} përpiqesh të{to} qetësohesh.
+        en: When you (informal) feel anxious, you must try to calm down.
+        also:
+          - Kur (ke ankth|ndien ankth|je në ankth|ndihesh në ankth|të zë ankthi), (ti) duhet të (përpiqesh|mundohesh) (që) të qetësohesh.
+      - id: sq4onhmw
+        sq: Ai nuk e{it} pranon se ka stres, edhe pse nuk fle.
+        en: He doesn't admit that he is under stress, even though he doesn't sleep.
+        also:
+          - (Ai) nuk (e) pranon (se|që) (ka stres|është i stresuar|është nën stres|është në stres), (edhe pse|megjithëse|ndonëse) nuk fle.
+          - (Edhe pse|Megjithëse|Ndonëse) nuk fle, (ai) nuk (e) pranon (se|që) (ka stres|është i stresuar).
   - id: lzanz6gr
     title: Keeping fit
     words:
@@ -97,6 +108,17 @@ lessons:
           - Me stërvitje (të rregullt|të rregullta) (ti) do (të) ndihesh shumë më mirë.
           - (Ti) do (të) ndihesh shumë më mirë me stërvitje të rregullt.
         gap: ndihesh / ndihet / ndihem
+      - id: sxd8du4x
+        sq: E{it} humbëm ndeshjen, megjithëse kishim bërë{bëj} shumë stërvitje.
+        en: We lost the match, although we had done a lot of training.
+        also:
+          - ((Ne) (e) humbëm ndeshjen|Ndeshjen e humbëm), (megjithëse|edhe pse|ndonëse) (kishim bërë shumë stërvitje|ishim stërvitur shumë).
+          - (Megjithëse|Edhe pse|Ndonëse) (kishim bërë shumë stërvitje|ishim stërvitur shumë), (e) humbëm ndeshjen.
+      - id: sws7lubp
+        sq: Nëse nuk shkon në palestër, duhet së paku të{to} ecësh.
+        en: If you (informal) don't go to the gym, you must at least walk.
+        also:
+          - (Nëse nuk shkon|Po nuk shkove|Po të mos shkosh|Në qoftë se nuk shkon) në palestër, (duhet (së paku|të paktën)|(së paku|të paktën) duhet) të ecësh.
   - id: l4btv18l
     title: Eating well
     words:
@@ -108,7 +130,7 @@ lessons:
       - { id: wx22gnko, sq: teprój, en: I overdo, pos: verb, past: tepróva, part: teprúar, note: "Usually with e: mos e tepro, don't overdo it." }
     sentences:
       - id: smo28zbn
-        sq: Sado që të hash, Drita{name} do të thotë{them} se hëngre pak.
+        sq: Sado që{që} të{to} hash, Drita{name} do të thotë{them} se hëngre pak.
         en: However much you (informal) eat, Drita will say you ate little.
         also:
           - Sado (shumë) (që) të hash (ti), Drita do (të) thotë (se|që) (hëngre|ke ngrënë) pak.
@@ -119,6 +141,7 @@ lessons:
         also:
           - (Unë) ((e) filloj|(e) nis|do (ta|të) filloj|po e filloj) dietën të hënën, si çdo javë.
           - Të hënën ((e) filloj|(e) nis|do (ta|të) filloj) dietën, si çdo javë.
+          - Dietën (e nis|po e (filloj|nis)|do ta (filloj|nis)) të hënën, si çdo javë.
       - id: s8m8izms
         sq: Këto vitamina nuk më{me} bënë asnjë efekt.
         en: These vitamins had no effect on me.
@@ -126,11 +149,12 @@ lessons:
           - Këto vitamina nuk më (bënë|kanë bërë) (asnjë|fare|) efekt.
           - Këto vitamina nuk (patën|kishin) (asnjë) efekt (tek|te) unë.
       - id: sc31tgux
-        sq: Mos e{it} tepro me alkoolin, sado që të këmbëngulë gjyshi.
+        sq: Mos e{it} tepro me alkoolin, sado që{që} të{to} këmbëngulë gjyshi.
         en: Don't overdo it with the alcohol, however much Grandad insists. (informal)
         also:
           - Mos e tepro me (alkoolin|alkool|pijen), sado (shumë) (që) (të këmbëngulë gjyshi|gjyshi të këmbëngulë).
           - Sado (që) të këmbëngulë gjyshi, mos e tepro me (alkoolin|alkool|pijen).
+          - Mos e tepro me (alkoolin|alkool|pijen), sado (që) të (insistojë|ngulë këmbë) gjyshi.
       - id: saari2vv
         sq: Sado e mirë të{to} jetë{jam} dieta, duhet edhe të{to} lëvizësh.
         en: However good the diet is, you (informal) also have to move.
@@ -141,8 +165,18 @@ lessons:
         sq: Sado pak alkool të{to} kesh pirë, mos e{it} merr makinën.
         en: However little alcohol you (informal) have drunk, don't take the car.
         also:
-          - Sado pak alkool (që) të kesh pirë, mos ((e) merr makinën|(e) nga makinën|i jep makinës).
+          - Sado pak alkool (që) të kesh pirë, mos ((e) merr makinën|(e) ngit makinën|i jep makinës).
         gap: Sado / Sepse / Sapo
+      - id: srqg74sg
+        sq: Ky lloj peshku ka shumë vitamina.
+        en: This kind of fish has a lot of vitamins.
+        also:
+          - Ky (lloj|tip) peshku (ka|përmban) (shumë|plot|mjaft) vitamina.
+      - id: shv98nfx
+        sq: Babi mundohet të{to} mbajë dietë, por në darkë e{it} harron.
+        en: Dad tries to keep to a diet, but at dinner he forgets it.
+        also:
+          - (Babi|Babai) (mundohet|përpiqet) (që) të (mbajë|ndjekë) (një) dietë, (por|po) (në darkë e harron|e harron në darkë).
   - id: lfh39jmx
     title: Breathe in
     words:
@@ -170,6 +204,7 @@ lessons:
         en: Mother put her hand on my forehead and got worried.
         also:
           - (Nëna|Mami|Mamaja) (më|ma) vuri dorën (në|mbi) ballë (dhe|e) (u shqetësua|u bë merak).
+          - (Nëna|Mami|Mamaja) ((më|ma) vuri dorën (në|mbi) ballë|(e) vuri dorën (në|mbi) ballin tim) (dhe|e) (u shqetësua|u bë merak|u merakos).
       - id: svths78o
         sq: Ulini supet dhe mos bëni lëvizje të shpejta.
         en: Lower your shoulders and don't make quick movements. (polite)
@@ -188,6 +223,16 @@ lessons:
         also:
           - (Unë) mezi (po) marr frymë, (megjithëse|edhe pse|ndonëse) (mushkëritë i kam|i kam mushkëritë|mushkëritë e mia janë) (në rregull|mirë).
         gap: megjithëse / megjithatë / prandaj
+      - id: soabr1it
+        sq: Ajri i{of} malit u{them} bën mirë mushkërive.
+        en: Mountain air is good for the lungs.
+        also:
+          - Ajri (i malit|malor|i maleve) (u bën mirë mushkërive|(është i mirë|bën mirë) për mushkëritë).
+      - id: snbrjv8l
+        sq: Hiqni xhaketën dhe mbani supet drejt.
+        en: Take off your jacket and keep your shoulders straight. (polite)
+        also:
+          - (Hiqni|Hiqeni) xhaketën (tuaj) (dhe|e) (mbani|mbajini) ((supet|shpatullat) drejt|drejt (supet|shpatullat)).
   - id: lcaoybv7
     title: Peace of mind
     words:
@@ -199,7 +244,7 @@ lessons:
       - { id: wtpjdw0j, sq: ndikój, en: I affect; I influence, pos: verb, past: ndikóva, part: ndikúar }
     sentences:
       - id: sfw7wclt
-        sq: Shëndeti mendor është po{yes} aq i rëndësishëm sa ai fizik.
+        sq: Shëndeti mendor është po aq i rëndësishëm sa ai fizik.
         en: Mental health is just as important as physical health.
         also:
           - Shëndeti mendor është (po) aq i rëndësishëm sa (edhe) (ai|shëndeti) fizik.
@@ -233,6 +278,16 @@ lessons:
         also:
           - Nuk është turp (që) të shkosh (te|tek) (psikologu|psikologia|një psikolog).
           - Të shkosh (te|tek) (psikologu|psikologia) nuk është turp.
+      - id: skhi5nr9
+        sq: Moti ndikon shumë në gjendjen time mendore.
+        en: The weather affects my mental state a lot.
+        also:
+          - (Moti|Koha) ndikon (shumë|mjaft) (në gjendjen time|te gjendja ime) mendore.
+      - id: syca6dtl
+        sq: Ndonëse pyetja ishte e lehtë, nuk e{it} gjeja dot përgjigjen.
+        en: Though the question was easy, I couldn't find the answer.
+        also:
+          - (Ndonëse|Megjithëse|Edhe pse) pyetja ishte e (lehtë|thjeshtë), nuk ((po) (e) gjeja dot|(e) gjeta dot|po e gjeja|(mund|munda) (ta|të) gjeja) përgjigjen.
   - id: lzh1gtjk
     title: Prevention and cure
     words:
@@ -245,10 +300,11 @@ lessons:
     sentences:
       - id: slt2mvsh
         sq: Pavarësisht sëmundjes, ajo nuk e{it} humbi humorin.
-        en: Despite the illness, she didn't lose her humour.
+        en: Despite the illness, she didn't lose her sense of humour.
         also:
           - Pavarësisht (sëmundjes|nga sëmundja), (ajo) nuk (e) humbi humorin (e saj).
           - (Ajo) nuk (e) humbi humorin (e saj), pavarësisht (sëmundjes|nga sëmundja).
+          - (Pavarësisht (sëmundjes|nga sëmundja)|Me gjithë sëmundjen), (ajo) nuk (e) humbi (humorin|sensin e humorit).
         gap: sëmundjes / sëmundja / sëmundjen
       - id: sv1ijdtd
         sq: Vaksinat parandalojnë shumë sëmundje të rrezikshme.
@@ -268,6 +324,7 @@ lessons:
         also:
           - Bëni (një) (kontroll mjekësor|vizitë mjekësore) çdo vit, pavarësisht (nga mosha|moshës).
           - Pavarësisht (nga mosha|moshës), bëni (një) (kontroll mjekësor|vizitë mjekësore) çdo vit.
+          - Bëni çdo vit (një) (kontroll mjekësor|vizitë mjekësore), pavarësisht (nga mosha|moshës).
         gap: mjekësor / mjekësore / mjek
       - id: sg59aso0
         sq: E{it} bëra vaksinën, edhe pse kam frikë nga gjilpërat.
@@ -275,12 +332,25 @@ lessons:
         also:
           - (Unë) ((e) (bëra|mora) vaksinën|u vaksinova), (edhe pse|megjithëse|ndonëse) kam frikë nga gjilpërat.
           - (Edhe pse|Megjithëse|Ndonëse) kam frikë nga gjilpërat, (e) (bëra|mora) vaksinën.
+          - (Unë) (e) bëra vaksinën, (edhe pse|megjithëse|ndonëse) i kam frikë gjilpërat.
       - id: sb1lbisi
         sq: Virusi përhapet shpejt, sado të kujdesshëm të{to} jemi.
         en: The virus spreads quickly, however careful we are.
         also:
           - Virusi përhapet (shpejt|me shpejtësi), sado (të kujdesshëm|të kujdesshme) (që) të jemi.
           - Sado (të kujdesshëm|të kujdesshme) (që) të jemi, virusi përhapet shpejt.
+          - Virusi përhapet (shpejt|me shpejtësi), sado kujdes (që) të (bëjmë|kemi|tregojmë).
+      - id: sw0t2fz8
+        sq: Me këtë virus duhet të{to} rrish një javë në shtëpi.
+        en: With this virus you (informal) have to stay at home for a week.
+        also:
+          - Me këtë virus (ti) duhet të (rrish|qëndrosh) ((për) një javë në shtëpi|në shtëpi (për) një javë).
+      - id: stosj5gs
+        sq: Vaksina është mënyra më{more} e mirë për të parandaluar gripin.
+        en: The vaccine is the best way to prevent flu.
+        also:
+          - Vaksina është mënyra më e mirë (për (të|ta) parandaluar gripin|për parandalimin e gripit).
+          - Mënyra më e mirë për (të|ta) parandaluar gripin është vaksina.
 story:
   title: Doctor's orders
   scene: Drita has not slept for a week. Vlora examines her in the sitting room, next door to the kitchen.
@@ -334,10 +404,12 @@ story:
       sq: Jo, ta bëni. E{it} ha unë, që të kontrolloj efektin.
       en: No, to make. I'll eat it, to monitor the effect.
 glosses:
+  - { id: wi8c4p4w, sq: po aq, en: just as, pos: phrase }
   - { id: w91idhb0, sq: vrap, en: run; running, pos: noun, gender: m, def: vrápi }
   - { id: wfi58udv, sq: lukth, en: stomach (Kosovo), pos: noun, gender: m, def: lúkthi }
   - { id: wlrraxoa, sq: fítnes, en: gym (Kosovo), pos: noun, gender: m, def: fítnesi }
   - { id: wj7bionw, sq: théllë, en: deeply, pos: adverb }
+  - { id: wlq9pdxb, sq: së páku, en: at least, pos: phrase }
 forms:
   lodhje: { lódhjes: (of) the tiredness }
   vuaj: { vúan: you suffer; he/she suffers }
@@ -352,7 +424,7 @@ forms:
   këmbëngul: { këmbëngúlë: (that he/she) insist }
   lëviz: { lëvízësh: (that you) move }
   mbush: { mbúshini: fill them! (polite or plural) }
-  mushkëri: { mushkërítë: the lungs }
+  mushkëri: { mushkërítë: the lungs, mushkëríve: to the lungs; of the lungs }
   shqetësohem: { u shqetësúa: he/she got worried }
   ul: { úlini: lower them! (polite or plural) }
   sup: { súpet: the shoulders }
@@ -374,3 +446,15 @@ forms:
   pastroj: { pastróhet: it is cleaned }
   efekt: { eféktin: the effect (object) }
   marr frymë: { mérrni frýmë: breathe! (polite or plural) }
+  përpiqem: { përpíqesh: you try }
+  qetësohem: { qetësóhesh: you calm down }
+  pranoj: { pranón: you accept; he/she accepts; he/she admits }
+  ndeshje: { ndéshjen: the match (object) }
+  eci: { écësh: (that you) walk }
+  mundohem: { mundóhet: he/she tries hard }
+  heq: { híqni: take off!; you take off (polite or plural) }
+  gjendje: { gjéndjen: the state; the condition (object) }
+  gjej: { gjéja: I was finding; I could find }
+  grip: { grípin: the flu (object) }
+  fluturim: { fluturími: the flight; (of) a flight }
+  peshk: { péshku: the fish; (of) fish }

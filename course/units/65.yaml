@@ -19,6 +19,7 @@ lessons:
         en: Since the weather is good, let's spend the day out in nature.
         also:
           - (Meqë|Meqenëse) (koha është e mirë|moti është i mirë|është kohë e mirë|bën kohë e mirë), (le|hajde|) (ta|të) kalojmë ditën në natyrë.
+          - (Meqë|Meqenëse) (koha është e mirë|moti është i mirë|është kohë e mirë), (le|hajde|) (ta|të) kalojmë ditën jashtë në natyrë.
         gap: Meqë / Megjithëse / Sado
       - id: s34vgyq8
         sq: Vjosa rrjedh e lirë nga malet deri në det.
@@ -31,6 +32,7 @@ lessons:
         en: We walked along the stream until we found a bridge.
         also:
           - (Ne) ecëm (përgjatë|gjatë|anës) përroit derisa gjetëm një urë.
+          - (Ne) ecëm buzë përroit derisa gjetëm një urë.
         gap: përroit / përroi / përrua
       - id: sb5ookrl
         sq: Pak më{more} tej ka një përrua me ujë të pastër.
@@ -38,6 +40,7 @@ lessons:
         also:
           - Pak më (tej|tutje|andej) (ka|është|ndodhet) një përrua me ujë të pastër.
           - Ka një përrua me ujë të pastër pak më (tej|tutje).
+          - Pak më (larg|përpara) (ka|është|ndodhet) një përrua me ujë të pastër.
       - id: swnv61xp
         sq: Meqë e{it} do{dua} kaq shumë natyrën, fli ti jashtë!
         en: Since you (informal) love nature so much, you sleep outside!
@@ -48,6 +51,17 @@ lessons:
         en: Since the river was flowing fast, we didn't go any further.
         also:
           - (Meqë|Meqenëse|Ngaqë) lumi (po) rridhte (shpejt|me shpejtësi), (ne) nuk (shkuam|vajtëm|vazhduam) më (tej|tutje).
+      - id: sw2lk3qb
+        sq: Natyra këtu ka një bukuri mahnitëse.
+        en: Nature here has a stunning beauty.
+        also:
+          - Këtu natyra ka (një) bukuri mahnitëse.
+          - Natyra këtu ka bukuri mahnitëse.
+      - id: s5cpuzv2
+        sq: Meqë jemi të lodhur, le të ulemi pak mbi bar{grass}.
+        en: Since we are tired, let's sit down on the grass for a bit.
+        also:
+          - (Meqë|Meqenëse) (jemi të lodhur|jemi të lodhura|u lodhëm), (le të|hajde të|hajde|të) ulemi (pak (mbi|në) bar|(mbi|në) bar (për) pak).
   - id: lsk8dd89
     title: In the forest
     words:
@@ -95,6 +109,18 @@ lessons:
         en: The fog was so dense that the pines couldn't be seen.
         also:
           - Mjegulla ishte (aq|kaq) e dendur (sa|saqë) (nuk (dukeshin|shiheshin) pishat|pishat nuk (dukeshin|shiheshin)).
+      - id: si6e7uyx
+        sq: Kur fryn erë, gjethet bien në tokë.
+        en: When the wind blows, the leaves fall to the ground.
+        also:
+          - Kur (fryn erë|fryn era|era fryn), gjethet bien (në tokë|përtokë|përdhe).
+          - Gjethet bien (në tokë|përtokë|përdhe) kur fryn (erë|era).
+      - id: sz27jzl1
+        sq: Pishat marrin flakë shpejt kur nuk bie shi.
+        en: Pines catch fire quickly when it doesn't rain.
+        also:
+          - Pishat (marrin (flakë|zjarr) shpejt|marrin shpejt (flakë|zjarr)|ndizen shpejt) kur nuk bie shi.
+          - Kur nuk bie shi, pishat (marrin (flakë|zjarr)|ndizen) shpejt.
   - id: lhn5wwsu
     title: Wild neighbours
     words:
@@ -129,6 +155,7 @@ lessons:
         also:
           - Çdo (qenie|krijesë) e gjallë (ka nevojë për|do) ujë.
           - Çdo qenieje të gjallë i duhet ujë.
+          - Çdo gjallesë ka nevojë për ujë.
         gap: e gjallë / i gjallë / të gjalla
       - id: siwzbkqr
         sq: Kishte aq shumë flutura sa fëmijët harruan telefonat.
@@ -140,6 +167,16 @@ lessons:
         en: Did you (informal) see the fox that crossed the road?
         also:
           - (A) (ti) (e) (pe|shikove) dhelprën (që|e cila) (e) (kaloi|kapërceu) rrugën?
+      - id: sp6pg9v9
+        sq: Lepuri i egër nuk mbahet në kafaz.
+        en: A wild rabbit isn't kept in a cage.
+        also:
+          - (Lepuri|Një lepur) i egër nuk mbahet në (një) kafaz.
+      - id: slhv1p59
+        sq: Dhelpra ishte fshehur{fshihem} aq mirë saqë nuk e{it} gjetëm.
+        en: The fox had hidden so well that we didn't find it.
+        also:
+          - Dhelpra ishte fshehur (aq|kaq) mirë (saqë|sa) (ne) nuk e gjetëm (dot).
   - id: ln0089hf
     title: A changing climate
     words:
@@ -168,6 +205,7 @@ lessons:
         also:
           - Kur (shkrin bora|bora shkrin|shkrihet bora), rruga e fshatit mbushet (me|plot) baltë.
           - Rruga e fshatit mbushet me baltë kur (shkrin bora|bora shkrin|shkrihet bora).
+          - Kur ((shkrin|shkrihet) dëbora|dëbora shkrin|(bora|dëbora) shkrihet), rruga e fshatit mbushet me baltë.
       - id: s1bztvjz
         sq: Shkaku i{of} zjarrit në pyll nuk dihet ende.
         en: The cause of the fire in the forest is not yet known.
@@ -188,6 +226,16 @@ lessons:
           - Makina (ngeci|ngeli|mbeti) në baltë (për shkak të shiut|nga shiu|prej shiut).
           - (Për shkak të shiut|Nga shiu), makina (ngeci|ngeli|mbeti) në baltë.
         gap: shiut / shiu / shi
+      - id: srfdcx13
+        sq: Klima e{of} Tokës po{ing} bëhet më{more} e ngrohtë.
+        en: The Earth's climate is getting warmer.
+        also:
+          - Klima e Tokës (po ngrohet|është duke u bërë më e ngrohtë).
+      - id: sybnl628
+        sq: Thatësira është një kërcënim serioz për zonën tonë.
+        en: The drought is a serious threat to our area.
+        also:
+          - Thatësira është (një) kërcënim serioz për (zonën|krahinën|rajonin) tonë.
   - id: lyg0op9r
     title: Keeping it clean
     words:
@@ -215,6 +263,7 @@ lessons:
         en: There are more cars and, as a result, more pollution.
         also:
           - Ka më (shumë|tepër) makina (dhe|e), (si pasojë|për pasojë|si rezultat), (ka) më (shumë|tepër) ndotje.
+          - Ka më (shumë|tepër) makina (dhe|e), (si|për) rrjedhim, (ka) më (shumë|tepër) ndotje.
       - id: sco6hqrm
         sq: Në shtëpi i{them} riciklojmë letrat dhe shishet plastike.
         en: At home we recycle paper and plastic bottles.
@@ -235,6 +284,17 @@ lessons:
         also:
           - (Secili|Çdokush|Gjithkush|Kushdo) mund të bëjë diçka (për (të|ta) mbrojtur|që (të|ta) mbrojë) (mjedisin|ambientin).
           - Të gjithë mund të bëjnë diçka për (të|ta) mbrojtur (mjedisin|ambientin).
+      - id: s166g8sj
+        sq: Anash rrugës kishte një grumbull mbeturinash.
+        en: At the side of the road there was a pile of rubbish.
+        also:
+          - (Anash|Anës|Buzë|Në anë të) rrugës (kishte|ishte) një (grumbull|pirg) (mbeturinash|plehrash|me mbeturina|me plehra).
+          - Kishte një (grumbull|pirg) (mbeturinash|plehrash|me mbeturina|me plehra) (anash|anës|buzë|në anë të) rrugës.
+      - id: sklwgkcy
+        sq: Ndotja i{them} shkatërron lumenjtë, prandaj duhet t'i mbrojmë.
+        en: Pollution destroys the rivers, so we must protect them.
+        also:
+          - Ndotja (i) shkatërron lumenjtë, (prandaj|ndaj|kështu që) (ne) duhet t'i mbrojmë (ata).
   - id: ld8rpa1j
     title: Planting for tomorrow
     words:
@@ -251,6 +311,7 @@ lessons:
         also:
           - Gjyshi (e) (mbolli|ka mbjellë) këtë (arrë|pemë arre) kur (lindi Arbeni|Arbeni lindi).
           - Këtë arrë e (mbolli|ka mbjellë) gjyshi kur lindi Arbeni.
+          - (Gjyshi (e) (mbolli|ka mbjellë) këtë (arrë|pemë arre)|Këtë (arrë|pemë arre) e (mbolli|ka mbjellë) gjyshi) kur (lindi|ka lindur) Arbeni.
         gap: mbolli / mbolla / mbjellë
       - id: s94szfhm
         sq: Nga një farë kaq e vogël del një bimë e{of} tërë.
@@ -271,6 +332,7 @@ lessons:
         also:
           - (Ju) çfarë do (të) mbillni (në këtë arë në pranverë|në pranverë në këtë arë)?
           - Në pranverë çfarë do (të) mbillni në këtë arë?
+          - (Çfarë do|Ç'do) të mbillni (në këtë (arë|fushë) në pranverë|në pranverë në këtë (arë|fushë))?
       - id: sc0upxbh
         sq: Bimët e mia mbijetuan në sajë të fqinjës.
         en: My plants survived thanks to the (female) neighbour.
@@ -283,6 +345,20 @@ lessons:
         en: The goats left the meadow and went into our field.
         also:
           - Dhitë ((e) lanë livadhin|dolën nga livadhi|ikën nga livadhi) (dhe|e) (hynë|u futën) në arën tonë.
+          - Dhitë ((e) lanë livadhin|dolën nga livadhi|ikën nga livadhi) (dhe|e) (hynë|u futën) në fushën tonë.
+      - id: sxl7os7x
+        sq: Në këtë copë toke do të mbjell domate.
+        en: On this piece of land I will plant tomatoes.
+        also:
+          - Në këtë (copë|pjesë) toke (unë) do (të) mbjell domate.
+          - (Unë) do (të) mbjell domate në këtë (copë toke|copë tokë|pjesë toke).
+          - Në këtë copë tokë do (të) mbjell domate.
+      - id: s3hu0pcz
+        sq: Sapo të{to} mbarojmë punët në arë, do të hamë drekë.
+        en: As soon as we finish the jobs in the field, we will have lunch.
+        also:
+          - Sapo (të|t'i) (mbarojmë|përfundojmë) punët në (arë|fushë), (ne) do (të) (hamë drekë|hamë drekën|drekojmë).
+          - (Ne) do (të) (hamë drekë|drekojmë) sapo (të|t'i) (mbarojmë|përfundojmë) punët në (arë|fushë).
 story:
   title: The perfect photo
   scene: Ema and Arben walk along the Vjosa to take their engagement pictures. Grandad Sokol is the photographer, with his new phone.
@@ -336,6 +412,14 @@ names: [ Vjósa ]
 glosses:
   - { id: w48brxiq, sq: sivjét, en: this year, pos: adverb }
   - { id: wm4al57w, sq: véshi, en: the ear, pos: noun, gender: m }
+  - { id: ww7cjk43, sq: bukurí, en: beauty, pos: noun, gender: f, def: bukuría }
+  - { id: wqnazuyv, sq: mahnítës, en: stunning; amazing, pos: adjective, fem: mahnítëse }
+  - { id: wehz7t9b, sq: bar, sense: grass, en: grass, pos: noun, gender: m }
+  - { id: waty7y0x, sq: flákë, en: flame, pos: noun, gender: f, def: fláka }
+  - { id: w9ltfjdl, sq: kafáz, en: cage, pos: noun, gender: m, def: kafázi }
+  - { id: wij2ylji, sq: kërcëním, en: threat, pos: noun, gender: m, def: kërcëními }
+  - { id: wosftxb5, sq: ánash, en: at the side (of), pos: adverb }
+  - { id: wbqhkvxh, sq: grúmbull, en: pile; heap, pos: noun, gender: m, def: grúmbulli }
 forms:
   borë: { bórës: of the snow }
   shi: { shíut: of the rain }
@@ -344,17 +428,17 @@ forms:
   përrua: { përróit: (of) the stream }
   natyrë: { natýrën: nature (object) }
   fle: { fli: sleep! }
-  rrjedh: { rrídhte: it was flowing }
+  rrjedh: { rrídhte: it was flowing, rrjedh: it flows }
   hije: { híjen: the shade (object) }
   pishë: { píshat: the pines }
   mbetem: { mbéten: they stay; they remain }
   i gjelbër: { të gjélbra: green (feminine plural) }
   humb: { húmbëm: we lost }
   gjethe: { gjéthet: the leaves }
-  lis: { lísit: of the oak }
+  lis: { lísit: of the oak, lísi: the oak; (of) an oak }
   i verdhë: { të vérdha: yellow (feminine plural) }
   pulë: { púlat: the hens }
-  mbroj: { mbróhet: it is protected }
+  mbroj: { mbróhet: it is protected, mbrójmë: we protect }
   harroj: { harrúan: they forgot }
   telefon: { telefónat: the phones }
   dhelpër: { dhélprën: the fox (object) }
@@ -365,7 +449,7 @@ forms:
   ndryshim: { ndryshímit: of the change }
   klimë: { klímës: of the climate }
   marr: { mérrini: take them! (polite or plural) }
-  mbeturinë: { mbeturínat: the rubbish }
+  mbeturinë: { mbeturínat: the rubbish, mbeturínash: (of) rubbish }
   largohem: { largóheni: you leave (polite or plural) }
   qese: { qéset: the bags }
   dëmtoj: { dëmtójnë: they harm }
@@ -384,7 +468,7 @@ forms:
   arë: { árën: the field (object) }
   fryj: { fryn: it blows }
   tërheq: { tërhíq: pull! }
-  lumë: { lúmit: of the river }
+  lumë: { lúmit: of the river, luménjtë: the rivers }
   baltë: { báltës: of the mud }
   këpucë: { këpúcën: the shoe (object) }
   i drejtë: { të dréjtën: the truth; the right (object) }
@@ -392,3 +476,9 @@ forms:
   shoh: { shíhje: you were looking at; you were seeing }
   prish: { príshja: I was spoiling; (I would) spoil }
   lë: { lánë: they left }
+  ulem: { úlemi: we sit down }
+  bie: { bíen: they fall }
+  mbaj: { mbáhet: it is kept; it is held }
+  tokë: { tókës: of the earth; of the land, tóke: (of) land }
+  zonë: { zónën: the area (object) }
+  shkatërroj: { shkatërrón: you destroy; he/she/it destroys }

@@ -27,6 +27,7 @@ lessons:
         also:
           - (Në foton|Te fotoja|Në fotografinë) e profilit (tënd) dukesh dhjetë (vjet|vite) më (i ri|e re).
           - (Ti) dukesh dhjetë (vjet|vite) më (i ri|e re) në foton e profilit (tënd).
+          - Në (foton|fotografinë) tënde të profilit (ti) dukesh dhjetë (vjet|vite) më (i ri|e re).
         gap: profilit / profili / profilin
       - id: svpv30k8
         sq: Mos e{it} posto atë video pa{pa} më{me} pyetur!
@@ -50,6 +51,16 @@ lessons:
         en: I posted a photo and got unexpected comments.
         also:
           - (Unë) (postova|publikova) një (foto|fotografi) (dhe|e) (mora|më erdhën) komente të papritura.
+      - id: sexd940s
+        sq: Kjo këngëtare ka afro dy milionë ndjekës.
+        en: This (female) singer has nearly two million followers.
+        also:
+          - Kjo këngëtare ka (afro|gati|pothuajse|thuajse|afërsisht) dy milionë ndjekës.
+      - id: sonjq2sv
+        sq: Të{you} lashë një koment, përgjigju kur të{to} kesh kohë.
+        en: I left you (informal) a comment; reply when you have time.
+        also:
+          - (Unë) të (lashë|kam lënë) një koment, (përgjigju|më kthe përgjigje|kthe përgjigje) kur (të kesh|ke) kohë.
   - id: lcjhm7l3
     title: Try again
     words:
@@ -83,6 +94,7 @@ lessons:
         en: I clicked by mistake and now I have to start again from scratch.
         also:
           - (Unë) klikova (gabimisht|pa dashje) (dhe|e) tani (më) duhet të (rifilloj|filloj|filloj përsëri) (nga e para|nga fillimi).
+          - (Unë) klikova (gabimisht|pa dashje) (dhe|e) tani (më) duhet (të|ta) (nis|filloj|rifilloj) (nga e para|nga fillimi|nga zeroja).
       - id: sj6v6bk3
         sq: Oferta është e vlefshme vetëm për përdoruesit e rinj.
         en: The offer is valid only for new users.
@@ -95,6 +107,17 @@ lessons:
         also:
           - Sapo (erdhi|u kthye|u rikthye) interneti, (mësimi rifilloi|rifilloi mësimi|mësimi filloi (përsëri|sërish|prapë)).
           - Mësimi rifilloi sapo (erdhi|u kthye|u rikthye) interneti.
+          - Sapo interneti (erdhi|u kthye|u rikthye), (mësimi rifilloi|rifilloi mësimi|mësimi filloi (përsëri|sërish|prapë)).
+      - id: s7q23or4
+        sq: Sa herë që fus një kod, më{me} del i pavlefshëm.
+        en: Every time I enter a code, it comes up as invalid.
+        also:
+          - (Sa herë (që)|Çdo herë që) (fus|fut|vendos|shkruaj) një kod, (më) del (si) i pavlefshëm.
+      - id: so5ol1yi
+        sq: Po të humbësh, mund ta rifillosh lojën.
+        en: If you (informal) lose, you can start the game again.
+        also:
+          - (Po të humbësh|Nëse humb|Nëse humbet|Po humbe), mund (ta|të) (rifillosh lojën|(fillosh|nisësh) (lojën (përsëri|sërish|prapë)|(përsëri|sërish|prapë) lojën)).
   - id: lbhsful9
     title: At the keyboard
     words:
@@ -117,6 +140,7 @@ lessons:
         also:
           - (Ti) (e) ke biletën elektronike (në dosjen|te dosja) "Udhëtime".
           - Biletën elektronike e ke te dosja "Udhëtime".
+          - ((Ti) (e) ke biletën elektronike|Biletën elektronike e ke) (në dosjen|te dosja) "Udhëtimet".
         gap: elektronike / elektronik / elektronikë
       - id: sq95vhxp
         sq: Që kur e{it} përditësova, programi është i papërdorshëm.
@@ -124,12 +148,14 @@ lessons:
         also:
           - (Që kur|Qëkur|Që nga koha që) e përditësova, programi (është|është bërë|ka qenë) i papërdorshëm.
           - Programi (është|është bërë|ka qenë) i papërdorshëm (që kur|qëkur) e përditësova.
+          - (Që kur|Qëkur) e kam përditësuar, programi (është|është bërë|ka qenë) i papërdorshëm.
         gap: i papërdorshëm / i përdorshëm / e papërdorshme
       - id: s1s0tls6
         sq: Tastiera ime nuk i{them} ka të gjitha shkronjat e{of} shqipes.
         en: My keyboard doesn't have all the letters of Albanian.
         also:
           - Tastiera ime nuk (i) ka (të gjitha|gjithë) shkronjat (e shqipes|e gjuhës shqipe|shqipe).
+          - Tastiera ime nuk (i) ka (të gjitha|gjithë) germat (e shqipes|e gjuhës shqipe).
       - id: s9pfg5e9
         sq: Mbylle programin dhe rihape pas një minute.
         en: Close the program and reopen it after a minute. (informal)
@@ -140,7 +166,20 @@ lessons:
         en: It's impossible to open the file without updating the phone.
         also:
           - Është e pamundur ((ta|të) hapësh (dosjen|skedarin)|të hapet dosja) pa (e) përditësuar (telefonin|celularin).
+          - Është e pamundur të hapet skedari pa (e) përditësuar (telefonin|celularin).
         gap: e pamundur / e mundur / e pasigurt
+      - id: s2yrwsro
+        sq: Kamera nuk punon me këtë program.
+        en: The camera doesn't work with this program.
+        also:
+          - Kamera nuk (punon|funksionon) me këtë program.
+          - Me këtë program (kamera nuk (punon|funksionon)|nuk (punon|funksionon) kamera).
+      - id: szltq1qm
+        sq: Hiqi dosjet e vjetra para se ta përditësosh telefonin.
+        en: Remove the old files before you update the phone. (informal)
+        also:
+          - (Hiqi|Hiq|Fshiji|Fshi) (dosjet e vjetra|skedarët e vjetër) (para|përpara) se (ta|të) përditësosh (telefonin|celularin).
+          - (Para|Përpara) se (ta|të) përditësosh (telefonin|celularin), (hiqi|hiq|fshiji|fshi) (dosjet e vjetra|skedarët e vjetër).
   - id: lp1grzi8
     title: Too good to be true
     words:
@@ -187,6 +226,17 @@ lessons:
         also:
           - Gjyshi (e) (shikon|sheh) me mosbesim (çdo gjë|gjithçka) (që është) falas.
           - Gjyshi (e) (shikon|sheh) (çdo gjë|gjithçka) (që është) falas me mosbesim.
+      - id: s4bf7oqr
+        sq: Dikush m'i vodhi të dhënat me një mesazh të rremë.
+        en: Someone stole my details with a fake message.
+        also:
+          - Dikush ((m'i|më) (vodhi|ka vjedhur) të dhënat|(i) (vodhi|ka vjedhur) të dhënat e mia) me një mesazh (të rremë|fals).
+      - id: sg2x4wy8
+        sq: Pse u{them} besojmë kaq lehtë lajmeve të rreme?
+        en: Why do we believe fake news so easily?
+        also:
+          - (Pse|Përse) u besojmë ((kaq|aq) (lehtë|kollaj) lajmeve të rreme|lajmeve të rreme (kaq|aq) (lehtë|kollaj))?
+          - (Pse|Përse) (i) besojmë ((kaq|aq) (lehtë|kollaj) lajmet e rreme|lajmet e rreme (kaq|aq) (lehtë|kollaj))?
   - id: ly9jtdv8
     title: Staying in touch
     words:
@@ -214,6 +264,7 @@ lessons:
         en: Look at the message again before you send it to the boss. (informal)
         also:
           - ((Rishikoje|Rishiko) mesazhin|Shikoje (përsëri|edhe një herë|prapë) mesazhin) (para|përpara) se t'ia (dërgosh|nisësh|çosh) (shefit|shefes).
+          - Shihe (përsëri|edhe një herë|prapë) mesazhin (para|përpara) se t'ia (dërgosh|nisësh|çosh) (shefit|shefes).
       - id: sabdjmb6
         sq: Mosmarrëveshjet zgjidhen më{more} mirë me kafe{coffee} sesa me mesazhe.
         en: Disagreements are settled better over coffee than by text.
@@ -231,6 +282,18 @@ lessons:
         en: The media have changed the way we communicate.
         also:
           - (Mediat (e) kanë|Media (e) ka) ndryshuar mënyrën (si|se si|me të cilën) (ne) komunikojmë.
+      - id: s9f7z9xa
+        sq: Askush nuk e{it} mban mend arsyen e{of} mosmarrëveshjes.
+        en: Nobody remembers the reason for the disagreement.
+        also:
+          - (Askush|Asnjeri) nuk (e) (mban mend|kujton) (arsyen|shkakun) e mosmarrëveshjes.
+          - (Arsyen|Shkakun) e mosmarrëveshjes nuk e mban mend (askush|njeri).
+          - Askujt nuk i kujtohet (arsyeja e|shkaku i) mosmarrëveshjes.
+      - id: s525eklo
+        sq: Interneti është mundësia jonë e vetme për të komunikuar.
+        en: The internet is our only chance to communicate.
+        also:
+          - Interneti është (mundësia jonë e vetme|e vetmja mundësi që kemi|shansi ynë i vetëm) (për të komunikuar|që të komunikojmë).
   - id: ldl136za
     title: Switching off
     words:
@@ -262,11 +325,13 @@ lessons:
         en: The new model is the same, except that it costs double.
         also:
           - Modeli i ri është (njësoj|i njëjtë), (vetëm se|veçse|vetëm që|por) kushton (dyfish|dyfishin|dy herë më shumë).
+          - Modeli i ri është (njësoj|i njëjtë|i njëjti), (vetëm se|veçse|përveçse) kushton (dyfish|dyfishin).
       - id: s5syvqm2
         sq: Interneti është bërë{bëhem} pjesë e{of} jetës së përditshme.
         en: The internet has become part of everyday life.
         also:
           - Interneti (është bërë|u bë) (një) pjesë e jetës (së|sonë të) përditshme.
+          - Interneti (është bërë|u bë) pjesë e përditshmërisë.
         gap: së përditshme / i përditshëm / të përditshëm
       - id: sy8qtn0e
         sq: Një shëtitje e përditshme pa{pa} telefon të{you} bën mirë.
@@ -275,8 +340,18 @@ lessons:
           - Një (shëtitje|ecje|xhiro) e përditshme pa (telefon|celular) të bën mirë.
           - Të bën mirë një (shëtitje|ecje|xhiro) e përditshme pa (telefon|celular).
         gap: e përditshme / i përditshëm / e dëmshme
+      - id: sei56a66
+        sq: Është çmenduri të{to} paguash kaq shumë për modelin e ri.
+        en: It's madness to pay so much for the new model.
+        also:
+          - Është (një) (çmenduri|marrëzi) (që) të (paguash|paguhet) (kaq|aq) (shumë) për modelin e ri.
+      - id: sgndz049
+        sq: Roboti vjen vërdallë nëpër shtëpi dhe e{it} frikëson macen.
+        en: The robot wanders around the house and frightens the cat.
+        also:
+          - Roboti (vjen vërdallë|vjen rrotull|sillet vërdallë|sillet|endet|vërtitet) nëpër shtëpi (dhe (e)|e) (frikëson|tremb) macen.
 story:
-  title: Grandpa goes viral
+  title: Grandad goes viral
   scene: Leo asks Era why nobody watches his videos about the house. Grandad Sokol keeps interrupting.
   lines:
     - who: leo
@@ -332,6 +407,10 @@ glosses:
   - { id: wsj7g03r, sq: riháp, en: I reopen, pos: verb }
   - { id: wwp9a5qt, sq: tháhem, en: I dry; I get dry, pos: verb }
   - { id: w8klm304, sq: në qóftë se, en: if, pos: conjunction }
+  - { id: wiv8roru, sq: áfro, en: nearly; about, pos: adverb }
+  - { id: wpm5qiqi, sq: çmendurí, en: madness, pos: noun, gender: f, def: çmenduría }
+  - { id: ws0bvj20, sq: vërdállë, en: around; round and round, pos: adverb }
+  - { id: w6dmma99, sq: frikësój, en: I frighten, pos: verb }
 forms:
   rrjet: { rrjétet: the networks }
   profil: { profílit: of the profile }
@@ -339,8 +418,8 @@ forms:
   i papritur: { të paprítura: unexpected (feminine plural) }
   klikoj: { klikóni: click! (polite or plural) }
   përdorues: { përdorúesit: of the user; the users }
-  rifilloj: { rifillói: it started again }
-  dosje: { dósjen: the folder; the file (object) }
+  rifilloj: { rifillói: it started again, rifillósh: (that you) start again }
+  dosje: { dósjen: the folder; the file (object), dósjet: the files; the folders }
   shkronjë: { shkrónjat: the letters }
   shqip: { shqípes: of Albanian }
   program: { prográmin: the program (object) }
@@ -355,7 +434,7 @@ forms:
   rishikoj: { rishikóje: look at it again! }
   dërgoj: { dërgósh: (that you) send }
   shef: { shéfit: to the boss; of the boss }
-  mosmarrëveshje: { mosmarrëvéshjet: the disagreements }
+  mosmarrëveshje: { mosmarrëvéshjet: the disagreements, mosmarrëvéshjes: of the disagreement }
   zgjidh: { zgjídhen: they are settled; they are solved }
   njoh: { u njóhëm: we met; we got to know each other }
   gjumë: { gjúmin: sleep (object) }
@@ -364,3 +443,17 @@ forms:
   ndjek: { ndjékin: they follow }
   thërras: { thërrét: you call; he/she calls }
   ndez: { ndízet: it is switched on }
+  këngëtar: { këngëtáre: singer (female) }
+  milion: { miliónë: million (after a number) }
+  përgjigjem: { përgjígju: answer!; reply! }
+  fut: { fus: I put in; I enter }
+  heq: { híqi: remove them! }
+  përditësoj: { përditësósh: (that you) update }
+  vjedh: { vódhi: he/she stole }
+  besoj: { besójmë: we believe }
+  lajm: { lájmeve: to the news; of the news }
+  arsye: { arsýen: the reason (object) }
+  model: { modélin: the model (object) }
+  frikësoj: { frikësón: you frighten; he/she/it frightens }
+  aplikacion: { aplikacióni: the app; (of) an app }
+  kaloj: { kalón: you spend (time); you pass; he/she/it passes }

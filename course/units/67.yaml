@@ -26,12 +26,14 @@ lessons:
         also:
           - (Fiset|Fise) ilire (jetonin|banonin) këtu (para|përpara) se (të vinin romakët|romakët të vinin).
           - (Para|Përpara) se të vinin romakët, këtu (jetonin|banonin) (fiset|fise) ilire.
+          - Këtu (jetonin|banonin) (fiset|fise) ilire (para|përpara) se të vinin romakët.
         gap: jetonin / jetojnë / jetonte
       - id: svpypbnb
         sq: Kjo rrugë lidhte dy pjesët e{of} Perandorisë Romake.
         en: This road used to link the two parts of the Roman Empire.
         also:
           - Kjo rrugë (i) (lidhte|bashkonte) (dy|të dyja|të dy) pjesët e Perandorisë Romake.
+          - (Kjo rrugë dikur|Dikur kjo rrugë) (i) (lidhte|bashkonte) (dy|të dyja|të dy) pjesët e Perandorisë Romake.
         gap: lidhte / lidh / lidhnin
       - id: s770w7lm
         sq: Po{ing} shëtisnim mes rrënojave kur pamë një gjarpër.
@@ -49,6 +51,17 @@ lessons:
         en: Teuta was an Illyrian queen who was afraid of nobody.
         also:
           - Teuta (ishte|ka qenë|qe) (një) mbretëreshë ilire (që|e cila) nuk (kishte frikë nga (askush|asnjeri|njeri)|i trembej askujt).
+      - id: syv9hr4j
+        sq: Historia e{of} kishës fillon në shekullin e trembëdhjetë.
+        en: The history of the church begins in the thirteenth century.
+        also:
+          - Historia e kishës nis në shekullin e trembëdhjetë.
+      - id: syw0oypk
+        sq: Kjo urë romake ka qëndruar në këmbë dy mijë vjet.
+        en: This Roman bridge has stayed standing for two thousand years.
+        also:
+          - Kjo urë romake (ka qëndruar|ka mbetur|ka ndenjur) në këmbë (për) dy mijë (vjet|vite).
+          - Kjo urë romake (qëndron|ka qëndruar) në këmbë prej dy mijë (vjetësh|vitesh).
   - id: lg4qkyvd
     title: The siege
     words:
@@ -65,12 +78,14 @@ lessons:
         also:
           - Armiqtë ((e) rrethuan|(e) mbajtën të rrethuar) (kështjellën|kalanë) (për) pesë muaj.
           - Për pesë muaj armiqtë (e) rrethuan (kështjellën|kalanë).
+          - Armiqtë (e) rrethuan fortesën (për) pesë muaj.
         gap: rrethuan / rrethoi / rrethuam
       - id: s2ehb2m7
         sq: Ata sulmuan natën, kur rojet po{ing} flinin.
         en: They attacked at night, when the guards were sleeping.
         also:
           - (Ata) sulmuan natën, (kur|ndërsa|teksa) rojet (po flinin|flinin|ishin duke fjetur|ishin në gjumë).
+          - (Ata) sulmuan natën, (kur|ndërsa|teksa) rojat (po flinin|flinin|ishin duke fjetur|ishin në gjumë).
         gap: flinin / fjetën / flenë
       - id: si4fm6lz
         sq: Kur mbërriti ndihma, beteja kishte mbaruar.
@@ -78,6 +93,7 @@ lessons:
         also:
           - Kur (mbërriti|erdhi|arriti) ndihma, beteja kishte (mbaruar|përfunduar).
           - Beteja kishte (mbaruar|përfunduar) kur (mbërriti|erdhi|arriti) ndihma.
+          - Kur ndihma (mbërriti|erdhi|arriti), beteja kishte (mbaruar|përfunduar).
         gap: kishte / ka / kishin
       - id: szmgegin
         sq: E{it} sulmuan Krujën tri herë, por nuk e{it} pushtuan dot.
@@ -95,6 +111,17 @@ lessons:
         also:
           - Sot (kështjellën|kalanë) e pushtojnë (vetëm|veç) turistët, pa (betejë|luftë).
           - Sot (vetëm|veç) turistët (e) pushtojnë (kështjellën|kalanë), pa (betejë|luftë).
+      - id: s3mr6zx5
+        sq: Ushtarët po{ing} hanin kur armiku sulmoi papritmas.
+        en: The soldiers were eating when the enemy suddenly attacked.
+        also:
+          - Ushtarët (po hanin|ishin duke ngrënë) kur (armiku sulmoi (papritmas|papritur|befas)|(papritmas|papritur|befas) (sulmoi armiku|armiku sulmoi)|armiku (papritmas|papritur) sulmoi).
+      - id: sj2zx5fc
+        sq: Në luftë, edhe fqinji mund të{to} bëhet armik.
+        en: In war, even a neighbour can become an enemy.
+        also:
+          - Në luftë, (madje) edhe (fqinji|komshiu|një fqinj|një komshi) mund të (bëhet (një)|kthehet në) armik.
+          - Edhe (fqinji|komshiu|një fqinj|një komshi) mund të bëhet (një) armik në luftë.
   - id: lqhmcuyy
     title: Skanderbeg
     words:
@@ -118,6 +145,7 @@ lessons:
         also:
           - (Ai) ishte (djali|biri|i biri) i një princi (dhe|e) ishte rritur larg (atdheut (të tij|të vet|)|nga atdheu).
           - (Ai) ishte (djalë|bir) princi (dhe|e) ishte rritur larg atdheut.
+          - (Ai) ishte ((djali|biri|i biri) i një|djalë|bir) princi (dhe|e) ishte rritur larg (nga atdheu i (tij|vet)|vendlindjes).
       - id: s2fw8jx9
         sq: Thonë se shpatën e tij nuk e{it} ngrinte dot askush.
         en: They say that nobody could lift his sword.
@@ -131,7 +159,7 @@ lessons:
           - Luftëtarët kishin pak armë, (por|po) ((i) njihnin (mirë malet|malet mirë)|malet i njihnin mirë).
         gap: njihnin / njohin / njihte
       - id: szfcw3cl
-        sq: Gratë ishin po{yes} aq trime sa burrat.
+        sq: Gratë ishin po aq trime sa burrat.
         en: The women were just as brave as the men.
         also:
           - Gratë (ishin|qenë|kanë qenë) (po) aq (trime|të guximshme) sa (edhe) burrat.
@@ -141,6 +169,17 @@ lessons:
         en: The princes left their weapons at the door and sat down together.
         also:
           - (Princat|Princërit) (i) lanë armët (e tyre) (te dera|tek dera|në derë) (dhe|e) u ulën (bashkë|së bashku).
+      - id: sixwk0ii
+        sq: Shqiptarët e{it} quajnë hero këtë princ trim.
+        en: The Albanians call this brave prince a hero.
+        also:
+          - Shqiptarët e quajnë (hero këtë princ (trim|të guximshëm)|këtë princ (trim|të guximshëm) (një) hero).
+          - Këtë princ (trim|të guximshëm) shqiptarët e quajnë hero.
+      - id: sccjatjh
+        sq: Ai nuk e{it} dorëzoi armën dhe luftoi deri në vdekje.
+        en: He didn't hand over his weapon and fought to the death.
+        also:
+          - (Ai) nuk (e) dorëzoi armën (e tij|e vet|) (dhe|e) luftoi deri në vdekje.
   - id: lb5wsjj1
     title: Legends
     words:
@@ -156,6 +195,7 @@ lessons:
         en: According to the legend, a dragon used to live in this cave.
         also:
           - Sipas legjendës, (në këtë shpellë (jetonte|banonte) një dragua|një dragua (jetonte|banonte) në këtë shpellë).
+          - Sipas legjendës, (në këtë shpellë dikur|dikur në këtë shpellë) (jetonte|banonte) një dragua.
         gap: jetonte / jeton / jetonin
       - id: srjqx0ni
         sq: Teksa dragoi flinte, vajza i{him} mori thesarin.
@@ -163,6 +203,7 @@ lessons:
         also:
           - (Teksa|Ndërsa|Kur) dragoi (po) flinte, vajza ((i|ia) mori thesarin|(e) mori thesarin e tij).
           - Vajza (i|ia) mori thesarin (teksa|ndërsa) dragoi (po) flinte.
+          - Ndërkohë që dragoi (po) flinte, vajza ((i|ia) mori thesarin|(e) mori thesarin e tij).
         gap: flinte / fjeti / fle
       - id: sh1jglh9
         sq: Djali i vogël e{it} vrau përbindëshin dhe shpëtoi qytetin.
@@ -181,11 +222,23 @@ lessons:
         also:
           - (Teksa|Ndërsa|Kur) (punonte|po punonte|ishte duke punuar) në arë, një (bujk|fermer) gjeti një thesar.
           - Një (bujk|fermer) gjeti një thesar (teksa|ndërsa) (po) punonte në arë.
+          - (Teksa|Ndërsa|Kur) (po) punonte në fushë, një (bujk|fermer) gjeti një thesar.
       - id: si6ry8yo
         sq: Në legjenda, heroi nuk vret kurrë pa{pa} arsye.
         en: In legends, the hero never kills without a reason.
         also:
           - (Në|Nëpër) legjenda, heroi (nuk vret (kurrë|asnjëherë)|(kurrë|asnjëherë) nuk vret) pa (arsye|shkak|një arsye).
+      - id: sn1r299k
+        sq: Askush nuk arriti ta gjente thesarin.
+        en: Nobody managed to find the treasure.
+        also:
+          - (Askush|Asnjeri) nuk ((arriti|mundi|ia doli) (ta|të) (gjente|gjejë)|(e) gjeti dot) thesarin.
+          - Thesarin nuk ((arriti|mundi) ta gjente|e gjeti dot) (askush|njeri).
+      - id: snf0f0o8
+        sq: Legjenda thotë se princesha e{it} vrau vetë dragoin.
+        en: The legend says that the princess killed the dragon herself.
+        also:
+          - Legjenda (thotë|tregon) (se|që) (princesha (e vrau vetë dragoin|(e) vrau dragoin vetë|vetë (e) vrau dragoin)|dragoin e vrau vetë princesha|vetë princesha (e) vrau dragoin).
   - id: l5jss6ez
     title: A nation is born
     words:
@@ -231,6 +284,16 @@ lessons:
         en: The language held the nation together when freedom was lacking.
         also:
           - Gjuha (e) (mbajti|ka mbajtur) (kombin (bashkë|të bashkuar)|(bashkë|të bashkuar) kombin) kur (mungonte liria|liria mungonte|nuk kishte liri).
+      - id: siyts67u
+        sq: Shumë burra dhe gra dhanë jetën për liri.
+        en: Many men and women gave their lives for freedom.
+        also:
+          - Shumë burra (dhe|e) gra (e) (dhanë|kanë dhënë) jetën (e tyre) për (liri|lirinë).
+      - id: sxrq4sm4
+        sq: Shkoi në luftë si ushtar dhe u kthye oficer.
+        en: He went to war as a soldier and came back an officer.
+        also:
+          - (Ai) (shkoi|vajti) në luftë (si) ushtar (dhe|e) u kthye (si) oficer.
   - id: ldezfhfp
     title: The twentieth century
     words:
@@ -276,6 +339,18 @@ lessons:
         also:
           - Në (një) demokraci, pushteti (i përket|është i) popullit.
           - Pushteti i përket popullit në (një) demokraci.
+          - Në (një) demokraci, pushteti i takon popullit.
+      - id: s44qb9yb
+        sq: E{it} dënuan me vdekje, edhe pse ishte i pafajshëm.
+        en: They sentenced him to death, even though he was innocent.
+        also:
+          - (Ata) e dënuan (atë) me vdekje, (edhe pse|megjithëse|ndonëse) (ai) ishte (i pafajshëm|pa faj).
+          - (Edhe pse|Megjithëse|Ndonëse) ishte (i pafajshëm|pa faj), (ata) e dënuan me vdekje.
+      - id: sage9t44
+        sq: Gjatë diktaturës ishte e ndaluar të{to} dilje jashtë shtetit.
+        en: During the dictatorship it was forbidden to go abroad.
+        also:
+          - (Gjatë diktaturës|Në kohën e diktaturës|Në diktaturë) (ishte e ndaluar|ndalohej) të (dilje|shkoje|udhëtoje|dilej) jashtë (shtetit|vendit|).
 story:
   title: The siege
   scene: Berat castle. The teacher is guiding a party of tourists. Nearby, Sokol is showing Leo and Era round.
@@ -325,7 +400,7 @@ story:
     - who: sokol
       sq: "Ranë në gjumë. Ejani, miq, t'ju tregoj thesarin: një radio, dhe punon ende!"
       en: "They fell asleep. Come along, friends, let me show you the treasure: a radio, and it still works!"
-names: [ Dúrrësi, Kríshtit, Téuta, Krújën, Skënderbéu, Fíeri ]
+names: [ Dúrrësi, Kríshtit, Teúta, Krújën, Skënderbéu, Fíeri ]
 glosses:
   - { id: wo2xks90, sq: nëntëqínd, en: nine hundred, pos: number }
   - { id: w6vuyyah, sq: finále, en: final (of a contest), pos: noun, gender: f, def: finálja }
@@ -334,6 +409,8 @@ glosses:
   - { id: w4bd4jms, sq: i shtátë, en: seventh, pos: adjective }
   - { id: wlgju7x8, sq: i trembëdhjétë, en: thirteenth, pos: adjective }
   - { id: wu0j1a12, sq: i pesëmbëdhjétë, en: fifteenth, pos: adjective }
+  - { id: wdueasat, sq: paprítmas, en: suddenly, pos: adverb }
+  - { id: wuh2bmef, sq: i ndalúar, en: forbidden, pos: adjective }
 forms:
   fle: { flínin: they were sleeping }
   sulmoj: { sulmúan: they attacked, sulmói: he/she attacked }
@@ -361,8 +438,8 @@ forms:
   ngre: { ngrínte: he/she lifted; he/she was lifting }
   luftëtar: { luftëtárët: the warriors }
   njoh: { njíhnin: they knew }
-  princ: { príncat: the princes }
-  armë: { ármët: the weapons, ármësh: (of) weapons }
+  princ: { príncat: the princes, prínci: the prince; (of) a prince }
+  armë: { ármët: the weapons, ármësh: (of) weapons, ármën: the weapon (object) }
   ulem: { u úlën: they sat down }
   legjendë: { legjéndës: (of) the legend, legjénde: (of) a legend }
   thesar: { thesárin: the treasure (object) }
@@ -393,3 +470,13 @@ forms:
   i njëzetë: { të njëzétin: the twentieth one (object) }
   vit: { vítit: of the year }
   domino: { dominósë: of dominoes }
+  kishë: { kíshës: of the church }
+  ushtar: { ushtárët: the soldiers }
+  ha: { hánin: they were eating }
+  quaj: { qúajnë: they call }
+  arrij: { arríti: he/she managed; he/she arrived }
+  dragua: { dragóin: the dragon (object) }
+  diktaturë: { diktatúrës: (of) the dictatorship }
+  dal: { dílje: you were going out; (you would) go out }
+  mbi: { mbi: over }
+  dorëzoj: { dorëzói: he/she handed over; he/she delivered }

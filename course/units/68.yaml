@@ -20,6 +20,7 @@ lessons:
         also:
           - Më duket (sikur|se) (e) kam dëgjuar (diku këtë melodi|këtë melodi diku).
           - Këtë melodi më duket (sikur|se) e kam dëgjuar diku.
+          - (Më duket|Ndihem) sikur (këtë melodi e kam dëgjuar diku|e kam dëgjuar (diku këtë melodi|këtë melodi diku)).
         gap: sikur / sado / saqë
       - id: satbr6zn
         sq: Sa më{more} i shpejtë ritmi, aq më{more} e vështirë vallja.
@@ -33,23 +34,36 @@ lessons:
         en: I only know the first line; after that I pretend to sing.
         also:
           - (Unë) di (vetëm|veç) (vargun|rreshtin) e parë, (pastaj|më pas|pas tij) bëj sikur (po) këndoj.
+          - (Unë) e di vetëm (vargun|rreshtin) e parë, (pastaj|më pas) bëj sikur (po) këndoj.
         gap: këndoj / kënduar / këndon
       - id: srb3y3o8
         sq: Gjyshja, sikurse nëna e saj, dinte qindra këngë popullore.
         en: Grandma, just like her mother, knew hundreds of folk songs.
         also:
           - Gjyshja, (sikurse|ashtu si|si|njësoj si) (edhe) (nëna e saj|e ëma|nëna e vet), dinte qindra këngë popullore.
+          - Gjyshja, (sikurse|ashtu si|tamam si|njësoj si) (nëna e saj|e ëma|nëna e vet), dinte (me) qindra këngë popullore.
       - id: s9tyonff
         sq: Në duart e tij violina duket sikur qan.
         en: In his hands the violin seems to be crying.
         also:
           - Në duart e tij (violina duket sikur|duket sikur violina) (po) qan.
           - Violina duket sikur (po) qan në duart e tij.
+          - Violina në duart e tij duket sikur (po) qan.
       - id: sdxemy86
         sq: Muzika popullore, sikurse gjuha, ndryshon nga veriu në jug.
         en: Folk music, just like the language, changes from north to south.
         also:
           - Muzika popullore, (sikurse|ashtu si|si|njësoj si) (edhe) gjuha, ndryshon nga veriu në jug.
+      - id: s7aht9g2
+        sq: Dëgjoje këtë melodi, do të të{you} pëlqejë.
+        en: Listen to this tune, you'll like it. (informal)
+        also:
+          - (Dëgjoje|Dëgjo) këtë melodi, (se) (do (të) të pëlqejë|do ta pëlqesh|ka për të të pëlqyer).
+      - id: st1taw7w
+        sq: Vajza ime dëshiron të{to} luajë në violinë.
+        en: My daughter wishes to play the violin.
+        also:
+          - (Vajza ime|Ime bijë) (dëshiron|do|ka dëshirë) (të luajë (në|me|) violinë|t'i bjerë violinës).
   - id: l3w280ui
     title: On the screen
     words:
@@ -82,18 +96,30 @@ lessons:
         en: The longer the series goes on, the less I understand it.
         also:
           - Sa më (shumë|tepër|gjatë) (zgjat|vazhdon) seriali, aq më pak e kuptoj (unë).
+          - Sa më (shumë|tepër|gjatë) që (zgjat|vazhdon) seriali, aq më pak e kuptoj.
         gap: pak / shumë / mirë
       - id: sqo4zgd1
         sq: Fundi ishte aq emocionues sa harruam të{to} hanim.
         en: The ending was so exciting that we forgot to eat.
         also:
           - Fundi (ishte|qe) (aq|kaq) emocionues (sa|saqë) (ne) harruam të (hanim|hamë).
+          - Përfundimi ishte (aq|kaq) emocionues (sa|saqë) harruam të (hanim|hamë).
         gap: emocionues / emocionuese / emocion
       - id: sfnyz0gy
         sq: Drita{name} flet me aktorët e{of} serialit sikur t'i kishte fqinj.
         en: Drita talks to the actors in the series as if they were her neighbours.
         also:
           - Drita (flet me aktorët e|u flet aktorëve të) serialit (sikur|si) (t'i kishte (fqinj|komshinj)|të ishin (fqinjët|komshinjtë) e (saj|vet)).
+      - id: swjgjjak
+        sq: Seriali është bazuar në një histori të vërtetë.
+        en: The series is based on a true story.
+        also:
+          - Seriali (është (i) bazuar|bazohet|mbështetet) në një (histori|ngjarje) (të vërtetë|reale).
+      - id: sue8h3zh
+        sq: Filmat e{of} këtij regjisori kanë gjithmonë skena emocionuese.
+        en: This director's films always have exciting scenes.
+        also:
+          - Filmat e (këtij regjisori|kësaj regjisoreje) (kanë (gjithmonë|gjithnjë)|(gjithmonë|gjithnjë) kanë) skena emocionuese.
   - id: l5s7xy5z
     title: A good book
     words:
@@ -115,6 +141,7 @@ lessons:
         en: One more chapter, then I'll turn off the light.
         also:
           - (Edhe një kapitull|Një kapitull tjetër), (pastaj|dhe pastaj) ((e) fik|do (ta|të) fik) dritën.
+          - Edhe një kapitull tjetër, (dhe) pastaj ((e) fik|do (ta|të) fik) dritën.
       - id: s5l9vaig
         sq: Ndihem sikur i{them} njoh personazhet e{of} këtij tregimi.
         en: I feel as if I know the characters in this short story.
@@ -138,6 +165,17 @@ lessons:
         also:
           - (Ajo) (i) (botoi|ka botuar) tregimet (e para|e saj të para|e veta të para) kur ishte studente.
           - Kur ishte studente, (ajo) (i) botoi tregimet (e para|e saj të para).
+          - Tregimet (e para|e saj të para) (ajo) i (botoi|ka botuar) kur ishte studente.
+      - id: sl08al90
+        sq: Nuk dua që personazhi kryesor të{to} vdesë.
+        en: I don't want the main character to die.
+        also:
+          - (Unë) nuk dua (që personazhi kryesor të vdesë|(që) të vdesë personazhi kryesor).
+      - id: smhgk5ss
+        sq: Romani është aq i bukur sa nuk dua të{to} mbarojë.
+        en: The novel is so good that I don't want it to end.
+        also:
+          - Romani është (aq|kaq) i (bukur|mirë) (sa|saqë) (unë) nuk dua (që) të (mbarojë|përfundojë).
   - id: lmxs7glc
     title: At the gallery
     words:
@@ -165,6 +203,7 @@ lessons:
         en: I know nothing about modern art, but I pretend to understand it.
         also:
           - (Unë) nuk (marr vesh (fare|gjë|) nga arti modern|di (asgjë|gjë) për artin modern), (por|po) bëj sikur (e kuptoj|marr vesh).
+          - (Unë) nuk di (asgjë|gjë) (për artin|rreth artit) modern, (por|po) (bëj|shtirem) sikur e kuptoj.
       - id: s1062jg8
         sq: Dritaret e{of} Beratit kanë frymëzuar shumë artistë.
         en: The windows of Berat have inspired many artists.
@@ -176,12 +215,24 @@ lessons:
         en: The longer I look at this work, the more I like it.
         also:
           - Sa më (gjatë|shumë) (e) (shoh|shikoj) këtë vepër, aq më (shumë|tepër) (më pëlqen|e pëlqej).
+          - Sa më (gjatë|shumë) që e (shoh|shikoj) këtë vepër, aq më (shumë|tepër) (më pëlqen|e pëlqej).
         gap: aq / sa / saqë
       - id: sy7cnzh2
         sq: Kjo bakllava nuk është ëmbëlsirë, është vepër arti!
         en: This baklava isn't a dessert, it's a work of art!
         also:
           - Kjo bakllava nuk është (një) ëmbëlsirë, (është|por) (një) vepër arti!
+      - id: strsfsb9
+        sq: Ekspozita ka tërhequr mijëra vizitorë.
+        en: The exhibition has attracted thousands of visitors.
+        also:
+          - Ekspozita (ka tërhequr|tërhoqi) (me) mijëra vizitorë.
+      - id: scpa42v6
+        sq: Teksa shikoja pikturat, harrova sa ishte ora.
+        en: While I was looking at the paintings, I forgot what time it was.
+        also:
+          - (Teksa|Ndërsa|Kur) (po) (i) (shikoja|shihja) pikturat, harrova (se) sa ishte ora.
+          - Duke (parë|shikuar) pikturat, harrova (se) sa ishte ora.
   - id: l9f70t7o
     title: The more I read
     words:
@@ -209,6 +260,7 @@ lessons:
         en: I started with a classic novel, but it was too complicated.
         also:
           - (Unë) (fillova|nisa) me një roman klasik, (por|po) ishte (tepër|shumë) i (ndërlikuar|komplikuar).
+          - (Unë) e (fillova|nisa) me një roman klasik, (por|po) ishte (tepër|shumë) i (ndërlikuar|komplikuar).
       - id: s8m1e0lf
         sq: Filmi është tërësisht ndryshe nga libri.
         en: The film is entirely different from the book.
@@ -219,12 +271,23 @@ lessons:
         en: How would you (informal) describe this poet in three words?
         also:
           - (Ti) si do (ta|të) përshkruaje këtë poet (me|në) (tri|tre) fjalë?
+          - Si do ta përshkruaje ti këtë poet (me|në) (tri|tre) fjalë?
       - id: sb8dw6hn
         sq: Sa më{more} e ndërlikuar fjalia, aq më{more} i vështirë përkthimi.
         en: The more complicated the sentence, the harder the translation.
         also:
           - Sa më e (ndërlikuar|komplikuar) (të jetë|është|) fjalia, aq më i vështirë (është|bëhet|) përkthimi.
         gap: e ndërlikuar / i ndërlikuar / të ndërlikuara
+      - id: synniveo
+        sq: Ky poet francez përshkruan dhimbjen e{of} dashurisë.
+        en: This French poet describes the pain of love.
+        also:
+          - Ky poet francez (e) përshkruan (dhimbjen|dhembjen) e dashurisë.
+      - id: sbhx8zyp
+        sq: Përkthimi e{it} ka kapur mirë shpirtin e{of} poezisë.
+        en: The translation has captured the spirit of the poem well.
+        also:
+          - Përkthimi (e) (ka kapur|kapi) (mirë (shpirtin|frymën) e (poezisë|vjershës)|(shpirtin|frymën) e (poezisë|vjershës) mirë).
   - id: l9g2z1ww
     title: The festival
     words:
@@ -270,6 +333,17 @@ lessons:
         en: The bigger the audience, the more beautifully she sings.
         also:
           - Sa më i madh (të jetë|është|) publiku, aq më (bukur|mirë) këndon (ajo).
+      - id: spq6m338
+        sq: Mbrëmë pamë një shfaqje vërtet mbresëlënëse.
+        en: Last night we saw a really impressive show.
+        also:
+          - (Mbrëmë (ne) (pamë|shikuam)|(Ne) pamë mbrëmë) një shfaqje (vërtet|me të vërtetë) mbresëlënëse.
+          - (Ne) (pamë|shikuam) një shfaqje (vërtet|me të vërtetë) mbresëlënëse mbrëmë.
+      - id: sb5rdbu5
+        sq: Publiku i{them} kishte zënë{catch} të gjitha vendet.
+        en: The audience had taken all the seats.
+        also:
+          - Publiku (i) kishte zënë (të gjitha|gjithë|tërë) (vendet|ndenjëset|karriget).
 story:
   title: The first dance
   scene: Goni's café. Ema has chosen the song for the first dance, and plays it on her phone.
@@ -326,6 +400,8 @@ glosses:
   - { id: w8zht41u, sq: kángë, en: song (Kosovo), pos: noun, gender: f, def: kánga }
   - { id: wbj07vdx, sq: kínse, en: as if; supposedly (Kosovo), pos: conjunction }
   - { id: wiee56cq, sq: çiftelí, en: two-stringed lute, pos: noun, gender: f, def: çiftelía }
+  - { id: wzks0qyh, sq: bazój, en: I base, pos: verb }
+  - { id: wxwov668, sq: vizitór, en: visitor, pos: noun, gender: m, def: vizitóri, pl: vizitórë }
 forms:
   varg: { várgun: the line (object), várgjet: the lines; the lyrics }
   rol: { rólin: the role (object) }
@@ -333,7 +409,7 @@ forms:
   serial: { seriálit: of the series }
   personazh: { personázhet: the characters }
   botoj: { botói: he/she published }
-  tregim: { tregímet: the short stories }
+  tregim: { tregímet: the short stories, tregími: the short story; (of) a short story }
   student: { studénte: student (female) }
   përshkruaj: { përshkrúan: you describe; he/she describes, përshkrúaje: you described; (you would) describe }
   sy: { sýve: (of) the eyes }
@@ -348,3 +424,20 @@ forms:
   përkthim: { përkthímin: the translation (object) }
   veshi: { véshë: ears }
   çmim: { çmímin: the prize; the price (object) }
+  dëgjoj: { dëgjóje: listen to it!; you were listening }
+  pëlqej: { pëlqéjë: (that it) please }
+  luaj: { lúajë: (that he/she) play }
+  bazoj: { bazúar: based }
+  vdes: { vdésë: (that he/she) die }
+  mbaroj: { mbarójë: (that he/she/it) end }
+  shikoj: { shikója: I was looking at }
+  pikturë: { piktúrat: the paintings }
+  dhimbje: { dhímbjen: the pain (object) }
+  dashuri: { dashurísë: of love }
+  shpirt: { shpírtin: the spirit; the soul (object) }
+  poezi: { poezísë: of the poem }
+  art: { árti: the art; (of) art }
+  regjisor: { regjisóri: the director; (of) a director }
+  ndjek: { ndjek: you follow; he/she follows }
+  i parë: { e pára: first (feminine plural); the first one (feminine) }
+  tërheq: { tërhéqur: attracted; pulled; withdrawn (participle) }

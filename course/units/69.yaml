@@ -26,6 +26,7 @@ lessons:
         en: I have a written confirmation to collect at the town hall.
         also:
           - (Unë) (kam për të marrë|duhet të marr|kam për të tërhequr) një vërtetim (në bashki|te bashkia|nga bashkia).
+          - (Unë) kam një vërtetim (me shkrim) për të (marrë|tërhequr) (në bashki|te bashkia).
         gap: marrë / marr / mora
       - id: sauuozfn
         sq: Me kryetarin nuk flitet pa{pa} lënë takim.
@@ -45,11 +46,23 @@ lessons:
         en: As of today I am officially a resident of this city.
         also:
           - (Që nga|Nga|Që|Prej) sot (unë) jam zyrtarisht (banor i|banore e) këtij qyteti.
+          - (Që nga|Nga|Që|Prej) sot (unë) jam zyrtarisht një (banor i|banore e) këtij qyteti.
       - id: sf80gtg8
         sq: Vërtetimi merret në zyrën qendrore, por paguhet këtu.
         en: The confirmation is collected at the central office, but paid for here.
         also:
           - Vërtetimi (merret|tërhiqet) (në zyrën|te zyra|tek zyra) qendrore, (por|po) paguhet këtu.
+      - id: sxpaq8ev
+        sq: Bashkia është ngjitur me ndërtesën e{of} postës.
+        en: The town hall is right next to the post office building.
+        also:
+          - Bashkia (është|ndodhet) (ngjitur me (ndërtesën|godinën) e|(fare|mu|) pranë (ndërtesës|godinës) së) postës.
+      - id: sj565b3n
+        sq: Kryetari i ri e{it} merr zyrtarisht detyrën nesër.
+        en: The new chairman officially takes office tomorrow.
+        also:
+          - Kryetari i ri (e) (merr|fillon|nis) (zyrtarisht detyrën|detyrën zyrtarisht) nesër.
+          - (Nesër kryetari i ri|Kryetari i ri nesër) (e) (merr|fillon|nis) (zyrtarisht detyrën|detyrën zyrtarisht).
   - id: l4lrsq84
     title: Election time
     words:
@@ -66,6 +79,7 @@ lessons:
         also:
           - Në këtë (tavolinë|tryezë) nuk (flitet|bisedohet|diskutohet) për politikë!
           - Nuk (flitet|bisedohet|diskutohet) për politikë në këtë (tavolinë|tryezë)!
+          - Në këtë (tavolinë|tryezë) nuk (flitet|bisedohet|diskutohet) për politikën!
         gap: flitet / flas / folur
       - id: s67jbm3b
         sq: Gjatë fushatës premtohet shumë dhe bëhet pak.
@@ -96,6 +110,17 @@ lessons:
         en: All the parties say they will fight corruption.
         also:
           - (Të gjitha|Gjithë) partitë thonë (se|që) (do (ta|të) luftojnë|kanë për ta luftuar) korrupsionin.
+      - id: sotemzmb
+        sq: Korrupsioni është vjedhje e{of} parave publike.
+        en: Corruption is theft of public money.
+        also:
+          - Korrupsioni është (vjedhje|vjedhja|një vjedhje) e (parave|parasë) publike.
+      - id: sck7mgsz
+        sq: Pas fushatës do të vendosim për kë të{to} votojmë.
+        en: After the campaign we will decide who to vote for.
+        also:
+          - (Pas|Mbas) fushatës (ne) do (të) vendosim (se) (për) kë (të|do të) votojmë.
+          - (Ne) do (të) vendosim (pas fushatës (se) (për) kë (të|do të) votojmë|(se) (për) kë (të|do të) votojmë pas fushatës).
   - id: li67lak2
     title: Our street
     words:
@@ -118,12 +143,14 @@ lessons:
         en: It is said that the roadworks will have finished before winter.
         also:
           - (Thuhet|Thonë) (se|që) punimet do (të) kenë (mbaruar|përfunduar) (para|përpara) dimrit.
+          - (Thuhet|Thonë) (se|që) punimet (në rrugë|e rrugës|rrugore) do të kenë (mbaruar|përfunduar) (para|përpara) dimrit.
         gap: kenë / ketë / kanë
       - id: swlkrdun
         sq: Mbeturinat hidhen në kosh, jo pranë koshit.
         en: Rubbish is thrown in the bin, not next to the bin.
         also:
           - (Mbeturinat|Plehrat) hidhen (në kosh|te koshi), (dhe|e|) jo (pranë|afër) koshit.
+          - (Mbeturinat|Plehrat) hidhen në kosh, (dhe|e|) jo ngjitur me koshin.
         gap: hidhen / hedhin / hidhet
       - id: sfnqof67
         sq: Kush e{it} mirëmban parkun, bashkia apo banorët?
@@ -136,11 +163,23 @@ lessons:
         also:
           - (Në shkallë|Te shkallët) (ndihet|vjen|ka|bie) erë (gazi|gaz), duhet (lajmëruar|njoftuar|të lajmërohet) dikush.
           - (Ndihet|Vjen|Ka|Bie) erë gazi në shkallë, duhet (lajmëruar|njoftuar) dikush.
+          - ((Ndihet|Vjen|Ka|Bie) erë gazi (në shkallë|te shkallët)|(Në shkallë|Te shkallët) (ndihet|vjen|ka|bie) erë gazi), (duhet (lajmëruar|njoftuar) dikush|i duhet thënë dikujt).
       - id: sobzn3ya
         sq: Me transport publik udhëtohet lirë, por ngadalë.
         en: By public transport one travels cheaply, but slowly.
         also:
           - Me (transport|transportin) publik (udhëtohet|udhëton) lirë, (por|po) (ngadalë|avash).
+      - id: sek6nevg
+        sq: Ku ta vëmë koshin e ri?
+        en: Where shall we put the new bin?
+        also:
+          - Ku (do) (ta|të) (vëmë|vendosim) koshin e ri?
+          - Koshin e ri ku (do) ta (vëmë|vendosim)?
+      - id: sqd46w0s
+        sq: Trotuari para{before} ndërtesës sonë sapo është shtruar.
+        en: The pavement in front of our building has just been laid.
+        also:
+          - Trotuari (para|përpara) (ndërtesës sonë|pallatit tonë|godinës sonë) sapo (është shtruar|u shtrua).
   - id: lwu8jp09
     title: Over the fence
     words:
@@ -161,6 +200,7 @@ lessons:
         en: We have to mend the fence before the goats get in.
         also:
           - (Ne) (kemi për të (rregulluar|ndrequr|riparuar)|duhet (ta|të) (rregullojmë|ndreqim|riparojmë)) gardhin (para|përpara) se të (hyjnë|futen) dhitë.
+          - (Ne) (kemi për të rregulluar|duhet (ta|të) (rregullojmë|ndreqim|riparojmë)) gardhin (para|përpara) se dhitë të (hyjnë|futen).
         gap: rregulluar / rregullojmë / rregulluam
       - id: s7kpclb4
         sq: A ju pengon makina ime aty ku e{it} kam lënë?
@@ -186,6 +226,17 @@ lessons:
         also:
           - (Komshinjtë|Fqinjët) (do të|duhet të|do) (kenë ikur|jenë larguar), (se|sepse) nuk (po) dëgjohet (asgjë|gjë).
         gap: kenë / kanë / kishin
+      - id: sreiocu7
+        sq: Thuaju komshinjve ta ulin pak muzikën.
+        en: Tell the neighbours to turn the music down a bit. (informal)
+        also:
+          - (Thuaju|U thuaj) (komshinjve|fqinjëve) (që) (ta|të) ulin (pak muzikën|muzikën pak).
+      - id: sf5x08wt
+        sq: Komshinjtë na ndihmojnë sa herë që kemi ndonjë hall.
+        en: The neighbours help us whenever we have some trouble.
+        also:
+          - (Komshinjtë|Fqinjët) na ndihmojnë (sa herë (që)|çdo herë që|kurdo që) kemi (ndonjë|një) (hall|problem|telash).
+          - Sa herë (që) kemi (ndonjë|një) (hall|problem|telash), (komshinjtë|fqinjët) na ndihmojnë.
   - id: l1jr0g79
     title: Rules are rules
     words:
@@ -207,6 +258,7 @@ lessons:
         en: Whoever breaks the law is going to pay a fine.
         also:
           - (Kush|Kushdo që|Ai që) (e) shkel ligjin (ka për të paguar|do (të) paguajë) (një) gjobë.
+          - (Kush|Kushdo që|Ai që) (e) thyen ligjin (ka për të paguar|do të paguajë) (një) gjobë.
         gap: paguar / paguajë / paguan
       - id: suhold9g
         sq: Inspektori i{them} detyroi ta prishnin katin e fundit.
@@ -231,6 +283,16 @@ lessons:
         also:
           - (Askush|Asnjeri) nuk (mund të të detyrojë|të detyron dot) (që) të (firmosësh|nënshkruash).
           - Nuk (mund të të detyrojë|të detyron dot) (askush|njeri) të (firmosësh|nënshkruash).
+      - id: sfr4bv9g
+        sq: Polici{polic} na detyroi ta lëviznim makinën.
+        en: The policeman forced us to move the car.
+        also:
+          - Polici na detyroi (që) (ta|të) (lëviznim|lëvizim|zhvendosnim|hiqnim) makinën.
+      - id: s69bicom
+        sq: Policët janë këtu për të zbatuar ligjin.
+        en: The police officers are here to enforce the law.
+        also:
+          - (Policët|Oficerët e policisë) janë këtu (për (të|ta) zbatuar|që (të|ta) zbatojnë) ligjin.
   - id: l2k2gtkh
     title: Lending a hand
     words:
@@ -258,6 +320,7 @@ lessons:
         en: I'll definitely take part, you'll (informal) see!
         also:
           - (Unë) (do (të) marr pjesë patjetër|patjetër (që) do (të) marr pjesë), (ke për (ta|të) parë|do (ta|të) shohësh)!
+          - (Unë) (do të marr pjesë (patjetër|me siguri)|(patjetër|me siguri) do të marr pjesë), (ke për ta parë|do (ta|të) (shohësh|shikosh))!
       - id: s87m5y5j
         sq: Misioni ynë është të{to} ndihmojmë njerëzit e moshuar.
         en: Our mission is to help elderly people.
@@ -276,6 +339,17 @@ lessons:
         also:
           - (Të gjithë|Gjithë) anëtarët e shoqatës (morën|kanë marrë) pjesë në (mbledhje|takim).
         gap: shoqatës / shoqata / shoqatën
+      - id: stgiavp1
+        sq: A pranoni vullnetarë që nuk flasin mirë shqip?
+        en: Do you (plural) accept volunteers who don't speak Albanian well?
+        also:
+          - (A|Ju|) pranoni vullnetarë (që|të cilët) nuk (flasin (mirë shqip|shqip mirë)|(e) flasin mirë shqipen)?
+      - id: srvfenom
+        sq: Vullnetarët janë kujdesur gjithë dimrin për zonjën e moshuar.
+        en: The volunteers have looked after the elderly lady all winter.
+        also:
+          - Vullnetarët (janë kujdesur|u kujdesën) ((gjithë|tërë) dimrin për (zonjën|gruan) e moshuar|për (zonjën|gruan) e moshuar ((gjithë|tërë) dimrin|gjatë gjithë dimrit)).
+          - (Gjithë|Tërë) dimrin vullnetarët (janë kujdesur|u kujdesën) për (zonjën|gruan) e moshuar.
 story:
   title: One stamp
   scene: The town hall in Prizren. Leo needs a permit for a wedding in his courtyard. The teacher is the clerk.
@@ -332,6 +406,8 @@ glosses:
   - { id: wue21z4p, sq: komúnë, en: town hall; municipality (Kosovo), pos: noun, gender: f, def: komúna }
   - { id: w9arg42d, sq: kojshí, en: neighbour (Kosovo), pos: noun, gender: m, def: kojshíu }
   - { id: w4yb2esu, sq: fírmë, en: signature; firm, pos: noun, gender: f, def: fírma }
+  - { id: wg8coj2s, sq: vjédhje, en: theft, pos: noun, gender: f, def: vjédhja }
+  - { id: wmso73u6, sq: ngjítur me, en: right next to, pos: preposition }
 forms:
   parkoj: { parkóhet: one parks, e parkúara: parked (feminine plural) }
   shkoj: { shkóhet: one goes }
@@ -349,7 +425,7 @@ forms:
   eci: { écet: one walks }
   punim: { punímet: the roadworks }
   hedh: { hídhen: they are thrown }
-  kosh: { kóshit: (of) the bin }
+  kosh: { kóshit: (of) the bin, kóshin: the bin (object) }
   mirëmbaj: { mirëmbán: you maintain; he/she maintains }
   park: { párkun: the park (object) }
   udhëtoj: { udhëtóhet: one travels }
@@ -359,7 +435,7 @@ forms:
   pengoj: { pengón: it is in the way, pengói: it held up; it hindered }
   palë: { pálët: the sides }
   sherr: { shérrin: the row (object) }
-  komshi: { komshínjve: of the neighbours, komshínjtë: the neighbours }
+  komshi: { komshínjve: of the neighbours; to the neighbours, komshínjtë: the neighbours }
   dëgjoj: { dëgjóhet: it is heard }
   ligj: { lígjin: the law (object) }
   detyroj: { detyrói: he/she forced, detyrójë: (that he/she) force }
@@ -386,3 +462,20 @@ forms:
   merrem: { mérret: it is collected; one gets }
   ndihem: { ndíhet: it is felt; one can smell }
   zgjedhje: { zgjédhje: elections }
+  ndërtesë: { ndërtésën: the building (object), ndërtésës: (of) the building }
+  detyrë: { detýrën: the duty; the task; office (object) }
+  para/money: { paráve: of the money }
+  publik: { publíke: public (feminine) }
+  vë: { vë́më: we put }
+  them: { thúaju: tell them! }
+  ul: { úlin: they lower; they turn down }
+  lëviz: { lëvíznim: we were moving; (we would) move }
+  polic: { polícët: the police officers }
+  pranoj: { pranóni: you accept (polite or plural) }
+  dimër: { dímrin: the winter (object) }
+  zonjë: { zónjën: the lady (object) }
+  qytet: { qytéti: the city; (of) a city }
+  gaz: { gázi: the gas; (of) gas }
+  shkel: { shkel: he/she breaks (a rule) }
+  t'u: { t'u: to (before an -em verb) }
+  shtroj: { shtrúar: laid; paved (participle) }

@@ -26,6 +26,7 @@ lessons:
         en: Every region has its own words and songs.
         also:
           - (Çdo|Secila) (krahinë|zonë) (i) ka fjalët (dhe|e) këngët e (veta|saj).
+          - (Çdo|Secili) rajon (i) ka fjalët (dhe|e) këngët e (veta|tij).
       - id: sw2myuf5
         sq: Në fillim nuk e{it} vija re dallimin mes dialekteve.
         en: At first I didn't notice the difference between the dialects.
@@ -38,7 +39,7 @@ lessons:
         also:
           - (Babai|Babi) ka (një) theks verior, (kurse|ndërsa) (nëna|mami|mamaja) (ka) (një) theks jugor.
       - id: skpcftfh
-        sq: Në krahinat jugore thonë "vajta" në vend të{of} "shkova".
+        sq: Në krahinat jugore thonë "vajta" në vend të "shkova".
         en: In the southern regions they say "vajta" instead of "shkova".
         also:
           - Në (krahinat|zonat) (jugore|e jugut) (thonë|thuhet) "vajta" në vend të "shkova".
@@ -48,6 +49,19 @@ lessons:
         en: For all the differences, we understand each other.
         also:
           - (Me gjithë dallimet|Pavarësisht dallimeve|Pavarësisht nga dallimet|Pavarësisht ndryshimeve), (ne) ((e) kuptojmë njëri-tjetrin|kuptohemi|merremi vesh).
+          - Me gjithë ndryshimet, (ne) ((e) kuptojmë njëri-tjetrin|kuptohemi|merremi vesh).
+      - id: suzo3z3n
+        sq: Si e{it} quani këtë në krahinën tuaj?
+        en: What do you (plural) call this in your region?
+        also:
+          - (Ju) si (e quani këtë|i thoni kësaj) në (krahinën|zonën|rajonin) tuaj?
+          - Si (e quani ju këtë|i thoni ju kësaj) në (krahinën|zonën|rajonin) tuaj?
+          - Në (krahinën|zonën|rajonin) tuaj si (e quani këtë|i thoni kësaj)?
+      - id: saq3i61u
+        sq: Kam udhëtuar shumë nëpër krahinat veriore.
+        en: I have travelled a lot through the northern regions.
+        also:
+          - (Unë) kam udhëtuar shumë (nëpër|në) (krahinat|zonat|rajonet) (veriore|e veriut).
   - id: lpl1lti4
     title: As they say in the north
     words:
@@ -69,6 +83,7 @@ lessons:
         also:
           - (Veturën|Makinën) e (kam lënë|lashë) (bash|pikërisht|tamam|mu) (para|përpara) (shtëpisë|shpisë).
           - (Unë) (e) (kam lënë|lashë) (veturën|makinën) (bash|pikërisht|tamam|mu) (para|përpara) (shtëpisë|shpisë).
+          - (Kerrin e (kam lënë|lashë)|(Unë) (e) (kam lënë|lashë) kerrin) (bash|pikërisht|tamam|mu) (para|përpara) (shtëpisë|shpisë).
         gap: Veturën / Vetura / Veturës
       - id: s9assnrh
         sq: Daja im në Pejë ka dy djem e{and} një çikë.
@@ -80,6 +95,7 @@ lessons:
         en: Maybe we'll come by car tomorrow, if it doesn't snow. (as in Kosovo)
         also:
           - (Nashta|Ndoshta|Mbase) (do të|) vijmë (nesër me (veturë|makinë)|me (veturë|makinë) nesër), (nëse nuk bie|po të mos bjerë) borë.
+          - (Nashta|Ndoshta|Mbase) (do të|) vijmë (nesër me kerr|me kerr nesër), (nëse nuk bie|po të mos bjerë) borë.
         gap: Nashta / Bash / Kah
       - id: s5bdoz5r
         sq: A po{ing} më{me} kallxon kah bie çarshia?
@@ -92,6 +108,17 @@ lessons:
         en: Wait a bit, I'll be there in two minutes! (informal, as in Tirana)
         also:
           - Prit (një çikë|pak), (se) (erdha|vij|po vij|do të vij|jam aty) për dy minuta!
+          - Prit (një çikë|pak), (se) do të jem (aty|atje) për dy minuta!
+      - id: sjduibxz
+        sq: Vetura u prish bash kur u nisëm.
+        en: The car broke down just when we set off. (as in Kosovo)
+        also:
+          - ((Vetura|Makina|Kerri) u prish|U prish (vetura|makina|kerri)) (bash|pikërisht|tamam|mu) kur u nisëm.
+      - id: sn29wfne
+        sq: Ani, thirre nesër, nashta e{it} gjen në shtëpi.
+        en: All right, call him tomorrow, maybe you'll find him at home. (informal, as in Kosovo)
+        also:
+          - (Ani|Mirë|Në rregull), (thirre|merre (në telefon)|telefonoji) nesër, (nashta|ndoshta|mbase) (e gjen|do ta gjesh) në (shtëpi|shpi).
   - id: lmo7j6vr
     title: Across the sea
     words:
@@ -137,6 +164,19 @@ lessons:
         en: The language of every minority is a treasure for everyone.
         also:
           - Gjuha e (çdo pakice|secilës pakicë) është (një) (pasuri|thesar) për të gjithë.
+          - Gjuha e çdo minoriteti është (një) (pasuri|thesar) për të gjithë.
+      - id: smyusqqt
+        sq: Ai e{it} ka gruan italiane dhe nënën greke.
+        en: His wife is Italian and his mother is Greek.
+        also:
+          - ((Ai) e ka gruan|Gruan e ka) italiane (dhe|e|kurse) nënën greke.
+          - (Gruaja e tij|E shoqja|Bashkëshortja e tij) është italiane (dhe|kurse) (nëna (e tij)|e ëma) (është) greke.
+      - id: shovk0b8
+        sq: Banorët e{of} këtyre fshatrave i{them} quajmë arbëreshë.
+        en: We call the inhabitants of these villages Arbëresh.
+        also:
+          - (Ne) i quajmë (banorët e këtyre fshatrave arbëreshë|arbëreshë banorët e këtyre fshatrave).
+          - Banorët e këtyre fshatrave ne i quajmë arbëreshë.
   - id: l4qxjtlx
     title: Street talk
     words:
@@ -153,6 +193,7 @@ lessons:
         also:
           - Mbrëmë (ne) dolëm me (çunat|djemtë) (dhe|e) bëmë (shumë gallatë|gallatë të madhe|gallatë).
           - (Ne) dolëm (mbrëmë me çunat|me çunat mbrëmë) (dhe|e) bëmë (shumë gallatë|gallatë të madhe|gallatë).
+          - Mbrëmë (ne) dolëm me (çunat|djemtë) (dhe|e) qeshëm shumë.
       - id: sv43s8y8
         sq: Ku je, ore{ore} çun, se u bë një orë!
         en: Where are you, lad, it's been an hour!
@@ -177,13 +218,25 @@ lessons:
         en: Hey, don't be upset, I said it for a laugh! (to a man)
         also:
           - (Mos u mërzit, (ore|more|mor)|Ore, mos u mërzit), e thashë (për gallatë|për shaka|me shaka)!
+          - (Mos u mërzit, (ore|more|mor)|(Ore|Ej), mos u mërzit), e thashë (për të qeshur|për gallatë|për shaka|me shaka)!
       - id: sx83hcu4
         sq: Këtë zhargon nuk e{it} gjen në asnjë fjalor.
         en: You (informal) won't find this slang in any dictionary.
         also:
           - Këtë zhargon nuk (e gjen (dot)|do ta gjesh) në asnjë fjalor.
           - (Ti) nuk ((e) gjen|do (ta|të) gjesh) këtë zhargon në asnjë fjalor.
+          - ((Ti) nuk ke për ta gjetur këtë zhargon|Këtë zhargon nuk ke për ta gjetur) në asnjë fjalor.
         gap: asnjë / asgjë / askush
+      - id: s1wyd5oa
+        sq: Kur u ktheve, moj vajzë? Nuk të{you} dëgjuam hiç!
+        en: When did you get back, my girl? We didn't hear you at all!
+        also:
+          - (Kur u ktheve, moj (vajzë|gocë|bijë)|Moj (vajzë|gocë|bijë), kur u ktheve)? (Ne) nuk të dëgjuam (hiç|fare|aspak)!
+      - id: snp1xs7t
+        sq: Mos fol gjepura, ore{ore}, se po{ing} na çmend!
+        en: Don't talk nonsense, mate, you're driving us mad!
+        also:
+          - (Mos (fol|thuaj) (gjepura|budallallëqe|marrëzi), (ore|more)|Mos fol kot, (ore|more)|Ore, mos fol (gjepura|budallallëqe|kot)), (se) (po na çmend|na çmende)!
   - id: l5b7v2v0
     title: The right tone
     words:
@@ -206,6 +259,7 @@ lessons:
         also:
           - (A) (është kjo shprehje|kjo shprehje është) (tepër|shumë) (formale|zyrtare) për një (mik|shok)?
           - (A) është (tepër|shumë) formale kjo shprehje për një (mik|shok)?
+          - (A) (është kjo shprehje (tepër|shumë) formale|kjo shprehje është (tepër|shumë) formale|është (tepër|shumë) formale kjo shprehje) për një (shoqe|mike)?
         gap: formale / formal / formalë
       - id: st9lc841
         sq: Të moshuarve u{them} flasim me "ju" për mirësjellje.
@@ -218,6 +272,7 @@ lessons:
         en: I said "moj" to the (female) director and felt awkward.
         also:
           - (Unë) i thashë ("moj" (drejtoreshës|drejtores)|(drejtoreshës|drejtores) "moj") (dhe|e) (u ndjeva|u vura|rashë) në siklet.
+          - (Drejtoreshës|Drejtores) i thashë "moj" (dhe|e) (u ndjeva|u vura|rashë) në siklet.
       - id: s4cwwds7
         sq: Fol më{more} thjesht, që të jesh i kuptueshëm për të gjithë.
         en: Speak more simply, so that you (informal) are understandable to everyone.
@@ -229,6 +284,19 @@ lessons:
         en: Don't feel awkward; everyone mixes up this expression. (informal)
         also:
           - Mos (ki|u ndie në|u vër në) siklet, (këtë shprehje e ngatërrojnë të gjithë|të gjithë (e) ngatërrojnë këtë shprehje).
+          - Mos u ndiej në siklet, (këtë shprehje e ngatërrojnë të gjithë|të gjithë (e) ngatërrojnë këtë shprehje).
+      - id: sgr0ly6m
+        sq: A e{it} dinit se kjo shprehje ka dy kuptime?
+        en: Did you (polite) know that this expression has two meanings?
+        also:
+          - (A) (e) dinit (ju) (se|që) kjo shprehje ka dy kuptime?
+          - Ju e dinit (se|që) kjo shprehje ka dy kuptime?
+      - id: sxbojel1
+        sq: Nuk ke pse të{to} tregohesh kaq formal me ne.
+        en: There's no reason for you (informal) to be so formal with us.
+        also:
+          - (Ti) nuk ke (pse|përse|arsye) të (tregohesh|jesh) (kaq|aq) (formal|formale|zyrtar|zyrtare) me ne.
+          - Nuk ka (arsye|pse) të (tregohesh|jesh) (kaq|aq) (formal|formale) me ne.
   - id: lh6oian6
     title: Borrowed words
     words:
@@ -266,12 +334,24 @@ lessons:
         en: A German tourist spoke to me fluently in Gheg.
         also:
           - Një (turist gjerman|turiste gjermane) (më foli|foli me mua) (rrjedhshëm (në gegërishte|gegërisht)|(në gegërishte|gegërisht) rrjedhshëm).
+          - Një (turist gjerman|turiste gjermane) (më foli|foli me mua) rrjedhshëm në gegërisht.
         gap: gjerman / gjermane / gjermanë
       - id: sswav7kk
         sq: Kafeja turke pihet avash, me muhabet.
         en: Turkish coffee is drunk slowly, over a chat.
         also:
           - (Kafeja|Kafja) turke pihet (avash|ngadalë|avash-avash), (me muhabet|duke bërë muhabet|duke biseduar).
+      - id: sg8icox5
+        sq: Nesër më{me} duhesh si përkthyes te mjeku.
+        en: Tomorrow I need you (informal) as an interpreter at the doctor's.
+        also:
+          - Nesër (më duhesh (ti)|kam nevojë për ty) si (përkthyes|përkthyese) te (mjeku|doktori|mjekja).
+          - (Më duhesh|Kam nevojë për ty) (nesër si (përkthyes|përkthyese) te (mjeku|doktori)|si (përkthyes|përkthyese) te (mjeku|doktori) nesër).
+      - id: s30p1j1y
+        sq: Ai është i vetmi këtu që flet rrjedhshëm italisht.
+        en: He is the only one here who speaks Italian fluently.
+        also:
+          - ((Ai) është i vetmi këtu|Këtu (ai) është i vetmi) që (flet (rrjedhshëm italisht|italisht rrjedhshëm)|(e) flet (rrjedhshëm italishten|italishten rrjedhshëm)).
 story:
   title: Three Albanians
   scene: Prizren, two days before the wedding. Sokol from Berat, Vlora from Prishtina and Leo from the Bronx try to make one shopping list.
@@ -286,10 +366,10 @@ story:
       sq: Ç'i{them} dua ato? Unë të{you} thashë shalqinj dhe misër!
       en: What would I want those for? I told you watermelons and sweetcorn!
     - who: leo
-      sq: Avash, avash! I{them} marr unë. E{it} kam karrin bash te porta.
-      en: Easy, easy! I'll get them. I've got my "karr" right by the gate.
+      sq: Avash, avash! I{them} marr unë. E{it} kam kerrin bash te porta.
+      en: Easy, easy! I'll get them. I've got my "kerr" right by the gate.
     - who: sokol
-      sq: Me karro do të shkosh, ore{ore} çun? Po{but} kalin ku e{it} ke?
+      sq: Me qerre do të shkosh, ore{ore} çun? Po{but} kalin ku e{it} ke?
       en: You're going by cart, lad? And where's your horse?
     - who: leo
       sq: Çfarë kali? Kështu flasim ne në Bronks!
@@ -329,6 +409,7 @@ story:
       en: Worse, my girl. A Tirana one.
 names: [ Péjë, Bronks ]
 glosses:
+  - { id: who05jye, sq: në vend të, en: instead of, pos: preposition }
   - { id: wesndv6c, sq: asht, en: is (Gheg), pos: verb }
   - { id: wytqjkr1, sq: nánë, en: mother (Gheg), pos: noun, gender: f, def: nána }
   - { id: wl9jbfg4, sq: Shqipní, en: Albania (Gheg), pos: noun, gender: f, def: Shqipnía }
@@ -337,18 +418,23 @@ glosses:
   - { id: wv11p3e7, sq: mísër, en: sweetcorn; maize, pos: noun, gender: m, def: mísri }
   - { id: wao5qh6t, sq: bostán, en: watermelon (Kosovo), pos: noun, gender: m, def: bostáni }
   - { id: wobrfck1, sq: kollomóq, en: sweetcorn; maize (Kosovo), pos: noun, gender: m, def: kollomóqi }
-  - { id: wnej5giv, sq: karr, en: car (American Albanian), pos: noun, gender: m, def: kárri }
-  - { id: whv5qsc5, sq: kárro, en: cart, pos: noun, gender: f, def: kárroja }
+  - { id: wnej5giv, sq: kerr, en: car (northern and American Albanian), pos: noun, gender: m, def: kérri }
+  - { id: whv5qsc5, sq: qérre, en: cart, pos: noun, gender: f, def: qérrja }
+  - { id: wsdf8c14, sq: áni, en: all right; never mind (mostly Kosovo), pos: particle }
+  - { id: wo1tf1h2, sq: gjépura, en: nonsense, pos: noun, gender: f }
+  - { id: wegk8t1b, sq: çmend, en: I drive mad; you drive mad, pos: verb }
+  - { id: wnykeszq, sq: tregóhem, en: I show myself to be; I act, pos: verb }
+  - { id: wgkqm5nz, sq: italísht, en: Italian (language); in Italian, pos: adverb }
 forms:
-  karr: { kárrin: the car (object) }
+  kerr: { kérrin: the car (object) }
   kallxoj: { kallxó: tell! (Gheg), kallxón: you tell; he/she tells (Gheg) }
   dallim: { dallímin: the difference (object), dallímet: the differences }
   dialekt: { dialékteve: (of) the dialects }
-  krahinë: { krahínat: the regions }
+  krahinë: { krahínat: the regions, krahínën: the region (object) }
   shkoj: { vájta: I went (southern) }
   kuptoj: { kuptójmë: we understand }
   veturë: { vetúrën: the car (object) }
-  arbëresh: { arbëréshët: the Arbëresh }
+  arbëresh: { arbëréshët: the Arbëresh, arbëréshë: Arbëresh (plural) }
   trashëgimi: { trashëgimísë: of the heritage }
   qytet: { qytétet: the cities }
   pakicë: { pakíce: of a minority }
@@ -362,3 +448,12 @@ forms:
   listë: { lístën: the list (object) }
   vë re: { víja re: I noticed; I used to notice }
   i vet: { e véta: its own; his own; her own (feminine plural) }
+  quaj: { qúani: you call (polite or plural), qúajmë: we call }
+  thërras: { thírre: call him/her!; you called }
+  fshat: { fshátrave: of the villages }
+  kthehem: { u kthéve: you came back }
+  di: { dínit: you knew (polite or plural) }
+  tregohem: { tregóhesh: you show yourself to be; you act }
+  duhet: { dúhesh: you are needed }
+  i vetëm: { i vétmi: the only one }
+  kalë: { káli: the horse; (of) a horse }

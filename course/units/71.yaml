@@ -19,6 +19,7 @@ lessons:
         en: An Albanian keeps his word of honour even when it costs him dearly.
         also:
           - (Shqiptari|Një shqiptar) ((e) mban besën|besën e mban) edhe kur i kushton (shtrenjtë|shumë).
+          - (Shqiptari|Një shqiptar) (e) mban (besën e (tij|vet)|fjalën e nderit) edhe kur i kushton (shtrenjtë|shumë).
         gap: Besën / Besa / Besës
       - id: sswhltvw
         sq: Këtë fjalë të urtë ma ka mësuar gjyshi.
@@ -33,6 +34,7 @@ lessons:
         also:
           - (Njeriut|Një njeriu) të ndershëm nuk i (duhet|nevojitet) (betimi|betim).
           - (Njeriu|Një njeri) i ndershëm nuk ka nevojë për (betim|betimin|një betim).
+          - (Njeriu|Një njeri|Një person) i ndershëm nuk ka nevojë për (be|betim|një betim).
         gap: i / e / u
       - id: sk5gminx
         sq: Kanunin e{it} mësonin përmendsh, brez pas brezi.
@@ -40,6 +42,7 @@ lessons:
         also:
           - (Ata) (e) mësonin (Kanunin përmendsh|përmendsh Kanunin), brez pas brezi.
           - Brez pas brezi, Kanunin e mësonin përmendsh.
+          - (Kanunin e mësonin përmendësh|(Ata) (e) mësonin (Kanunin përmendësh|përmendësh Kanunin)), brez pas brezi.
       - id: sr44yl09
         sq: Para{money} nuk kam, por ndërgjegjen e{it} kam të pastër.
         en: Money I don't have, but my conscience is clear.
@@ -50,6 +53,19 @@ lessons:
         en: I give you (informal) my word of honour that nobody will know your secret.
         also:
           - (Unë) (të|ta) jap (besën|fjalën) (time) (se|që) (sekretin tënd nuk do ta dijë (askush|njeri)|askush nuk do (ta|të) dijë sekretin tënd).
+          - (Unë) të jap (besën (time)|fjalën e nderit) (se|që) (sekretin tënd nuk do ta (dijë|marrë vesh|mësojë) askush|askush nuk do ta (dijë|marrë vesh|mësojë) sekretin tënd).
+      - id: smvbycxf
+        sq: Për shqiptarët, besa është çështje nderi.
+        en: For Albanians, besa is a matter of honour.
+        also:
+          - Për shqiptarët, besa është një çështje nderi.
+          - Besa është (një) çështje nderi për shqiptarët.
+      - id: s5zbocgr
+        sq: Mendoje mirë para se ta japësh besën.
+        en: Think it over well before you give your word of honour. (informal)
+        also:
+          - (Mendoje|Mendohu|Mendo) mirë (para|përpara) se (ta|të) japësh (besën (tënde)|fjalën e nderit).
+          - (Para|Përpara) se (ta|të) japësh besën, (mendoje|mendohu|mendo) mirë.
   - id: ll7rr2hn
     title: The house belongs to the guest
     words:
@@ -79,12 +95,14 @@ lessons:
         also:
           - I zoti i shtëpisë (e) ngre dollinë e parë.
           - Është i zoti i shtëpisë (ai) që (e) ngre dollinë e parë.
+          - (Është mikpritësi (ai) që (e) ngre dollinë e parë|Dollinë e parë e ngre mikpritësi).
       - id: sx2hc91u
         sq: Të huajit i{him} jepnin strehë pa{pa} e{it} pyetur për emrin.
         en: They would give a stranger shelter without asking his name.
         also:
           - (Ata) i jepnin strehë (të huajit|një të huaji|një të panjohuri) pa (e pyetur për|ia pyetur|i pyetur) emrin.
           - (Të huajit|Një të huaji) i jepnin strehë pa (e pyetur për|ia pyetur) emrin.
+          - ((Ata) i jepnin strehë (të huajit|një të huaji|një të panjohuri)|Të huajit i jepnin strehë) pa e pyetur si quhej.
         gap: i / e / u
       - id: sad4jc3t
         sq: Të varfër ishin, por njerëz më{more} bujarë nuk kam parë.
@@ -97,6 +115,18 @@ lessons:
         also:
           - Vendin (pranë|afër) vatrës ia lënë (gjithmonë|gjithnjë) (mikut|mysafirit).
           - (Ata) (ia|i) lënë (gjithmonë|gjithnjë) (mikut|mysafirit) vendin (pranë|afër) vatrës.
+          - Vendin (pranë vatrës|afër vatrës|te vatra) ((gjithmonë|gjithnjë) ia lënë|ia lënë (gjithmonë|gjithnjë)) (mikut|mysafirit).
+      - id: sso1p12x
+        sq: Mikun i zoti i shtëpisë nuk e{it} lë të{to} ikë pa{pa} ngrënë.
+        en: The host doesn't let a guest leave without eating.
+        also:
+          - I zoti i shtëpisë nuk e (lë|lejon) (mikun|mysafirin|një mik|një mysafir) (që) të (ikë|largohet) pa ngrënë.
+          - (Mikun|Mysafirin) i zoti i shtëpisë nuk e (lë|lejon) të (ikë|largohet) pa ngrënë.
+      - id: slgtw0y8
+        sq: '"Shtëpia është e{of} Zotit dhe e{of} mikut": kjo është mikpritja.'
+        en: '"The house belongs to God and the guest": this is hospitality.'
+        also:
+          - '"Shtëpia (është e (Zotit|Perëndisë) dhe e|i përket (Zotit|Perëndisë) (dhe|e)) (mikut|mysafirit)": kjo është (mikpritja|mikpritje).'
   - id: l4510sg6
     title: Not to be taken literally
     words:
@@ -125,17 +155,20 @@ lessons:
         en: I had a nap and now I'm as fit as a fiddle.
         also:
           - (Unë) (bëra|mora) një sy gjumë (dhe|e) tani (jam|ndihem) si kokrra e mollës.
+          - (Unë) (bëra|mora) një sy gjumë (dhe|e) tani (jam|ndihem) (si kokërr molle|top).
       - id: s6d82u0a
         sq: "Po{ing} i bie shkurt: mua më{me} pëlqen motra jote."
         en: "I'll cut a long story short: I like your (informal) sister."
         also:
           - "(Po i bie|T'i bie|Do t'i bie|I bie) shkurt: (mua) (më pëlqen motra jote|motra jote më pëlqen)."
+          - (Po i bie|T'i bie|Do t'i bie) shkurt, (unë) (e) pëlqej motrën tënde.
         gap: mua / unë / meje
       - id: s3n4ukw4
         sq: Ty të{you} ndihmoj me gjithë zemër, atë jo.
         en: You (informal) I'll help wholeheartedly, him I won't.
         also:
           - Ty (të ndihmoj|do të të ndihmoj) me gjithë (zemër|qejf), (kurse|por|) atë jo.
+          - Ty (të ndihmoj|do të të ndihmoj) me gjithë shpirt, (kurse|por|) atë jo.
         gap: Ty / Ti / Teje
       - id: sxt3clvh
         sq: Mos e{it} vrit mendjen, faturën e{it} paguaj unë.
@@ -143,6 +176,19 @@ lessons:
         also:
           - Mos (e) (vrit|vra) mendjen, (faturën (po) e paguaj unë|(po) e paguaj unë faturën|faturën do ta paguaj unë).
           - Mos u (bëj merak|shqetëso), (faturën e paguaj unë|e paguaj unë faturën).
+          - Mos e (vrit mendjen|çaj kokën), ((faturën|llogarinë) (po) e paguaj unë|jam unë që (e) paguaj (faturën|llogarinë)).
+      - id: s7j07mxe
+        sq: Ftesën tuaj e{it} pranojmë me gjithë zemër.
+        en: We accept your (polite) invitation wholeheartedly.
+        also:
+          - (Ne) (e) pranojmë (ftesën tuaj me gjithë (zemër|qejf)|me gjithë (zemër|qejf) ftesën tuaj).
+          - Ftesën tuaj e pranojmë me gjithë qejf.
+      - id: s15ni4kk
+        sq: Nuk ke pse ta vrasësh mendjen për këtë.
+        en: There's no reason for you (informal) to rack your brains about this.
+        also:
+          - ((Ti) nuk ke|Nuk ka) (pse|përse|arsye) (ta|të) vrasësh mendjen për këtë (gjë|punë|).
+          - Për këtë (gjë|punë|) nuk ke (pse|përse) (ta|të) vrasësh mendjen.
   - id: l8ljya5j
     title: Animals in sayings
     words:
@@ -176,6 +222,7 @@ lessons:
         en: Look the car over well, don't buy a pig in a poke. (informal)
         also:
           - (Shikoje|Shihe|Kontrolloje) (mirë makinën|makinën mirë), mos (bli|blej) (derr|derrin|një derr) në thes.
+          - (Shikoje|Shihe|Kontrolloje) (mirë makinën|makinën mirë), mos e bli derrin në thes.
       - id: s6ndzohg
         sq: Pemës i{him} ngjitet si majmun, kurse shkallët e{it} lodhin.
         en: The tree he climbs like a monkey, whereas the stairs tire him.
@@ -188,6 +235,17 @@ lessons:
         also:
           - (Kush|Ai që|Kushdo që) (e) ka mizën (nën|në) (kapelë|kësulë), e di vetë.
         gap: Kush / Kë / Kujt
+      - id: si23v8c3
+        sq: Qeni ynë leh shumë, por është besnik.
+        en: Our dog barks a lot, but he is loyal.
+        also:
+          - Qeni ynë leh (shumë|tepër), (por|po) (ai) është besnik.
+      - id: se6nmjpo
+        sq: Mbylle dritaren, që të mos hyjë asnjë mizë.
+        en: Close the window, so that not one fly gets in. (informal)
+        also:
+          - (Mbylle|Mbyll) dritaren, (në mënyrë që|që|) të mos (hyjë|futet) asnjë mizë.
+          - (Mbylle|Mbyll) dritaren, (në mënyrë) që asnjë mizë të mos (hyjë|futet).
   - id: lgc52vf0
     title: Right and wrong
     words:
@@ -209,13 +267,15 @@ lessons:
         sq: Djalli nuk është aq i zi sa e{it} bëjnë.
         en: The devil isn't as black as they make him.
         also:
-          - (Djalli nuk është|Nuk është djalli) (aq|kaq) i zi sa (e bëjnë|ç'e bëjnë|duket).
+          - (Djalli nuk është|Nuk është djalli) (aq|kaq) i zi sa (e bëjnë|ç'e bëjnë).
+          - Dreqi nuk është (aq|kaq) i zi sa (e bëjnë|ç'e bëjnë).
       - id: sk7u9ziy
         sq: Dhelprën e{it} futi në kurth lakmia.
         en: It was greed that led the fox into the trap.
         also:
           - (Lakmia|Ishte lakmia (ajo) që) (e) (futi|çoi) dhelprën në kurth.
           - Dhelprën e (futi|çoi) (në kurth lakmia|lakmia në kurth).
+          - ((Lakmia|Ishte lakmia (ajo) që) (e) (futi|çoi) dhelprën në grackë|Dhelprën e (futi|çoi) në grackë lakmia).
         gap: Dhelprën / Dhelpra / Dhelprës
       - id: sc6c0g15
         sq: Jetën ma bëri ferr ai qeni i{of} komshiut.
@@ -223,6 +283,7 @@ lessons:
         also:
           - (Ai) qeni i (komshiut|fqinjit) ma (bëri|ka bërë) jetën ferr.
           - (Jetën ma (bëri|ka bërë)|Ma (bëri|ka bërë) jetën) ferr (ai) qeni i (komshiut|fqinjit).
+          - Ai (qen|qeni) i (komshiut|fqinjit) (ma|më) (bëri|ka bërë) jetën ferr.
         gap: ma / ta / ia
       - id: sm4m43yw
         sq: Të{to} gabosh është njerëzore, të{to} falësh është më{more} e vështirë.
@@ -236,6 +297,19 @@ lessons:
         also:
           - Ku (djallin|dreqin) (i) (kam lënë|lashë) syzet (e mia)?
           - Syzet ku (djallin|dreqin) i (kam lënë|lashë)?
+          - Ku në djall i (kam lënë|lashë) syzet (e mia)?
+      - id: ss34upr4
+        sq: Njeriun e{it} bën të verbër lakmia.
+        en: It is greed that makes a person blind.
+        also:
+          - (Lakmia|Është lakmia (ajo) që) e (bën njeriun të verbër|bën të verbër njeriun|verbon njeriun).
+          - Njeriun e verbon lakmia.
+      - id: sv9rzeg8
+        sq: Nga ky kurth nuk ke si të{to} shpëtosh.
+        en: There's no way you (informal) can escape from this trap.
+        also:
+          - (Nga ky kurth|Prej këtij kurthi|Nga kjo grackë) nuk ((ke si|ka si|mund) të shpëtosh|shpëton dot).
+          - Nuk ((ke si|ka si|ka mënyrë (që)|mund) të shpëtosh|shpëton dot) (nga ky kurth|prej këtij kurthi|nga kjo grackë).
   - id: ldtjwfel
     title: Grandfather's wisdom
     words:
@@ -253,12 +327,14 @@ lessons:
           - (Urtësinë|Mençurinë) nuk ta jep shkolla, (por) (ta japin) vitet.
           - Nuk (ta|të) jep shkolla (urtësinë|mençurinë), (por) (ta japin) vitet.
           - Nuk është shkolla (ajo) që të jep (urtësi|urtësinë), (janë|por) vitet.
+          - Nuk është shkolla (ajo) që të jep (mençuri|mençurinë), (janë|por) vitet.
         gap: Urtësinë / Urtësia / Urtësisë
       - id: s6i3za7y
         sq: Gjyshja fliste pak, por zemrën e{it} kishte të artë.
         en: Grandma spoke little, but she had a heart of gold.
         also:
           - Gjyshja fliste pak, (por|po) (e kishte zemrën të artë|kishte (një) zemër (të artë|ari|floriri)|zemrën e kishte flori).
+          - Gjyshja fliste pak, (por|po) e kishte zemrën flori.
         gap: zemrën / zemra / zemrës
       - id: s5gltvm5
         sq: Nuk kërkoj veçse shëndet dhe pak qetësi.
@@ -266,22 +342,37 @@ lessons:
         also:
           - (Unë) nuk (kërkoj|dua) (gjë tjetër|asgjë|tjetër|) veçse shëndet (dhe|e) pak (qetësi|paqe).
           - (Unë) (kërkoj|dua) (vetëm|veç) shëndet (dhe|e) pak (qetësi|paqe).
+          - (Unë) nuk kërkoj (asgjë|gjë tjetër) përveç shëndetit (dhe|e) pak (qetësie|paqeje).
       - id: s1cgky25
         sq: Përderisa e{it} ke dhënë fjalën, duhet ta mbash.
         en: Given that you (informal) have given your word, you must keep it.
         also:
           - (Përderisa|Meqë|Meqenëse) ((e) (ke dhënë|dhe) fjalën|fjalën e (ke dhënë|dhe)), duhet ta mbash.
+          - (Përderisa|Meqë|Meqenëse) (e) ke dhënë fjalën, duhet ta mbash atë.
       - id: snemm5lx
         sq: Atë që mbjell sot, do ta korrësh nesër.
         en: What you (informal) sow today, you will reap tomorrow.
         also:
           - (Atë që|Çfarë) (mbjell|të mbjellësh) sot, (do ta korrësh|do të korrësh|e korr) nesër.
+          - Ç'të mbjellësh sot, (do të|do ta) korrësh nesër.
         gap: korrësh / korrë / korrur
+      - id: sv28mo6v
+        sq: Nuk dua veçse të mirën tënde.
+        en: I want nothing but what is good for you (informal).
+        also:
+          - (Unë) (nuk dua (gjë tjetër|asgjë|tjetër|) veçse|dua (vetëm|veç)) (të mirën tënde|atë që është e mirë për ty).
+          - (Unë) nuk dua (asgjë|gjë tjetër) përveç së mirës sate.
+      - id: ssa7tdx7
+        sq: Dalëngadalë, edhe këtë do ta harrosh.
+        en: Little by little, you (informal) will forget this too.
+        also:
+          - (Dalëngadalë|Pak nga pak|Avash-avash), (ti) (edhe këtë do ta harrosh|do (ta|të) harrosh edhe këtë).
       - id: snay71dx
         sq: Dalëngadalë, edhe shqipen e{it} bëre tënden.
         en: Little by little, you (informal) have made Albanian your own too.
         also:
           - (Dalëngadalë|Pak nga pak|Avash-avash), (ti) (edhe shqipen e (bëre|ke bërë)|e (bëre|ke bërë) edhe shqipen) (tënden|tënde).
+          - (Dalëngadalë|Pak nga pak), (ti) (e (bëre|ke bërë) shqipen|shqipen e (bëre|ke bërë)) edhe tënden.
 story:
   title: The word given
   scene: Leo's courtyard, the night before the wedding. The tables are laid. Sokol wants a word with the groom.
@@ -343,13 +434,14 @@ glosses:
   - { id: w2aceq1n, sq: e shúmta, en: at most, pos: phrase }
   - { id: wb144zsf, sq: lodh, en: I tire (someone), pos: verb }
   - { id: wkfb3qd9, sq: kësúlë, en: cap, pos: noun, gender: f, def: kësúla }
+  - { id: wvbemqzm, sq: i vérbër, en: blind, pos: adjective }
 forms:
   bri: { brírët: the horns }
   mik: { míkut: to the guest; to the friend, míkun: the guest; the friend (object) }
-  mbjell: { mbjéllësh: (that you) sow }
+  mbjell: { mbjéllësh: (that you) sow, mbjell: you sow; he/she sows }
   korr: { kórrësh: (that you) reap }
   mizë: { mízën: the fly (object) }
-  vras mendjen: { vráva méndjen: I racked my brains, vrit méndjen: rack your brains! }
+  vras mendjen: { vráva méndjen: I racked my brains, vrit méndjen: rack your brains!, vrásësh méndjen: (that you) rack your brains }
   besë: { bésën: the word of honour (object) }
   fjalë e urtë: { fjálë të úrtë: proverb (object) }
   njeri: { njeríut: to the person; of the person }
@@ -382,3 +474,15 @@ forms:
   lidhem: { lídhet: he/she/it is bound; it connects }
   ul: { úlim: we seat; we lower }
   hotel: { hotélin: the hotel (object) }
+  mendoj: { mendóje: think it over!; you were thinking }
+  iki: { íkë: (that he/she) leave }
+  zot: { zótit: of God; to God }
+  pranoj: { pranójmë: we accept }
+  hyj: { hýjë: (that he/she/it) go in }
+  shpëtoj: { shpëtósh: (that you) escape; (that you) save }
+  i mirë: { të mírën: the good (object) }
+  harroj: { harrósh: (that you) forget }
+  nder: { ndéri: the honour; (of) honour }
+  brez: { brézi: the generation; (of) a generation }
+  leh: { leh: it barks }
+  lë: { lë́në: they leave; left (participle), lë: you let; he/she lets }

@@ -20,6 +20,7 @@ lessons:
         also:
           - Ceremonia (fillon|nis|do të fillojë) sapo (të) (mbërrijnë|vijnë|arrijnë) krushqit.
           - Sapo (të) (mbërrijnë|vijnë|arrijnë) krushqit, (fillon ceremonia|ceremonia fillon).
+          - Ceremonia (fillon|nis|do të fillojë) sapo krushqit të (mbërrijnë|vijnë|arrijnë).
         gap: mbërrijnë / mbërrijë / mbërritur
       - id: sfjiqtu1
         sq: Dasmorët kishin zënë{catch} vend para se të{to} dilte nusja.
@@ -27,6 +28,7 @@ lessons:
         also:
           - Dasmorët (kishin zënë (vend|vendet)|ishin ulur) (para|përpara) se (të dilte nusja|nusja të dilte).
           - (Para|Përpara) se të dilte nusja, dasmorët (kishin zënë (vend|vendet)|ishin ulur).
+          - Dasmorët i kishin zënë vendet (e tyre) (para|përpara) se (të dilte nusja|nusja të dilte).
         gap: kishin / kanë / ishin
       - id: ss4u9zda
         sq: Këtë vello e{it} ka mbajtur edhe gjyshja ime.
@@ -34,12 +36,14 @@ lessons:
         also:
           - Këtë vello e (ka mbajtur|mbajti|ka veshur|ka vënë) edhe gjyshja (ime).
           - Edhe gjyshja (ime) (e) (ka mbajtur|mbajti|ka veshur|ka vënë) këtë vello.
+          - (Edhe gjyshja (ime) e (ka mbajtur|mbajti) këtë duvak|Këtë duvak e (ka mbajtur|mbajti) edhe gjyshja (ime)).
       - id: sa7us4r5
         sq: Për një ditë kaq speciale, ia vlente të{to} prisnim.
         en: For such a special day, it was worth our waiting.
         also:
           - Për një ditë (kaq|aq) (speciale|të veçantë), (ia vlente|ia vlejti|vlente) (të prisnim|të pritnim|pritja).
           - (Ia vlente|Ia vlejti) të prisnim për një ditë (kaq|aq) (speciale|të veçantë).
+          - Për një ditë (kaq|aq) (speciale|të veçantë), ia vlejti që pritëm.
         gap: speciale / special / specialë
       - id: szpw6gam
         sq: Buqetën e{it} kapi Vlora, edhe pse nuk donte.
@@ -51,11 +55,19 @@ lessons:
         en: How beautifully the veil suits you, dear bride!
         also:
           - Sa (bukur|mirë) të (rrinka|rri|shkon|shkoka) velloja, (moj nuse|nuse e dashur|e dashur nuse)!
+          - Sa (bukur|mirë) të (rrinka|rri|shkon|shkoka) duvaku, (moj nuse|nuse e dashur|e dashur nuse)!
       - id: sa5lu412
         sq: Dje ishim të huaj, sot jemi bërë{bëhem} krushq.
         en: Yesterday we were strangers; today we have become in-laws.
         also:
           - Dje (ne) ishim të (huaj|panjohur), (kurse|ndërsa|) sot (jemi bërë|u bëmë) krushq.
+      - id: srhodldk
+        sq: Kush do të jetë{jam} dëshmitar në ceremoni?
+        en: Who will be a witness at the ceremony?
+        also:
+          - (Kush|Cili) do (të) jetë dëshmitar (në ceremoni|te ceremonia)?
+          - Kush do (të) jetë dëshmitare në ceremoni?
+          - Në ceremoni kush do (të) jetë dëshmitar?
   - id: lttsxk0b
     title: Strike up the band
     words:
@@ -71,11 +83,13 @@ lessons:
         en: As soon as the drum sounded, everyone got up to dance.
         also:
           - Sapo (ra|u dëgjua) daullja, (u (ngritën|çuan) të gjithë|të gjithë u (ngritën|çuan)) (në valle|për të kërcyer|të kërcenin|për të vallëzuar).
+          - Sapo (ra|u dëgjua) (lodra|tupani), (u (ngritën|çuan) të gjithë|të gjithë u (ngritën|çuan)) (në valle|për të kërcyer|të kërcenin).
       - id: sxv7a39x
         sq: Sa më{more} fort luante orkestra, aq më{more} shumë kërcenim.
         en: The louder the band played, the more we danced.
         also:
           - Sa më fort (luante|i binte) orkestra, aq më (shumë|tepër) (kërcenim|vallëzonim) (ne).
+          - Sa më fort (që) (luante|i binte) (orkestra|grupi), aq më (shumë|tepër) (kërcenim|vallëzonim) (ne).
         gap: kërcenim / kërcejmë / kërcenin
       - id: s7pl2g59
         sq: A do të vallëzonit me mua, zonjë?
@@ -90,6 +104,7 @@ lessons:
         also:
           - Kjo veshje popullore (qenka|është) (vërtet|me të vërtetë) madhështore!
           - Ky kostum popullor (qenka|është) (vërtet|me të vërtetë) madhështor!
+          - Kjo veshje popullore është (vërtet|me të vërtetë) madhështore, duhet ta them!
         gap: madhështore / madhështor / madhështorë
       - id: spp1xqj3
         sq: Shampanjën e{it} hapëm, por gjyshi kërkoi rakinë e vet.
@@ -103,6 +118,17 @@ lessons:
           - (Po të mos|Sikur të mos|Nëse nuk do të) ishte lodhur orkestra, do (të) (vallëzonim|kërcenim) (ende|akoma).
           - (Po të mos|Sikur të mos|Nëse nuk do të) ishte lodhur orkestra, (ende|akoma) do (të) (vallëzonim|kërcenim).
           - (Po të mos|Sikur të mos|Nëse nuk do të) ishte lodhur orkestra, do (të) ishim (ende|akoma) duke (kërcyer|vallëzuar).
+          - (Sikur orkestra të mos|Nëse orkestra nuk do të) ishte lodhur, ((ende|akoma) do të (vallëzonim|kërcenim)|do të (vallëzonim|kërcenim) (ende|akoma)|do të ishim (ende|akoma) duke (kërcyer|vallëzuar)).
+      - id: sue624sf
+        sq: Orkestra luajti gjithë mbrëmjen pa{pa} pushim.
+        en: The band played all evening without a break.
+        also:
+          - (Orkestra|Grupi) (luajti|i ra) ((gjithë|tërë|të gjithë) mbrëmjen pa (pushim|pushuar|ndërprerje)|pa (pushim|pushuar|ndërprerje) (gjithë|tërë|të gjithë) mbrëmjen).
+      - id: sdamjzlt
+        sq: Kur nis daullja, të{you} vjen të{to} kërcesh.
+        en: When the drum starts, you (informal) feel like dancing.
+        also:
+          - Kur ((nis|fillon) daullja|daullja (nis|fillon)), ((të vjen|të vjen dëshira|ke qejf|ke dëshirë) të (kërcesh|vallëzosh)|të kërcehet).
   - id: lhq6f1rh
     title: Ladies and gentlemen
     words:
@@ -124,6 +150,7 @@ lessons:
         also:
           - Në emër të familjes sonë, (unë) ju (uroj mirëseardhjen|uroj mirëseardhje|them mirë se vini|them mirë se erdhët).
           - (Unë) ju uroj mirëseardhjen në emër të familjes sonë.
+          - Në emër të familjes sonë, ju uroj (mirë se erdhët|mirë se vini).
         gap: sonë / jonë / tanë
       - id: sq8s20gz
         sq: Më{me} thanë se fjalimi duhej të{to} ishte i shkurtër.
@@ -139,15 +166,27 @@ lessons:
         gap: ia / ua / ma
       - id: svgolmmh
         sq: Dita{ditë} e sotme është më{more} e bukura e{of} jetës sime.
-        en: This day today is the most beautiful of my life.
+        en: Today is the most beautiful day of my life.
         also:
           - (Dita e sotme|Kjo ditë) është (dita më e bukur|më e bukura) (e jetës sime|në jetën time).
           - Sot është dita më e bukur (e jetës sime|në jetën time).
+          - Kjo ditë e sotme është më e bukura e jetës sime.
       - id: s5o5fore
         sq: Nuk kam mbajtur kurrë fjalim me kaq njerëz të pranishëm.
         en: I have never made a speech with so many people present.
         also:
           - (Unë) (nuk kam mbajtur (kurrë|asnjëherë|ndonjëherë)|(kurrë|asnjëherë) nuk kam mbajtur) (një) fjalim me kaq (shumë) njerëz të pranishëm.
+          - (Unë) (nuk kam mbajtur (kurrë|asnjëherë)|(kurrë|asnjëherë) nuk kam mbajtur) (një) fjalim me kaq (shumë) të pranishëm.
+      - id: sqjp7ovd
+        sq: Fjalimi yt ishte i shkurtër dhe shumë i këndshëm.
+        en: Your (informal) speech was short and very pleasant.
+        also:
+          - Fjalimi yt (ishte|qe) i shkurtër (dhe|e) shumë i (këndshëm|pëlqyeshëm).
+      - id: srmjrb4x
+        sq: Fol në mikrofon, që të të{you} dëgjojë edhe gjyshja.
+        en: Speak into the microphone, so that Grandma can hear you too. (informal)
+        also:
+          - Fol (në mikrofon|te mikrofoni), (në mënyrë) që ((të mund) të të dëgjojë edhe gjyshja|edhe gjyshja (të mund) të të dëgjojë).
   - id: lek0zell
     title: Giving thanks
     words:
@@ -186,12 +225,23 @@ lessons:
         en: We had had a small family celebration in mind.
         also:
           - (Ne) (kishim menduar (për)|kishim (pasur) (ndërmend|në mendje)) një festë të vogël (familjare|në familje).
+          - (Ne) kishim (pasur) ndër mend një festë të vogël familjare.
         gap: familjare / familjar / familja
       - id: shj7jy3t
         sq: Jemi jashtëzakonisht të lumtur që ju kemi mes nesh.
         en: We are extremely happy to have you (plural) among us.
         also:
           - (Ne) jemi jashtëzakonisht (të lumtur|të lumtura|të gëzuar) (që ju kemi|t'ju kemi|që jeni) (mes|midis|ndërmjet) nesh.
+      - id: s11kna5b
+        sq: Jemi jashtëzakonisht të befasuar nga dhurata juaj.
+        en: We are extremely surprised by your (plural) present.
+        also:
+          - (Ne) jemi jashtëzakonisht të (befasuar|befasuara|habitur|habitura|surprizuar) nga dhurata juaj.
+      - id: s2mie6be
+        sq: Tregoji nënës mirënjohjen tënde çdo ditë, jo vetëm sot.
+        en: Show your mother your gratitude every day, not only today. (informal)
+        also:
+          - (Tregoji|Tregoja|Shprehi|Shprehja) (nënës|mamasë) (sate) (mirënjohjen (tënde) (çdo ditë|përditë)|çdo ditë mirënjohjen (tënde)), (dhe) jo vetëm sot.
   - id: l4cw5m2k
     title: Side by side
     words:
@@ -207,6 +257,7 @@ lessons:
         en: What we experienced tonight will remain unforgettable.
         also:
           - (Ajo që|Ajo çfarë|Çfarë) (përjetuam|kemi përjetuar) sonte do (të) (mbetet|ngelet|jetë) e paharrueshme.
+          - (Ajo që|Ajo çfarë|Çfarë) (përjetuam|kemi përjetuar) sonte do të (mbetet|ngelet) e paharruar.
         gap: e paharrueshme / i paharrueshëm / të paharrueshëm
       - id: s106muh1
         sq: Dashuria juaj qoftë e përjetshme, si këto male!
@@ -225,6 +276,7 @@ lessons:
         also:
           - Sado e gjatë (që) (të jetë|qoftë) rruga, (ne) do (të) ecim krah për krah.
           - (Ne) do (të) ecim krah për krah, sado e gjatë (që) të jetë rruga.
+          - Sado e gjatë (që) të jetë rruga, (ne) do të ecim (pranë|përkrah) njëri-tjetrit.
         gap: jetë / është / ishte
       - id: sb5v85d5
         sq: Nusen e{it} shoqëroi i ati deri te porta.
@@ -234,10 +286,20 @@ lessons:
           - Nusja u shoqërua (nga (i ati|babai i saj) deri te porta|deri te porta nga (i ati|babai i saj)).
           - (I ati|Babai) (e) shoqëroi nusen deri te porta.
       - id: s5r2w33t
-        sq: Fati ju shoqëroftë kudo që të shkoni!
+        sq: Fati ju shoqëroftë kudo që{që} të{to} shkoni!
         en: May luck accompany you (plural) wherever you go!
         also:
           - (Fati ju shoqëroftë|Ju shoqëroftë fati|(Uroj që) fati t'ju shoqërojë) kudo (që të|që|ku të|të) shkoni!
+      - id: skwe37r6
+        sq: Kalofsh një natë të paharrueshme!
+        en: May you (informal) have an unforgettable night!
+        also:
+          - (Kalofsh|Paç|(Të) uroj të kalosh|Të uroj) një (natë|mbrëmje) të paharrueshme!
+      - id: sqre7twk
+        sq: Do të jemi krah për krah derisa të{to} na ndajë vdekja.
+        en: We will be side by side until death parts us.
+        also:
+          - (Ne) do (të) jemi krah për krah (derisa|deri kur|gjersa) (të na ndajë vdekja|vdekja të na ndajë).
   - id: ljzwatdg
     title: Only the beginning
     words:
@@ -265,11 +327,24 @@ lessons:
         en: Lastly, I want to congratulate you both from the heart.
         also:
           - (Së fundi|Në fund|Për ta mbyllur), (unë) (dua|dëshiroj) t'ju (përgëzoj|uroj) ((të dyve|të dy) (nga zemra|me gjithë zemër)|(nga zemra|me gjithë zemër) (të dyve|të dy)).
+          - (Së fundi|Së fundmi|Në fund), dua t'ju (përgëzoj|uroj) (të dyve (nga zemra|me zemër|përzemërsisht)|(nga zemra|me zemër|përzemërsisht) të dyve).
+      - id: s4wpcaig
+        sq: Udhëtimin do ta nisim nesër në agim.
+        en: We will start the journey tomorrow at dawn.
+        also:
+          - (Udhëtimin do ta (nisim|fillojmë)|(Ne) do (ta|të) (nisim|fillojmë) udhëtimin) nesër në agim.
+          - Nesër në agim do (ta|të) (nisim|fillojmë) udhëtimin.
+      - id: speyg58s
+        sq: Së fundi, ju uroj të gjitha të mirat.
+        en: Lastly, I wish you (plural) all the best.
+        also:
+          - (Së fundi|Së fundmi|Në fund), (unë) ju (uroj|dëshiroj) (të gjitha|gjithë) të mirat.
       - id: sszqhj0e
         sq: Martesa nuk është fundi i{of} historisë, por vazhdimi i saj.
         en: Marriage is not the end of the story, but its continuation.
         also:
-          - Martesa nuk është fundi i (historisë|tregimit|përrallës), (por|po|është) (vazhdimi i|vazhdimësia e) saj.
+          - Martesa nuk është fundi i (historisë|përrallës), (por|po|është) vazhdimi i saj.
+          - Martesa nuk është fundi i tregimit, (por|po|është) vazhdimi i tij.
         gap: historisë / historia / historinë
       - id: s6u6os2f
         sq: "Të{to} mësosh shqip është një arritje e madhe: të{you} përgëzoj!"
@@ -282,6 +357,7 @@ lessons:
         en: You (informal) began with a "hello"; write the continuation yourself.
         also:
           - (Ti) (fillove|nise|e nise|e fillove) me (një) "përshëndetje", (vazhdimin shkruaje vetë|shkruaje vetë vazhdimin|shkruaje vazhdimin vetë).
+          - (Ti) (fillove|nise|e nise|e fillove) me një ("përshëndetje"|"tungjatjeta"), (vazhdimin shkruaje vetë|(shkruaje|shkruaj) vetë vazhdimin).
 story:
   title: Five minutes
   scene: Noon in Prizren. Five hundred and one guests fill Leo's courtyard and the whole lane. Arben stands under the quince tree, on time.
@@ -326,7 +402,7 @@ story:
       sq: Arben, po të më{me} duhej, do të të{you} prisja prapë, gjithë jetën. Dhe kjo nuk është shprehje.
       en: Arben, if I had to, I would wait for you again, all my life. And that is not a figure of speech.
     - who: arben
-      sq: Nuk ke për të pritur më{more}. Që sot, kudo që të shkojmë, do të vonohemi bashkë.
+      sq: Nuk ke për të pritur më{more}. Që sot, kudo që{që} të{to} shkojmë, do të vonohemi bashkë.
       en: You'll never have to wait again. From today, wherever we go, we'll be late together.
     - who: drita
       sq: U trashëgofshi, fëmijët e mi! Era{name}, ti pse nuk flet? Hë, sa gabime bëri?
@@ -354,8 +430,8 @@ forms:
   kap: { kápi: he/she caught }
   rri: { rrínka: it suits (said in admiration) }
   ngrihem: { u ngrítën: they got up }
-  luaj: { lúante: he/she/it was playing }
-  kërcej: { kërcénim: we were dancing }
+  luaj: { lúante: he/she/it was playing, lúajti: he/she/it played }
+  kërcej: { kërcénim: we were dancing, kërcésh: (that you) dance }
   vallëzoj: { vallëzónit: you danced; (you would) dance (polite or plural), vallëzónim: we were dancing; (we would) dance }
   shampanjë: { shampánjën: the champagne (object) }
   përshëndet: { përshëndés: I greet }
@@ -383,3 +459,14 @@ forms:
   vonohem: { vonóhemi: we are late }
   i bukur: { e búkura: the beautiful one (feminine) }
   ngre: { ngríni: raise! (polite or plural) }
+  mbrëmje: { mbrë́mjen: the evening (object) }
+  dëgjoj: { dëgjójë: (that he/she) hear }
+  befasoj: { të befasúar: surprised (plural) }
+  tregoj: { tregóji: show him/her!; tell him/her! }
+  kaloj: { kalófsh: may you spend (time) }
+  ndaj: { ndájë: (that he/she/it) part; (that he/she) share }
+  udhëtim: { udhëtímin: the journey (object) }
+  nis: { nísim: we start; we send, nis: he/she/it starts }
+  i mirë: { të mírat: the good things }
+  bie: { bjérë: (that) it falls; (that) it sounds }
+  i huaj: { të húaj: stranger }
