@@ -3,6 +3,7 @@ import { tokenise } from './tokens.js';
 
 export const MOST_ANSWERS = 600;
 const INNERMOST_GROUP = /\(([^()]*)\)/;
+const NEGATION = /(?<!\p{L})(nuk |s'(?=\p{L}))/giu;
 
 /** `(Unë) dua (çaj|ujë)` → its four sentences. Stops soon after the limit is passed. */
 function expand(pattern) {
@@ -18,10 +19,10 @@ function expand(pattern) {
   return sentences;
 }
 
-const withEitherNegation = (sentence) => [
+/** `nuk` and `s'` are interchangeable at each negation of a sentence. */
+const expandNegations = (sentence) => [
   sentence,
-  sentence.replace(/(?<!\p{L})nuk /giu, "s'"),
-  sentence.replace(/(?<!\p{L})s'(?=\p{L})/giu, 'nuk '),
+  ...expand(sentence.replace(NEGATION, "(nuk |s')")),
 ];
 
 const tidy = (sentence) =>
@@ -34,7 +35,7 @@ const tidy = (sentence) =>
 export function acceptedAnswers(albanian, patterns) {
   const written = [albanian, ...patterns.flatMap((pattern) => expand(tokenise(pattern).text))];
   const byFolded = new Map();
-  for (const answer of written.map(tidy).flatMap(withEitherNegation).filter(Boolean)) {
+  for (const answer of written.map(tidy).flatMap(expandNegations).filter(Boolean)) {
     if (!byFolded.has(foldText(answer))) byFolded.set(foldText(answer), capitalisedLike(albanian, answer));
   }
   return [...byFolded.values()];
