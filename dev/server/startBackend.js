@@ -11,9 +11,9 @@ import { createStoreApp } from './storeApp.js';
 const LOOPBACK = '127.0.0.1';
 
 // The bundler serves the app, and asks this server for the paid files of the packs it bundled.
-const FOLDERS = {
-  websiteDir: null,
-  packsDir: path.resolve(import.meta.dirname, '../../app/packs'),
+const DIRECTORIES = {
+  websiteDirectory: null,
+  packsDirectory: path.resolve(import.meta.dirname, '../../app/packs'),
 };
 
 /**
@@ -54,7 +54,7 @@ export async function startBackend({
       startServer({
         settings: {
           ...readSettings(env),
-          ...FOLDERS,
+          ...DIRECTORIES,
           host,
           port: ports.api,
           allowedOrigins: '*',

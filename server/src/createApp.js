@@ -2,10 +2,11 @@ import compression from 'compression';
 import cors from 'cors';
 import { secondsInHour } from 'date-fns/constants';
 import express from 'express';
-import helmet from 'helmet';
 import { getHealth } from './controllers/healthController.js';
 import { answerError, answerNotFound } from './middleware/answerError.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRoutes } from './routes/index.js';
+import { createWebsiteRoutes } from './routes/websiteRoutes.js';
 import { createLimits } from './services/limits.js';
 
 /**
@@ -20,15 +21,19 @@ import { createLimits } from './services/limits.js';
  */
 export function createApp({ settings, ...context }) {
   const app = express();
-  Object.assign(app.locals, context, { limits: createLimits(context.db, settings) });
+  Object.assign(app.locals, context, {
+    limits: createLimits(context.db, settings),
+    packsDirectory: settings.packsDirectory,
+  });
   app.set('trust proxy', settings.proxyHops);
   app.set('etag', false);
 
-  app.use(helmet(), cors({ origin: settings.allowedOrigins, maxAge: secondsInHour }));
+  app.use(securityHeaders, cors({ origin: settings.allowedOrigins, maxAge: secondsInHour }));
   // Under a few packets, compressing costs more time than it saves.
   app.use(compression({ threshold: '4kb' }));
   app.get('/health', getHealth);
   app.use('/api/v1', apiRoutes);
+  if (settings.websiteDirectory) app.use(createWebsiteRoutes(settings.websiteDirectory));
   app.use(answerNotFound, answerError);
   return app;
 }

@@ -15,13 +15,18 @@ const ROUTES = apiRoutes.stack
   .flatMap(({ handle }) => handle.stack ?? [])
   .map(({ route }) => `${route.stack[0].method.toUpperCase()} ${route.path}`);
 
-test('only the two sign-in calls answer without a valid token', async () => {
+test('only sign-in and the packs answer without a valid token', async () => {
   for (const token of [undefined, 'made-up']) {
     const open = [];
     for (const route of ROUTES) {
       if ((await backend.call(route, undefined, token)).status !== 401) open.push(route);
     }
-    assert.deepEqual(open, ['POST /auth/code', 'POST /auth/verify']);
+    assert.deepEqual(open, [
+      'POST /auth/code',
+      'POST /auth/verify',
+      'GET /packs',
+      'GET /packs/files/:checksum',
+    ]);
   }
 });
 

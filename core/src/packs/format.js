@@ -1,7 +1,10 @@
-/** The pack format that this release writes, and the newest that it reads. */
+/** The pack format that this release writes and reads. */
 export const PACK_FORMAT = 1;
 
 export const PACK_NAMES = ['common', 'a1', 'a2', 'b1'];
+
+/** The manifest's path in a directory of built packs. */
+export const MANIFEST_PATH = 'manifest.fole';
 
 /** Where things stand inside the packs. A `.fole` file is JSON. */
 export const packPaths = {
@@ -26,3 +29,5 @@ export function parseMediaReference(reference) {
   const [shard, key] = reference.split('#');
   return { shard, key };
 }
+
+export const getContentType = (path) => (path.endsWith('.mp3') ? 'audio/mpeg' : 'application/json');

@@ -4,26 +4,29 @@ import knex from 'knex';
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 // Well inside the app's 10 seconds, so that a learner hears why a call failed.
-const PATIENCE_MS = 4000;
+const TIMEOUT_MS = 4000;
 
 const connect = (connection) =>
   knex({
     client: 'pg',
-    connection: { connectionTimeoutMillis: PATIENCE_MS, ...connection },
+    connection: { connectionTimeoutMillis: TIMEOUT_MS, ...connection },
     pool: { min: 0, max: 10 },
-    acquireConnectionTimeout: PATIENCE_MS,
+    acquireConnectionTimeout: TIMEOUT_MS,
     // Bound values hold addresses, so they stay out of errors. Every warning also throws.
     compileSqlOnError: false,
     log: { warn() {} },
   });
 
-/** Opens a pool whose queries give up rather than hang. */
+/** Opens a pool whose queries time out after TIMEOUT_MS. */
 export const openDatabase = (connectionString) =>
-  connect({ connectionString, statement_timeout: PATIENCE_MS, query_timeout: PATIENCE_MS + 1000 });
+  connect({ connectionString, statement_timeout: TIMEOUT_MS, query_timeout: TIMEOUT_MS + 1000 });
 
-/** Brings the schema up to date. Copies that start together take turns. */
+/** Opens a pool with no query timeout, for migrations and pack uploads. */
+export const openDatabaseWithoutTimeout = (connectionString) => connect({ connectionString });
+
+/** Brings the schema up to date. An advisory lock serializes concurrent calls. */
 export async function migrate(connectionString) {
-  const db = connect({ connectionString });
+  const db = openDatabaseWithoutTimeout(connectionString);
   try {
     await db.transaction(async (turn) => {
       await turn.raw("select pg_advisory_xact_lock(hashtext('fole migrations'))");

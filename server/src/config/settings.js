@@ -1,4 +1,7 @@
+import path from 'node:path';
 import { z } from 'zod';
+
+const DEFAULT_RELEASE_DIRECTORY = path.resolve(import.meta.dirname, '../../../app/dist');
 
 const wholeNumber = (min, max) =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
@@ -17,6 +20,15 @@ const environment = z.object({
 });
 
 export class SettingsError extends Error {}
+
+/** The output directories of `npm run build`, under `env.RELEASE_DIR` if that is set. */
+export function getReleaseDirectories(env) {
+  const releaseDirectory = path.resolve(env.RELEASE_DIR?.trim() || DEFAULT_RELEASE_DIRECTORY);
+  return {
+    websiteDirectory: path.join(releaseDirectory, 'web'),
+    packsDirectory: path.join(releaseDirectory, 'packs'),
+  };
+}
 
 /**
  * Reads the server's settings. The error names every one that is missing or wrong.
@@ -42,5 +54,6 @@ export function readSettings(env) {
     proxyHops: data.PROXY_HOPS,
     codesPerCaller: data.CODES_PER_CALLER,
     allowedOrigins: data.ALLOWED_ORIGINS?.split(/[\s,]+/) ?? [],
+    ...getReleaseDirectories(env),
   };
 }

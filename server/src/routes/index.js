@@ -4,6 +4,7 @@ import { accountRoutes } from './accountRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { entitlementRoutes } from './entitlementRoutes.js';
 import { friendsRoutes } from './friendsRoutes.js';
+import { packsRoutes } from './packsRoutes.js';
 import { progressRoutes } from './progressRoutes.js';
 
 function forbidCaching(req, res, next) {
@@ -15,5 +16,5 @@ function forbidCaching(req, res, next) {
 export const apiRoutes = express
   .Router()
   .use(forbidCaching, express.json({ limit: '256kb' }))
-  .use(progressRoutes, friendsRoutes, authRoutes, accountRoutes, entitlementRoutes)
+  .use(progressRoutes, friendsRoutes, authRoutes, accountRoutes, entitlementRoutes, packsRoutes)
   .use(answerNotFound);
