@@ -1,25 +1,33 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
-import { build } from './commands/build.js';
-import { check } from './commands/check.js';
-import { exportJson } from './commands/export.js';
-import { ids } from './commands/ids.js';
-import { roster } from './commands/roster.js';
-import { show } from './commands/show.js';
+import { registerBuildCommand } from './commands/build.js';
+import { registerCheckCommand } from './commands/check.js';
+import { registerExportCommand } from './commands/export.js';
+import { registerIdsCommand } from './commands/ids.js';
+import { registerPublishCommand } from './commands/publish.js';
+import { importRecordings } from './commands/importRecordings.js';
+import { registerRosterCommand } from './commands/roster.js';
+import { script } from './commands/script.js';
+import { registerShowCommand } from './commands/show.js';
+import { voice } from './commands/voice.js';
 
 const program = new Command('editor')
   .description("The school's tools for the Fole course")
   .option(
     '--course <dir>',
-    "the course's folder",
+    'the course directory',
     fileURLToPath(new URL('../../course', import.meta.url)),
   );
 
-build(program);
-check(program);
-exportJson(program);
-ids(program);
-show(program);
-roster(program);
+registerBuildCommand(program);
+registerCheckCommand(program);
+registerExportCommand(program);
+registerIdsCommand(program);
+registerShowCommand(program);
+voice(program);
+script(program);
+importRecordings(program);
+registerPublishCommand(program);
+registerRosterCommand(program);
 
 await program.parseAsync().catch((error) => program.error(error.message));

@@ -23,7 +23,7 @@ export function createMedia(clipStore) {
   return {
     audioShards,
     pictureShards,
-    picture: (name, shard) => (name ? placePicture(name, shard ?? commonShard('draft')) : null),
+    picture: (name, shard) => (name ? placePicture(name, shard) : null),
     /** Null for a line that is not voiced yet. */
     clip(utterance, shard) {
       if (!utterance.speech) return null;
@@ -38,6 +38,8 @@ export function createMedia(clipStore) {
 }
 
 export const commonShard = (name) => ({ name, pack: 'common', free: true });
+
+/** Shards are kept small, because one changed clip makes clients download its whole shard again. */
 export const shardOf = (kind, { id, level, free }) => ({
   name: `${kind}-${id}`,
   pack: level.toLowerCase(),

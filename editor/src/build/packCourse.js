@@ -44,14 +44,16 @@ function* filesOf(built, clipStore) {
   }
 }
 
+/** The bytes of a pack's file list. Their SHA-256 is the pack's checksum. */
+export const serializeFileList = (files) => json(files);
+
 /**
- * Cuts a built course into its four packs.
- * @returns {{packs: object[], contents: Map<string, Buffer>}} the manifests, and each file by path
+ * Groups `allFiles`, each `{path, bytes, pack, free}`, into the four packs.
+ * @returns {{manifest: {checksum: string, packs: object[]}, contents: Map<string, Buffer>}}
  */
-export function packCourse(built, clipStore) {
-  const all = [...filesOf(built, clipStore)];
+export function packFiles(allFiles) {
   const packs = PACK_NAMES.map((name) => {
-    const files = all
+    const files = allFiles
       .filter((file) => file.pack === name)
       .map(({ path, bytes, free }) => ({
         path,
@@ -59,7 +61,13 @@ export function packCourse(built, clipStore) {
         size: bytes.length,
         free,
       }));
-    return { name, format: PACK_FORMAT, checksum: sha256(json(files)), files };
+    return { name, format: PACK_FORMAT, checksum: sha256(serializeFileList(files)), files };
   });
-  return { packs, contents: new Map(all.map(({ path, bytes }) => [path, bytes])) };
+  return {
+    manifest: { checksum: sha256(json(packs)), packs },
+    contents: new Map(allFiles.map(({ path, bytes }) => [path, bytes])),
+  };
 }
+
+/** Serializes a built course: its manifest, and the contents of each file by path. */
+export const packCourse = (built, clipStore) => packFiles([...filesOf(built, clipStore)]);

@@ -4,6 +4,7 @@ import { shardOf } from './media.js';
 import { createPhraseBuilder } from './phrases.js';
 
 const LESSONS_RECYCLED = 8;
+const LESSONS_PER_SHARD = 3;
 
 /** A word's example is the shortest sentence of its lesson that says more than the word. */
 function addExamples(words, sentences) {
@@ -61,7 +62,8 @@ export function buildUnits(course, lexicon, media) {
 
   return course.units.map((unit) => {
     const { id, index, level, title, titleSq, free, reasons, story, guidebook } = unit;
-    const build = createPhraseBuilder(course, media, shardOf('unit', unit));
+    const createBuilder = (kind) => createPhraseBuilder(course, media, shardOf(kind, unit));
+    const build = createBuilder('reading');
     return {
       id,
       index,
@@ -71,7 +73,10 @@ export function buildUnits(course, lexicon, media) {
       free,
       reasons,
       imageFile: media.picture(unit.pic),
-      lessons: unit.lessons.map((lesson) => buildLesson(lesson, build)),
+      lessons: unit.lessons.map((lesson, lessonIndex) => {
+        const shardNumber = Math.floor(lessonIndex / LESSONS_PER_SHARD) + 1;
+        return buildLesson(lesson, createBuilder(`lessons${shardNumber}`));
+      }),
       story: {
         id: `${id}story`,
         title: story.title,

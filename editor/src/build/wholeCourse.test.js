@@ -9,7 +9,7 @@ import { packCourse } from './packCourse.js';
 
 const opened = openCourse(fileURLToPath(new URL('../../../course', import.meta.url)));
 const { course, built, clipStore } = opened;
-const { packs, contents } = packCourse(built, clipStore);
+const { manifest, contents } = packCourse(built, clipStore);
 const knownForms = new Set(built.knownForms);
 const lessons = built.units.flatMap((unit) => unit.lessons);
 const everyItem = [
@@ -94,7 +94,7 @@ test('no two items share an id', () => {
 });
 
 test('a free unit or place needs no paid file', () => {
-  const files = packs.flatMap((pack) => pack.files);
+  const files = manifest.packs.flatMap((pack) => pack.files);
   const free = new Set(files.filter((file) => file.free).map((file) => file.path));
   for (const path of [...free].filter(
     (one) => one.endsWith('.fole') && one !== packPaths.lexicon,
@@ -106,5 +106,5 @@ test('a free unit or place needs no paid file', () => {
 });
 
 test('a second build gives the same packs', () => {
-  assert.deepEqual(packCourse(buildCourse(course, clipStore), clipStore).packs, packs);
+  assert.deepEqual(packCourse(buildCourse(course, clipStore), clipStore).manifest, manifest);
 });

@@ -1,12 +1,11 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-
-const MANIFEST = 'manifest.fole';
+import { listManifestFiles, MANIFEST_PATH } from '@fole/core';
 
 /** A module through which the bundler finds the files. Each is required only when it is read. */
-const assetModule = (files) =>
+const renderAssetModule = (files) =>
   [
-    `export const bundledManifest = () => require('./${MANIFEST}');`,
+    `export const bundledManifest = () => require('./${MANIFEST_PATH}');`,
     'export const bundledFiles = {',
     ...files.map(({ path }) => `  '${path}': () => require('./${path}'),`),
     '};\n',
@@ -20,16 +19,20 @@ function writeIfChanged(path, bytes) {
 }
 
 /** Writes the packs that ship inside the app: all of them for phones, the free files for the web. */
-export function writePacks({ packs, contents }, outDir) {
-  const manifestPath = join(outDir, MANIFEST);
-  const previous = existsSync(manifestPath) ? JSON.parse(readFileSync(manifestPath)).packs : [];
-  const files = packs.flatMap((pack) => pack.files);
+export function writePacks({ manifest, contents }, outputDirectory) {
+  const manifestPath = join(outputDirectory, MANIFEST_PATH);
+  const previous = existsSync(manifestPath)
+    ? JSON.parse(readFileSync(manifestPath))
+    : { packs: [] };
+  const builtAt = previous.checksum === manifest.checksum ? previous.builtAt : new Date();
+  const files = listManifestFiles(manifest);
+  const freeFiles = files.filter((file) => file.free);
 
-  for (const [path, bytes] of contents) writeIfChanged(join(outDir, path), bytes);
-  writeIfChanged(manifestPath, JSON.stringify({ packs }));
-  writeIfChanged(join(outDir, 'index.js'), assetModule(files));
-  writeIfChanged(join(outDir, 'index.web.js'), assetModule(files.filter((file) => file.free)));
-  for (const { path } of previous.flatMap((pack) => pack.files)) {
-    if (!contents.has(path)) rmSync(join(outDir, path), { force: true });
+  for (const [path, bytes] of contents) writeIfChanged(join(outputDirectory, path), bytes);
+  writeIfChanged(manifestPath, JSON.stringify({ builtAt, ...manifest }));
+  writeIfChanged(join(outputDirectory, 'index.js'), renderAssetModule(files));
+  writeIfChanged(join(outputDirectory, 'index.web.js'), renderAssetModule(freeFiles));
+  for (const { path } of listManifestFiles(previous)) {
+    if (!contents.has(path)) rmSync(join(outputDirectory, path), { force: true });
   }
 }

@@ -12,3 +12,10 @@ export function reportFaults(faults, courseDir) {
   console.error([...distinct, `${distinct.length} to mend.`].join('\n'));
   process.exitCode = 1;
 }
+
+/** Prints `faults` and throws, unless the list is empty. */
+export function assertNoFaults(faults, courseDirectory) {
+  if (faults.length === 0) return;
+  reportFaults(faults, courseDirectory);
+  throw new Error('The course has faults.');
+}

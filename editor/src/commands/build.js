@@ -5,10 +5,10 @@ import { writePacks } from '../build/writePacks.js';
 
 const APP_PACKS = fileURLToPath(new URL('../../../app/packs', import.meta.url));
 
-export function build(program) {
+export function registerBuildCommand(program) {
   program
     .command('build')
-    .description('make the packs that ship in the app')
+    .description('check the text, and make the packs that ship in the app')
     .option('--out <dir>', 'where to write them', APP_PACKS)
     .action(({ out }) => {
       const { built, clipStore } = openCourse(program.opts().course);

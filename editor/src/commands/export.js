@@ -1,7 +1,7 @@
 import { exportCourse } from '../build/exportCourse.js';
 import { openCourse } from '../build/openCourse.js';
 
-export function exportJson(program) {
+export function registerExportCommand(program) {
   program
     .command('export')
     .description('print the built course as one JSON object')

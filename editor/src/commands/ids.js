@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { courseFileName } from '../course/fileFilter.js';
 import { stampIds } from '../course/stampIds.js';
 
-export function ids(program) {
+export function registerIdsCommand(program) {
   program
     .command('ids')
     .description('give an id to everything new')

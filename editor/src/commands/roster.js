@@ -27,7 +27,7 @@ function printChanges(changes, students) {
   );
 }
 
-export function roster(program) {
+export function registerRosterCommand(program) {
   program
     .command('roster')
     .description("make a CSV of e-mail addresses and end dates the school's student list")

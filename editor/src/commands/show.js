@@ -13,7 +13,7 @@ function describe(line, { albanian, english, meanings }) {
   return (line.who ? `${line.who}: ` : '') + sides.join(' = ');
 }
 
-export function show(program) {
+export function registerShowCommand(program) {
   program
     .command('show')
     .description('print lines for proofreading')
