@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   'immer',
   'react-redux',
   'quick-lru',
+  'p-map',
 ];
 
 const phone = (platform) => ({

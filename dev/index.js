@@ -15,6 +15,6 @@ start(routes, {
   ...addresses,
   reminders: localReminders,
   // A journey fetches only the files that it opens.
-  savesCourse: !globalThis.journeyAddresses,
+  prefetchesCourse: !globalThis.journeyAddresses,
   billing: storeUrl ? createSandboxBilling(storeUrl) : null,
 });

@@ -2,7 +2,7 @@ import { AppIconKeeper } from '../features/settings/components/AppIconKeeper';
 import { AppFrame } from '../features/shell/components/AppFrame';
 import { RootStack } from '../features/shell/components/RootStack';
 import { AppCrashScreen, CrashScreen } from '../features/shell/screens/CrashScreen';
-import { CourseKeeper } from '../shared/course/CourseKeeper';
+import { CourseUpdater } from '../shared/course/CourseUpdater';
 import { ReminderKeeper } from '../shared/reminders/ReminderKeeper';
 import { SyncKeeper } from '../shared/sync/SyncKeeper';
 import { WordSheetProvider } from '../shared/words/WordSheetProvider';
@@ -18,7 +18,7 @@ export default function RootLayout() {
       </WordSheetProvider>
       <ReminderKeeper />
       <SyncKeeper />
-      <CourseKeeper />
+      <CourseUpdater />
       <AppIconKeeper />
     </AppFrame>
   );

@@ -4,10 +4,8 @@ import { Screen } from '../components/Screen';
 import { StatusView } from '../components/StatusView';
 import { useCourse } from './useCourse';
 
-/** A screen that waits for a file of the course, then shows `children(contents)`. */
-export function CourseFile({ path, leave = 'back', children }) {
-  const { data, error, retry } = useCourse(path);
-  if (data) return children(data);
+/** The loading or error screen for course content that is not available yet. */
+export function CourseLoadStatus({ error, retry, leave = 'back' }) {
   return (
     <Screen header={leave && <Header leave={leave} />}>
       {error ? (
@@ -21,6 +19,12 @@ export function CourseFile({ path, leave = 'back', children }) {
       )}
     </Screen>
   );
+}
+
+/** A screen that waits for a file of the course, then shows `children(contents)`. */
+export function CourseFile({ path, leave, children }) {
+  const { data, error, retry } = useCourse(path);
+  return data ? children(data) : <CourseLoadStatus error={error} retry={retry} leave={leave} />;
 }
 
 /** A screen that needs the outline of the course: `children({units, places, characters})`. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { peekCourse, readCourse } from './reader';
+import { peekCourse, readCourse, subscribeToCourseFile } from './reader';
 
 /** Reads a file of the course: `{data, error, retry}`. */
 export function useCourse(path) {
@@ -16,6 +16,8 @@ export function useCourse(path) {
       wanted = false;
     };
   }, [path, attempt]);
+
+  useEffect(() => subscribeToCourseFile(path, () => setAttempt((count) => count + 1)), [path]);
 
   function retry() {
     setLoaded({ path });

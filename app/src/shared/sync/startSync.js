@@ -1,6 +1,4 @@
 import { MINUTE } from '@fole/core';
-import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { selectHasUnsynced, selectSessionExpired } from '../store';
 import { createJob } from './createJob';
 import { exchangeProgress } from './exchangeProgress';
@@ -14,33 +12,11 @@ import {
   syncRequested,
   syncStarted,
 } from './syncSlice';
+import { subscribeToSyncTriggers } from './syncTriggers';
 
 const AFTER_ACTIVITY_MS = 500;
 // Cards change with every answer, so on their own they wait for the round to end.
 const AFTER_ANSWER_MS = MINUTE;
-const WHILE_OPEN_MS = 15 * MINUTE;
-
-// Left alone, NetInfo tests the connection against a Google address.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
-/** Calls `listener` on reconnecting, on entering or leaving the app, and now and then. */
-function onChanceToSync(listener) {
-  let wasConnected = true;
-  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected && !wasConnected) listener();
-    wasConnected = isConnected;
-  });
-  const appState = AppState.addEventListener(
-    'change',
-    (state) => state !== 'inactive' && listener(),
-  );
-  const timer = setInterval(listener, WHILE_OPEN_MS);
-  return () => {
-    unsubscribe();
-    appState.remove();
-    clearInterval(timer);
-  };
-}
 
 /**
  * Keeps one account's progress, entitlement and Friends queue in step with the server, behind the
@@ -85,7 +61,7 @@ export function startSync(session) {
 
   const stops = [
     store.subscribe(onChange),
-    onChanceToSync(() => store.dispatch(syncRequested())),
+    subscribeToSyncTriggers(() => store.dispatch(syncRequested())),
     ...jobs.map((job) => job.stop),
   ];
   runAll();

@@ -1,6 +1,7 @@
 import { packPaths } from '@fole/core';
 import { useRouter } from 'expo-router';
 import { useCallback, useRef } from 'react';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../shared/components/Button';
 import { Header } from '../../../shared/components/Header';
@@ -18,6 +19,7 @@ import {
 } from '../../../shared/store';
 import { space } from '../../../shared/theme';
 import { Counters } from '../components/Counters';
+import { PrefetchProgress } from '../components/PrefetchProgress';
 import { TodayCard } from '../components/TodayCard';
 import { UnitList } from '../components/UnitList';
 
@@ -27,7 +29,12 @@ function Greeting() {
   const hour = new Date(useNow()).getHours();
   const daytime = hour < 11 ? 'Mirëmëngjes' : 'Mirëdita';
   const caption = hour >= 4 && hour < 18 ? daytime : 'Mirëmbrëma';
-  return <Header caption={caption} title="Your path" right={<Mascot size={76} />} />;
+  return (
+    <View>
+      <Header caption={caption} title="Your path" right={<Mascot size={76} />} />
+      <PrefetchProgress />
+    </View>
+  );
 }
 
 function LockedPlacement({ catalogue }) {

@@ -10,6 +10,7 @@ import { appIcon } from '../../../shared/mascot/appIcons';
 import { selectGoal, selectUser, setDailyGoal } from '../../../shared/store';
 import { AppIconPicture } from '../components/AppIconPicture';
 import { ChoiceRow } from '../components/ChoiceRow';
+import { CourseSettings } from '../components/CourseSettings';
 import { ProgressFileSettings } from '../components/ProgressFileSettings';
 import { ReminderSettings } from '../components/ReminderSettings';
 import { VoiceSample } from '../components/VoiceSample';
@@ -114,6 +115,8 @@ export function SettingsScreen() {
         <LinkRow icon="refresh" title="Restore purchases" to="/account" />
         <LinkRow icon="school" title="I’m a student" to="/student" />
       </ListGroup>
+
+      <CourseSettings />
 
       <ProgressFileSettings />
 

@@ -1,0 +1,2 @@
+// On phones, the app store installs and updates the app's code.
+export const serviceWorker = null;
