@@ -40,18 +40,31 @@ lessons:
         also:
           - Mbrëmë (ne) (e) shfletuam albumin që (e) kishte sjellë gjyshi.
           - (Ne) (e) shfletuam mbrëmë albumin që (e) kishte sjellë gjyshi.
+          - (Mbrëmë (ne) (e) shfletuam|(Ne) (e) shfletuam mbrëmë) albumin që gjyshi (e) kishte sjellë.
         gap: kishte / kishim / kishe
       - id: snfmp3d7
         sq: Nuk e{it} kisha{kam} vënë re sa të ngjashëm jeni!
         en: I hadn't noticed how similar you are!
         also:
           - (Unë) nuk (e) kisha vënë re (se) sa (të ngjashëm|të ngjashme) (që) jeni!
+          - (Unë) nuk (e) kisha vënë re (se) sa (shumë) ngjani!
       - id: se6jzrks
         sq: Kur u bë kjo foto, babai im nuk kishte lindur ende.
         en: When this photo was taken, my father hadn't been born yet.
         also:
           - Kur (u bë|është bërë) kjo (foto|fotografi), (babai im|im atë|babi im) (nuk kishte lindur (ende|akoma)|(ende|akoma) nuk kishte lindur).
           - (Babai im|Im atë) (nuk kishte lindur (ende|akoma)|(ende|akoma) nuk kishte lindur) kur (u bë|është bërë) kjo (foto|fotografi).
+      - id: s8kc0930
+        sq: Në këtë album janë kujtimet tona më{more} të bukura.
+        en: Our most beautiful memories are in this album.
+        also:
+          - Kujtimet tona më të bukura (janë|ndodhen|gjenden) (në këtë|te ky) album.
+          - (Në këtë|Te ky) album (janë|ndodhen|gjenden) kujtimet tona më të bukura.
+      - id: sziq7bz5
+        sq: "Njërin e{it} njohim: është stërgjyshi ynë."
+        en: "We know one of them: he is our great-grandfather."
+        also:
+          - "(Njërin (prej tyre|nga ata|) e njohim|(Ne) (e) njohim (njërin|një) (prej tyre|nga ata)|(Ne) (e) njohim njërin): (ai) është stërgjyshi ynë."
   - id: lpqr12ft
     title: Where we come from
     words:
@@ -86,6 +99,7 @@ lessons:
         also:
           - Kur linda (unë), prindërit (e mi) (ishin shpërngulur tashmë|tashmë ishin shpërngulur|ishin shpërngulur) në Tiranë.
           - Prindërit (e mi) (ishin shpërngulur tashmë|tashmë ishin shpërngulur) në Tiranë kur linda (unë).
+          - Kur linda (unë), prindërit (e mi) (ishin (transferuar|zhvendosur) tashmë|tashmë ishin (transferuar|zhvendosur)) në Tiranë.
         gap: ishin / ishte / ishim
       - id: ss74ru7u
         sq: Leo gjeti shtëpinë ku kishte banuar gjyshja e tij.
@@ -100,6 +114,16 @@ lessons:
         also:
           - Më shkroi një (kushëri i largët|kushërirë e largët) që nuk e kisha takuar (kurrë|asnjëherë).
           - Një (kushëri i largët|kushërirë e largët) që nuk e kisha takuar (kurrë|asnjëherë) më shkroi.
+      - id: sohlfg9j
+        sq: Paraardhësit e mi kishin banuar në fshatrat e{of} jugut.
+        en: My ancestors had lived in the villages of the south.
+        also:
+          - (Paraardhësit|Të parët) e mi kishin (banuar|jetuar) (në|nëpër) fshatrat e jugut.
+      - id: sqcgptlm
+        sq: Fillimisht i{them} kishin ndërtuar shtëpitë me gur dhe dru.
+        en: At first they had built the houses with stone and wood.
+        also:
+          - (Fillimisht|Në fillim) (ata|ato|) (i kishin ndërtuar shtëpitë|shtëpitë i kishin ndërtuar) (me (gur|gurë) (dhe|e) (me) dru|prej guri (dhe|e) druri).
   - id: lfggds6y
     title: How they made a living
     words:
@@ -116,6 +140,7 @@ lessons:
         also:
           - Gjyshi (e) kishte mësuar zanatin (nga i ati|nga babai i tij|nga babai|prej të atit).
           - Zanatin gjyshi e kishte mësuar (nga i ati|nga babai i tij|prej të atit).
+          - Gjyshi (e) kishte mësuar zanatin nga (babai i vet|babi i tij).
         gap: kishte / ishte / kishin
       - id: s3ul6vir
         sq: Njëri vëlla u bë këpucar, kurse tjetri mbeti bujk.
@@ -149,6 +174,17 @@ lessons:
         also:
           - Kur (filloi|nisi) shiu, (bujqit|fermerët) (e) kishin (mbledhur|vjelë) rrushin.
           - (Bujqit|Fermerët) (e) kishin (mbledhur|vjelë) rrushin kur (filloi|nisi) shiu.
+      - id: soygkq0i
+        sq: Këpucari e{it} kishte hapur dyqanin pranë urës.
+        en: The shoemaker had opened his shop near the bridge.
+        also:
+          - Këpucari (e) kishte hapur dyqanin (e tij|e vet|) (pranë|afër) urës.
+      - id: sd9v5cv9
+        sq: Gjyshja u{them} kishte qepur vajzave të njëjtat fustane.
+        en: Grandma had sewn the same dresses for the girls.
+        also:
+          - Gjyshja u kishte qepur (vajzave (të njëjtat fustane|fustane të njëjta)|(të njëjtat fustane|fustane të njëjta) vajzave).
+          - Gjyshja kishte qepur (të njëjtat fustane|fustane të njëjta) për vajzat.
   - id: lsagb2e1
     title: The hard years
     words:
@@ -180,6 +216,7 @@ lessons:
         en: My uncle had done seven years in prison for a joke.
         also:
           - (Xhaxhai|Daja) (im) kishte (bërë shtatë (vjet|vite) (në) burg|kaluar shtatë (vjet|vite) në burg) për një shaka.
+          - (Xhaxhai|Daja) (im) kishte bërë shtatë (vjet|vite) (në) burg për një barcaletë.
         gap: kishte / ishte / kisha
       - id: sqcth7fz
         sq: Nuk e{it} dinim sa shumë kishte vuajtur ajo.
@@ -191,6 +228,7 @@ lessons:
         en: They had survived because the neighbours had given them bread.
         also:
           - (Ata|Ato|) kishin mbijetuar (sepse|se|ngaqë) (fqinjët u kishin dhënë bukë|u kishin dhënë bukë fqinjët).
+          - (Ata|Ato|) kishin mbijetuar (sepse|se|ngaqë) (komshinjtë u kishin dhënë bukë|u kishin dhënë bukë komshinjtë).
         gap: dhënë / dhanë / jepnin
       - id: slshgukt
         sq: Gjatë atyre viteve gratë kishin punuar sa burrat.
@@ -198,6 +236,12 @@ lessons:
         also:
           - (Gjatë atyre viteve|Në ato vite) gratë kishin punuar (sa|aq sa|po aq sa) (edhe) burrat.
           - Gratë kishin punuar (sa|aq sa|po aq sa) burrat (gjatë atyre viteve|në ato vite).
+      - id: sutewg0a
+        sq: Shumë ushtarë vdiqën në ditët e fundit të{of} luftës.
+        en: Many soldiers died in the last days of the war.
+        also:
+          - Shumë ushtarë vdiqën ((në) ditët e fundit|gjatë ditëve të fundit) të luftës.
+          - (Në) ditët e fundit të luftës (vdiqën shumë ushtarë|shumë ushtarë vdiqën).
   - id: l282b2bx
     title: How they met
     words:
@@ -245,11 +289,18 @@ lessons:
         also:
           - Gjyshit (iu kujtua|i erdhi ndër mend) kënga që (ata) kishin kënduar (bashkë|së bashku).
           - Gjyshi (kujtoi|u kujtua për) këngën që (ata) kishin kënduar (bashkë|së bashku).
+          - Gjyshi ((e) mbante mend|e kujtoi) këngën që (ata) kishin kënduar (bashkë|së bashku).
       - id: soaazogq
         sq: Herën e parë nuk kishte guxuar ta shikonte vajzën në sy.
         en: The first time he hadn't dared to look the girl in the eye.
         also:
           - Herën e parë (ai) nuk kishte (guxuar|pasur guxim) (ta|të) (shikonte|shihte) (vajzën në sy|në sy vajzën).
+      - id: srk0bldv
+        sq: Ai e{it} kishte zgjedhur unazën fshehurazi.
+        en: He had chosen the ring secretly.
+        also:
+          - (Ai) (e) kishte zgjedhur (unazën (fshehurazi|fshehtas)|(fshehurazi|fshehtas) unazën).
+          - Unazën (ai) e kishte zgjedhur (fshehurazi|fshehtas).
   - id: lwk49iud
     title: What they left us
     words:
@@ -265,11 +316,13 @@ lessons:
         en: The old chest was covered in dust.
         also:
           - Sënduku i vjetër ishte (i) mbuluar (me pluhur|nga pluhuri).
+          - Arka e vjetër ishte (e) mbuluar (me pluhur|nga pluhuri).
       - id: s7nrfv89
         sq: Këtë unazë e{it} kam trashëguar nga gjyshja ime e ndjerë.
         en: I have inherited this ring from my late grandmother.
         also:
           - (Këtë unazë e kam trashëguar|(Unë) e kam trashëguar këtë unazë) (nga gjyshja ime e ndjerë|prej gjyshes sime të ndjerë).
+          - (Këtë unazë e kam trashëguar|(Unë) e kam trashëguar këtë unazë) nga gjyshja e ndjerë.
         gap: e ndjerë / i ndjerë / të ndjera
       - id: s9wux91k
         sq: Askush nuk e{it} kishte hapur sëndukun që nga lufta.
@@ -278,6 +331,7 @@ lessons:
           - (Askush|Asnjeri) nuk e kishte hapur sëndukun (që nga lufta|që prej luftës|që nga koha e luftës).
           - Sëndukun nuk e kishte hapur (askush|njeri|asnjeri) (që nga lufta|që prej luftës).
           - Që nga lufta (askush|asnjeri) nuk e kishte hapur sëndukun.
+          - (Askush|Asnjeri) nuk e kishte hapur arkën (që nga lufta|që prej luftës|që nga koha e luftës).
         gap: hapur / hapi / hapte
       - id: sfbzigmx
         sq: Këto letra janë gjëja më{more} e çmuar që kemi.
@@ -299,6 +353,18 @@ lessons:
           - Këtë histori (ti) nuk ma kishe (rrëfyer|treguar|thënë) (kurrë|asnjëherë)!
           - (Ti) kurrë nuk ma kishe (rrëfyer|treguar|thënë) këtë histori!
         gap: kishe / kishte / kisha
+      - id: sd757jc7
+        sq: Gjyshja e{it} kishte fshehur{fsheh} sëndukun nën shtrat.
+        en: Grandma had hidden the chest under the bed.
+        also:
+          - Gjyshja (e) kishte fshehur (sëndukun|arkën) (nën (shtrat|krevat)|poshtë (shtratit|krevatit)).
+          - Sëndukun gjyshja e kishte fshehur (nën (shtrat|krevat)|poshtë (shtratit|krevatit)).
+      - id: slhup6i2
+        sq: Xhaxhai im i ndjerë ma kishte premtuar këtë orë.
+        en: My late uncle had promised me this watch.
+        also:
+          - (Xhaxhai|Daja) (im) i ndjerë (ma|më) kishte premtuar (mua) këtë orë.
+          - Këtë orë ma kishte premtuar (xhaxhai|daja) (im) i ndjerë.
 story:
   title: The wrong window
   scene: Berat. Ema is collecting family stories for the wedding album. Era has found something in an old chest.
@@ -385,6 +451,15 @@ forms:
   grua: { grátë: the women; the wives }
   burrë: { búrrat: the men; the husbands }
   herë: { hérën: the time (object) }
-  vajzë: { vájzën: the girl; the daughter (object) }
+  vajzë: { vájzën: the girl; the daughter (object), vájzave: "(of, to) the girls" }
   hap: { hápur: opened; open }
   shkruaj: { shkrúan: he/she writes; it says }
+  kujtim: { kujtímet: the memories }
+  njëri: { një́rin: one of them (object) }
+  fshat: { fshátrat: the villages }
+  jug: { júgut: "(of, to) the south" }
+  shtëpi: { shtëpítë: the houses }
+  i njëjtë: { të një́jtat: the same (feminine plural) }
+  vdes: { vdíqën: they died }
+  unazë: { unázën: the ring (object) }
+  luftë: { lúftën: the war (object) }

@@ -20,6 +20,7 @@ lessons:
         also:
           - (Çfarë |Ç')do të bëje (ti) (sikur të|po të|nëse do të) fitoje (lotarinë|llotarinë)?
           - (Sikur të|Po të|Nëse do të) fitoje (lotarinë|llotarinë), (çfarë |ç')do të bëje (ti)?
+          - (Çfarë |Ç')do (të) bëje (ti) (sikur|po|nëse do) (të|ta) fitoje (lotarinë|llotarinë)?
         gap: fitoje / fiton / fituar
       - id: s8zmk222
         sq: Do të blija një vilë të vogël pranë detit.
@@ -52,6 +53,17 @@ lessons:
         also:
           - Edhe (sikur të|po të|nëse do të) ishte e pasur, Drita do (të) gatuante vetë.
           - Drita do (të) gatuante vetë edhe (sikur të|po të|nëse do të) ishte e pasur.
+      - id: syoz9y2j
+        sq: A do të donit një dhomë pranë pishinës?
+        en: Would you (polite) like a room near the swimming pool?
+        also:
+          - (A) (ju) do (të) (donit|dëshironit) një dhomë (pranë|afër) pishinës?
+          - (A) (do t'ju pëlqente|dëshironi) një dhomë (pranë|afër) pishinës?
+      - id: s6l6svh6
+        sq: Gjyshi do{will} t'ua jepte gjithë pasurinë fëmijëve.
+        en: Grandad would give all his wealth to the children.
+        also:
+          - Gjyshi do (t'ua|t'u) jepte ((gjithë|të gjithë|tërë) pasurinë (e tij|e vet|) fëmijëve|fëmijëve (gjithë|të gjithë|tërë) pasurinë (e tij|e vet|)).
   - id: lartqktz
     title: If I were you
     words:
@@ -76,6 +88,7 @@ lessons:
         also:
           - (Ju) çfarë do (të) më këshillonit, (doktor|doktore|doktoreshë)?
           - (Doktor|Doktore|Doktoreshë), (ju) çfarë do (të) më këshillonit?
+          - Çfarë do (të) më këshillonit ju, (doktor|doktore|doktoreshë)?
       - id: s756ai3r
         sq: Do të sugjeroja të{to} niseshim pak më{more} herët.
         en: I would suggest that we set off a little earlier.
@@ -108,6 +121,12 @@ lessons:
         also:
           - (Po|Sikur|Nëse do) (ta|të) dije të vërtetën, (ti) nuk do (të) flisje kështu.
           - (Ti) nuk do (të) flisje kështu, (po|sikur|nëse do) (ta|të) dije të vërtetën.
+      - id: stmb9bvn
+        sq: Në vendin tënd, do ta mbaja këtë punë.
+        en: In your (informal) place, I would keep this job.
+        also:
+          - (Po të isha) në vendin tënd, (unë) (do (ta|të) mbaja këtë punë|këtë punë do ta mbaja).
+          - (Unë) do (ta|të) mbaja këtë punë, (po të isha) në vendin tënd.
   - id: lbar479m
     title: Another life
     words:
@@ -136,6 +155,7 @@ lessons:
         en: Ah, if only I had a talent for music!
         also:
           - (Ah|Eh|) sikur të kisha (unë) talent për (muzikë|muzikën)!
+          - (Ah|Eh), të kisha talent për (muzikë|muzikën)!
         gap: kisha / kam / pata
       - id: sff9wkvn
         sq: Një shkrimtar do ta tregonte më{more} bukur këtë histori.
@@ -156,6 +176,17 @@ lessons:
         also:
           - Arbeni do (të) ishte (perfekt|i përsosur), (po të|sikur të|nëse do të) vinte në (kohë|orar).
           - (Po të|Sikur të|Nëse do të) vinte në (kohë|orar), Arbeni do (të) ishte (perfekt|i përsosur).
+      - id: sovfubba
+        sq: Po të mos isha mësues, do të bëhesha shkrimtar.
+        en: If I weren't a teacher, I would become a writer.
+        also:
+          - (Po të mos|Sikur të mos|Nëse nuk do të) isha (mësues, (unë) do (të) bëhesha shkrimtar|mësuese, (unë) do (të) bëhesha shkrimtare).
+          - (Unë) do (të) bëhesha (shkrimtar (po të mos|sikur të mos|nëse nuk do të) isha mësues|shkrimtare (po të mos|sikur të mos|nëse nuk do të) isha mësuese).
+      - id: s6cmmiyq
+        sq: Asnjë pilot nuk do ta ulte avionin në këtë mjegull.
+        en: No pilot would land the plane in this fog.
+        also:
+          - Asnjë pilot nuk do (ta|të) ulte (avionin|aeroplanin) (në|me) këtë mjegull.
   - id: lmzrsutq
     title: A desert island
     words:
@@ -211,6 +242,11 @@ lessons:
         also:
           - Me ty (unë) do (të) vija (edhe|deri|edhe deri) në (fund të|fundin e) botës.
           - (Unë) do (të) vija me ty (edhe|deri|edhe deri) në (fund të|fundin e) botës.
+      - id: stfkbmgr
+        sq: Kasollen do ta ndërtonim pranë ujit.
+        en: We would build the hut near the water.
+        also:
+          - ((Ne) do (ta|të) ndërtonim kasollen|Kasollen (ne) do ta ndërtonim) (pranë|afër) ujit.
   - id: lms64ngb
     title: Three wishes
     words:
@@ -233,6 +269,7 @@ lessons:
         also:
           - Me një shkop magjik (unë) do (t'i|të) laja enët (për|në) një sekondë.
           - (Unë) do (t'i|të) laja enët (për|në) një sekondë me një shkop magjik.
+          - Me një shkop magjik (unë) do (t'i|të) laja pjatat (për|në) një sekondë.
         gap: laja / laj / lava
       - id: sclfmc1a
         sq: Ku do të shkoje sikur të{to} ishe i padukshëm?
@@ -260,6 +297,17 @@ lessons:
           - (Sikur të|Po të|Nëse do të) (mundja|mundesha), (unë) do (ta|të) (ndaloja|ndalja) kohën sonte.
           - (Sikur të|Po të|Nëse do të) (mundja|mundesha), sonte do (ta|të) (ndaloja|ndalja) kohën.
           - (Unë) do (ta|të) (ndaloja|ndalja) kohën sonte, (sikur të|po të) (mundja|mundesha).
+      - id: sjs9pg8m
+        sq: Vallë, është magji apo vetëm fat?
+        en: Is it magic or only luck, I wonder?
+        also:
+          - Vallë, (a) është magji apo (vetëm|thjesht|veç) fat?
+          - (A) është (vallë magji apo (vetëm|thjesht|veç) fat|magji apo (vetëm|thjesht|veç) fat, vallë)?
+      - id: s443grqt
+        sq: Zana shfaqet natën dhe zhduket në mëngjes.
+        en: The fairy appears at night and disappears in the morning.
+        also:
+          - Zana (shfaqet|del) natën (dhe|e) (zhduket në mëngjes|në mëngjes zhduket).
   - id: l2fuwf1r
     title: Dreams and reality
     words:
@@ -288,6 +336,7 @@ lessons:
         en: Let's suppose that you (informal) have a year off.
         also:
           - (Le) të supozojmë (se|që) (ti) ke një vit (pushim|pushime).
+          - (Le) (të supozojmë|ta zëmë) (se|që) (ti) ke një vit (pushim|të lirë).
       - id: stlgzrfz
         sq: Kjo do të ishte zgjidhja më{more} e mirë e mundshme.
         en: This would be the best possible solution.
@@ -307,6 +356,16 @@ lessons:
         also:
           - Po sikur të na ndihmonte (ndonjëri|njëri|ndonjë|një) (nga djemtë|prej djemve)?
           - Po sikur (ndonjëri|njëri|ndonjë|një) (nga djemtë|prej djemve) të na ndihmonte?
+      - id: sf8cfoq2
+        sq: Kemi shumë plane, por realiteti është ndryshe.
+        en: We have a lot of plans, but reality is different.
+        also:
+          - (Ne) kemi (shumë|plot) plane, (por|po) realiteti është (ndryshe|i ndryshëm|tjetër).
+      - id: s6r5omv4
+        sq: Imagjino pamjen e{of} planetit tonë nga hapësira!
+        en: Imagine the view of our planet from space! (informal)
+        also:
+          - (Imagjino|Imagjinoje|Përfytyro) pamjen e planetit tonë (nga hapësira|prej hapësirës)!
 story:
   title: The lottery ticket
   scene: At Goni's café, Ema and Arben are adding up the cost of a small wedding.
@@ -349,7 +408,7 @@ story:
       en: If I were you, I would take a look at the ticket first.
     - who: ema
       sq: Prit pak. Arben, fituam! Fituam dyqind lekë!
-      en: Hang on. Arben, we've won! We've won two hundred lek!
+      en: Hang on. Arben, we've won! We've won two hundred lekë!
     - who: goni
       sq: Perfekt! Aq bëjnë të dyja kafet.
       en: Perfect! That's what the two coffees come to.
@@ -374,7 +433,7 @@ forms:
   rrezikoj: { rrezikója: I was risking; I would risk }
   veproj: { veprónte: he/she acted; he/she would act }
   marr: { mérrje: you were taking; you would take }
-  ndërtoj: { ndërtónit: you were building; you would build (polite or plural), ndërtója: I was building; I would build }
+  ndërtoj: { ndërtónit: you were building; you would build (polite or plural), ndërtója: I was building; I would build, ndërtónim: we were building; we would build }
   kasolle: { kasóllen: the hut (object) }
   rri: { rrínim: we used to stay; we would stay, rríja: I was staying; (that) I stay }
   oqean: { oqeánin: the ocean (object) }
@@ -383,7 +442,7 @@ forms:
   kërkoj: { kërkóje: you were looking for; you would ask for }
   zanë: { záne: "(of, to) a fairy" }
   takoj: { takóje: you used to meet; (if) you met }
-  dua: { dónte: he/she wanted; he/she would want, dója: I wanted; I would like }
+  dua: { dónte: he/she wanted; he/she would want, dója: I wanted; I would like, dónit: you wanted; you would like (polite or plural) }
   mund: { múndja: I could }
   ndaloj: { ndalója: I used to stop; I would stop }
   udhëtoj: { udhëtóje: you were travelling; you would travel }
@@ -415,3 +474,14 @@ forms:
   lexoj: { lexója: I was reading; I would read }
   ha: { hánim: we were eating; (if) we ate }
   jam: { íshte: he/she/it was; would be, íshim: we were; we would be }
+  pishinë: { pishínës: "(of, to) the swimming pool" }
+  jap: { jépte: he/she was giving; he/she would give }
+  pasuri: { pasurínë: the wealth (object) }
+  mbaj: { mbája: I was keeping; I would keep }
+  ul: { últe: he/she was lowering; he/she would land (a plane) }
+  avion: { aviónin: the plane (object) }
+  ujë: { újit: "(of, to) the water" }
+  shfaqem: { shfáqet: he/she/it appears }
+  zhdukem: { zhdúket: he/she/it disappears }
+  pamje: { pámjen: the view (object) }
+  planet: { planétit: "(of, to) the planet" }

@@ -27,6 +27,8 @@ lessons:
         also:
           - Më ka (mbetur|ngelur) (gjithmonë) peng që nuk (mësova shqip|e mësova shqipen) (nga gjyshja|prej gjyshes).
           - E kam (pasur gjithmonë) peng që nuk (mësova shqip|e mësova shqipen) (nga gjyshja|prej gjyshes).
+          - (Unë) (gjithmonë jam penduar|jam penduar gjithmonë) që nuk (mësova shqip|e mësova shqipen) (nga gjyshja|prej gjyshes).
+          - (Gjithmonë më ka ardhur keq|Më ka ardhur gjithmonë keq|Gjithmonë më ka mbetur peng) që nuk (mësova shqip|e mësova shqipen) (nga gjyshja|prej gjyshes).
       - id: su315w27
         sq: Sikur ta kishim shfrytëzuar atë mundësi!
         en: If only we had made use of that opportunity!
@@ -58,6 +60,12 @@ lessons:
         en: That was the biggest mistake of my life.
         also:
           - (Ai|Ky|) (ishte|ka qenë|qe) gabimi më i madh (i jetës sime|në jetën time).
+      - id: suv4idyy
+        sq: Fatkeqësisht, të kaluarën nuk e{it} ndryshojmë dot.
+        en: Unfortunately, we can't change the past.
+        also:
+          - (Fatkeqësisht|Për fat të keq), (ne) nuk ((e) ndryshojmë dot|(mund|mundemi) (ta|të) ndryshojmë) (të kaluarën|të shkuarën).
+          - (Fatkeqësisht|Për fat të keq), (të kaluarën|të shkuarën) nuk (e ndryshojmë dot|mund ta ndryshojmë).
   - id: lcy7r7oh
     title: I should have listened
     words:
@@ -74,6 +82,7 @@ lessons:
         also:
           - (Ti) (duhej|duhet) të më kishe paralajmëruar për specin!
           - (Ti) duhej të më paralajmëroje për specin!
+          - (Ti) (duhej|duhet) të më kishe paralajmëruar për piperin!
         gap: kishe / kisha / ishe
       - id: s2mk0vre
         sq: Po të mos ishte kaq kokëfortë, do të na kishte dëgjuar.
@@ -86,18 +95,21 @@ lessons:
         en: I wouldn't have eaten so much, but Drita insisted.
         also:
           - (Unë) nuk do (të) kisha ngrënë (aq|kaq) (shumë), (por|po) (Drita këmbënguli|këmbënguli Drita|Drita nguli këmbë).
+          - (Unë) nuk do (të) kisha ngrënë (aq|kaq) (shumë), (por|po) Drita insistoi.
         gap: ngrënë / hëngra / haja
       - id: sq4tegbq
         sq: Bëra një budallallëk dhe tani më{me} vjen turp.
         en: I did a silly thing and now I'm ashamed.
         also:
           - (Unë) (bëra|kam bërë) një budallallëk (dhe|e) tani (më vjen|kam) turp.
+          - (Unë) (bëra|kam bërë) një marrëzi (dhe|e) tani (më vjen|kam) turp.
       - id: sk7c0qww
         sq: Po të kisha{kam} pasur mend, do ta kisha{kam} blerë atëherë.
         en: If I had had any sense, I would have bought it then.
         also:
           - (Po të|Sikur të|Nëse do të) kisha (pasur) mend, (unë) do ta kisha blerë (që) atëherë.
           - (Unë) do ta kisha blerë (që) atëherë, (po të|sikur të|nëse do të) kisha (pasur) mend.
+          - (Po të|Sikur të|Nëse do të) kisha pasur pak mend, (unë) do ta kisha blerë (që) atëherë.
         gap: blerë / bleva / blija
       - id: sgdpo46i
         sq: Nuk do ta kisha{kam} pritur një veprim të tillë nga ti.
@@ -106,6 +118,17 @@ lessons:
           - (Unë) nuk do (ta|të) kisha pritur një (veprim të tillë|të tillë veprim) (nga ti|prej teje).
           - (Nga ti|Prej teje) nuk do (ta|të) kisha pritur një veprim të tillë.
           - Një veprim të tillë nuk do ta kisha pritur (nga ti|prej teje).
+      - id: sorbk5ab
+        sq: Mos fol budallallëqe, do të kishte qenë çmenduri!
+        en: Don't talk nonsense, it would have been madness! (informal)
+        also:
+          - Mos (fol|thuaj) (budallallëqe|marrëzi|gjepura), (kjo) do (të) kishte qenë (një) (çmenduri|marrëzi)!
+          - Mos fol kot, do (të) kishte qenë (një) (çmenduri|marrëzi)!
+      - id: siut31aw
+        sq: U përpoqa të{to} të{you} paralajmëroja, por nuk deshe të{to} dëgjoje.
+        en: I tried to warn you (informal), but you didn't want to listen.
+        also:
+          - (Unë) (u përpoqa|u mundova|provova) të të (paralajmëroja|paralajmëroj), por (ti) nuk (deshe|doje) të (më) dëgjoje.
   - id: lgnuhhya
     title: "More haste, less speed"
     words:
@@ -155,6 +178,17 @@ lessons:
         also:
           - (Sikur|Po|Nëse do) (ta|të) kishe mbyllur (rubinetin|çezmën), (nuk do (të) kishte ndodhur (asgjë|gjë)|asgjë nuk do (të) kishte ndodhur).
           - (Nuk do (të) kishte ndodhur (asgjë|gjë)|Asgjë nuk do (të) kishte ndodhur) (sikur|po|nëse do) (ta|të) kishe mbyllur (rubinetin|çezmën).
+      - id: svpd9m9y
+        sq: Nga nxitimi preva gishtin me thikë.
+        en: In my hurry I cut my finger with a knife.
+        also:
+          - (Nga nxitimi|Prej nxitimit|Në nxitim|Në nxitim e sipër) (unë) (e) preva gishtin me (një) thikë.
+          - (Unë) (e) preva gishtin me (një) thikë nga nxitimi.
+      - id: s7e0cszs
+        sq: Kjo ishte mënyra më{more} e mirë për të shmangur dëmin.
+        en: This was the best way to avoid the damage.
+        also:
+          - (Kjo) (ishte|qe|ka qenë) mënyra më e mirë për (të|ta) (shmangur|evituar) dëmin.
   - id: lo6096wv
     title: A near thing
     words:
@@ -201,6 +235,17 @@ lessons:
         en: Thank goodness you (plural) have arrived, because we got worried!
         also:
           - Shyqyr (që) (mbërritët|arritët|erdhët|keni mbërritur), (se|sepse) (ne) (u bëmë merak|u shqetësuam)!
+      - id: s4lxwuxz
+        sq: Shyqyr që kanë shpëtuar të gjithë nga zjarri!
+        en: Thank goodness they have all escaped from the fire!
+        also:
+          - Shyqyr (që) (ata) (kanë shpëtuar të gjithë|të gjithë kanë shpëtuar|shpëtuan të gjithë|të gjithë shpëtuan) (nga zjarri|prej zjarrit)!
+          - Shyqyr (që) (i kanë shpëtuar të gjithë|të gjithë i kanë shpëtuar) zjarrit!
+      - id: s3juuyz3
+        sq: Mbërritëm në momentin e fundit dhe për pak e{it} humbëm anijen.
+        en: We arrived at the last moment and very nearly missed the ship.
+        also:
+          - (Ne) (mbërritëm|arritëm) në (momentin|çastin) e fundit (dhe|e) (për pak|për pak sa nuk|gati sa nuk|gati|desh) (e) humbëm anijen.
   - id: lz5ikuj6
     title: What I shouldn't have said
     words:
@@ -254,6 +299,12 @@ lessons:
         en: I want you (informal) to know that I didn't want to disappoint you.
         also:
           - (Unë) dua (që) (ta|të) dish (se|që) nuk (desha|doja|kam dashur) të të (zhgënjeja|zhgënjej).
+          - (Unë) dua që ti (ta|të) dish (se|që) nuk (desha|doja) të të (zhgënjeja|zhgënjej).
+      - id: slgbskfw
+        sq: Kërkoj ndjesë, nuk duhej të{to} të{you} kisha{kam} gënjyer.
+        en: I apologise, I shouldn't have lied to you (informal).
+        also:
+          - (Të) kërkoj (ndjesë|falje), (unë) nuk ((duhej|duhet) të të kisha gënjyer|duhej të të gënjeja).
   - id: l35akog1
     title: Starting again
     words:
@@ -276,18 +327,21 @@ lessons:
         en: The first attempt failed, but we learnt a lot.
         also:
           - (Përpjekja|Prova) e parë dështoi, (por|po|megjithatë) (ne) mësuam shumë (gjëra).
+          - Tentativa e parë dështoi, (por|po) (ne) mësuam shumë (gjëra).
       - id: s96uvahe
         sq: Mos e{it} fajëso Leon, edhe ti do të kishe bërë{bëj} njësoj.
         en: Don't blame Leo, you (informal) would have done the same too.
         also:
           - Mos (e) fajëso Leon, edhe ti do (të) kishe (bërë|vepruar) njësoj.
           - Mos (e) fajëso Leon, edhe ti do (të) kishe bërë (të njëjtën gjë|të njëjtën).
+          - Mos (ia vër fajin|i vër faj|ia hidh fajin) Leos, edhe ti do (të) kishe bërë (njësoj|të njëjtën gjë).
         gap: bërë / bëre / bëje
       - id: sgg3unth
         sq: Nejse, le ta fillojmë nga e para.
         en: Never mind, let's start it from scratch.
         also:
           - (Nejse|S'ka gjë), (le|hajde|) ta (fillojmë|nisim) (nga e para|nga fillimi).
+          - (S'prish punë|S'ka problem), (le|hajde|) ta (fillojmë|nisim) (nga e para|nga fillimi).
       - id: soay9lu0
         sq: Plani nuk do të kishte dështuar po të na kishin ndihmuar.
         en: The plan wouldn't have failed if they had helped us.
@@ -306,6 +360,11 @@ lessons:
         en: Forget what happened and let's carry on. (informal)
         also:
           - (Harroje|Harro) (atë që|çfarë) ndodhi (dhe|e) (le të|të|hajde të) vazhdojmë.
+      - id: sea9ltub
+        sq: Bëj edhe një përpjekje, se ka ende shpresë!
+        en: Make one more attempt, because there is still hope! (informal)
+        also:
+          - Bëj (edhe një (përpjekje|provë|tentativë)|(edhe) një përpjekje tjetër), (se|sepse) (ka (ende|akoma) shpresë|(ende|akoma) ka shpresë|ka shpresë (ende|akoma))!
 story:
   title: The old door
   scene: Prizren. Leo has spent the weekend clearing out his grandmother's house. Vlora comes to see.
@@ -355,6 +414,8 @@ story:
     - who: leo
       sq: Vlora, a shkon prapë në çarshi nesër? I{him} dhashë edhe dollapin.
       en: Vlora, will you go to the bazaar again tomorrow? I gave him the cupboard too.
+glosses:
+  - { id: wjfpzi0y, sq: çmendurí, en: madness, pos: noun, gender: f, def: çmenduría }
 forms:
   pyes: { pýesja: I was asking; (if) I asked }
   nisem: { nísesha: I was setting off; I would set off }
@@ -365,7 +426,7 @@ forms:
   pasojë: { pasójat: the consequences }
   gropë: { grópën: the pothole (object) }
   ndihmë: { ndíhmën: the help (object) }
-  mbërrij: { mbërrítët: you arrived (polite or plural) }
+  mbërrij: { mbërrítët: you arrived (polite or plural), mbërrítëm: we arrived }
   ofendoj: { ofendója: I was offending; offend (after të in the past) }
   zhgënjej: { zhgënjéu: he/she/it disappointed, zhgënjéja: I was disappointing; disappoint (after të in the past) }
   dështoj: { dështói: he/she/it failed }
@@ -386,3 +447,11 @@ forms:
   i zi: { e zéza: the black one; black (feminine plural) }
   le të: { le ta: let's … it (le të + e) }
   budallallëk: { budallallë́ku: the silly thing; silly thing (after çfarë) }
+  i kaluar: { të kalúarën: the past (object) }
+  paralajmëroj: { paralajmërója: I was warning; warn (after të in the past) }
+  dua: { déshe: you wanted }
+  dëgjoj: { dëgjóje: you were listening; listen (after të in the past) }
+  pres: { préva: I cut (in the past) }
+  gisht: { gíshtin: the finger (object) }
+  dëm: { dë́min: the damage (object) }
+  anije: { aníjen: the ship (object) }

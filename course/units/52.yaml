@@ -47,6 +47,18 @@ lessons:
         en: Who spread the news that we were getting married?
         also:
           - Kush (e) (përhapi|hapi|ka përhapur) (lajmin|fjalën) (se|që) (ne) (po martoheshim|do të martoheshim|po martohemi)?
+      - id: sgcpnrlc
+        sq: Ai tipi përhap thashetheme dhe gënjen për gjithçka.
+        en: That guy spreads gossip and lies about everything.
+        also:
+          - Ai (tipi|tip|djalë|djali|njeri) (përhap|hap) thashetheme (dhe|e) gënjen për (gjithçka|çdo gjë).
+      - id: srnsa8kw
+        sq: Nuk i{them} kam besuar kurrë këto thashetheme.
+        en: I have never believed this gossip.
+        also:
+          - (Unë) (nuk i kam besuar (kurrë|asnjëherë)|(kurrë|asnjëherë) nuk i kam besuar) këto thashetheme.
+          - Këto thashetheme nuk i kam besuar (kurrë|asnjëherë).
+          - (Unë) (nuk u kam besuar (kurrë|asnjëherë)|(kurrë|asnjëherë) nuk u kam besuar) këtyre thashethemeve.
   - id: lsjm6ngb
     title: She asked whether
     words:
@@ -62,6 +74,7 @@ lessons:
         en: A curious neighbour asked me whether I was married.
         also:
           - Një (fqinj kureshtar|fqinj kurioz|fqinje kureshtare|komshi kureshtar) më pyeti (nëse|a|në) (isha|jam) (e martuar|i martuar).
+          - Një (fqinje kurioze|komshi kurioz|komshie kureshtare|komshie kurioze) më pyeti (nëse|a) (isha|jam) (e martuar|i martuar).
         gap: nëse / sepse / që
       - id: s24ykj01
         sq: Na përshëndeti dhe na pyeti nga ishim.
@@ -91,6 +104,17 @@ lessons:
         en: They asked me how much I earned, but that is a private matter.
         also:
           - (Ata|Ato|) më pyetën (se) sa (fitoja|fitoj), (por|po) (kjo) është (një) çështje (private|personale).
+          - (Ata|Ato|) më pyetën (se) sa (fitoja|fitoj), (por|po) ajo është (një) çështje (private|personale).
+      - id: ss3aqw86
+        sq: Mësuesja na pyeti nëse e{it} kishim kuptuar shpjegimin.
+        en: The teacher asked us whether we had understood the explanation.
+        also:
+          - (Mësuesja|Mësuesi) na pyeti (nëse|a) (e) (kishim kuptuar|kuptuam) shpjegimin.
+      - id: s88753h2
+        sq: Mund të{to} më{me} pyesësh për gjithçka, përveç jetës sime private.
+        en: You (informal) can ask me about everything except my private life.
+        also:
+          - (Ti) (mund|mundesh) të më pyesësh për (gjithçka|çdo gjë), ((përveç|veç) jetës (sime)|përveçse për jetën (time)) (private|personale).
   - id: lxr86k8b
     title: Passing on a message
     words:
@@ -139,6 +163,11 @@ lessons:
         en: Can you (informal) tell her that I'll be there at seven?
         also:
           - (A) mund t'i (thuash|tregosh) (asaj) (se|që) (unë) do (të) jem (aty|atje) në (orën) shtatë?
+      - id: sijnkjmw
+        sq: Spitali më{me} njoftoi se e{it} kishte anuluar takimin.
+        en: The hospital notified me that it had cancelled the appointment.
+        also:
+          - (Spitali më (njoftoi|lajmëroi)|Më (njoftoi|lajmëroi) spitali) (se|që) (e) (kishte|ka|kishin) anuluar takimin.
   - id: lge4k3qh
     title: That's not what I said
     words:
@@ -160,6 +189,7 @@ lessons:
         en: Don't exaggerate, I only said that I was tired! (informal)
         also:
           - Mos (e ekzagjero|ekzagjero|e tepro), (unë) (thashë vetëm|vetëm thashë|thjesht thashë) (se|që) (isha|jam) (i lodhur|e lodhur)!
+          - Mos e zmadho, (unë) (thashë vetëm|vetëm thashë|thjesht thashë) (se|që) (isha|jam) (i lodhur|e lodhur)!
         gap: thashë / tha / thanë
       - id: sa1xnvvl
         sq: Gjyshi e{it} mohoi që e{it} kishte ngrënë bakllavanë.
@@ -189,6 +219,11 @@ lessons:
         also:
           - (Ti) (i) (kuptove (gabim|keq)|keqkuptove|ke kuptuar (gabim|keq)|ke keqkuptuar) fjalët e mia.
           - (Ti) m'i (kuptove (gabim|keq)|keqkuptove) fjalët.
+      - id: sjwefekt
+        sq: Ishte një keqkuptim, askush nuk ka faj.
+        en: It was a misunderstanding, nobody is to blame.
+        also:
+          - (Ishte|Qe|Ka qenë) (një) keqkuptim, ((askush|asnjeri) nuk (ka faj|e ka fajin|është fajtor)|nuk (ka faj|e ka fajin) (askush|njeri|asnjeri)|nuk është faji i askujt).
   - id: lo2ycmw5
     title: He told me to
     words:
@@ -234,6 +269,17 @@ lessons:
         also:
           - (Unë) i pyeta të dy, (por|po) asnjëri (prej tyre) nuk dinte (gjë|asgjë).
           - (Unë) i pyeta të dyja, (por|po) asnjëra (prej tyre) nuk dinte (gjë|asgjë).
+      - id: smxsu3ot
+        sq: Prisni mënjanë derisa t'ju thërrasin.
+        en: Wait to one side until they call you. (polite)
+        also:
+          - (Prisni|Pritni) mënjanë (derisa|gjersa) (ata) t'ju (thërrasin|thërresin).
+      - id: sd9jhcqo
+        sq: "Kam vetëm një kërkesë: të{to} mos i{him} tregosh askujt."
+        en: "I have only one request: that you (informal) don't tell anyone."
+        also:
+          - "(Unë) kam (vetëm|veç) një kërkesë: (që (ti)) të mos (i|ia) (tregosh|thuash) (askujt|njeriu)."
+          - "(Unë) kam (vetëm|veç) një kërkesë: mos (i|ia) (trego|thuaj) (askujt|njeriu)."
   - id: leptz1tf
     title: The guest list
     words:
@@ -249,6 +295,7 @@ lessons:
         en: They asked us how many people we would be in total.
         also:
           - (Ata|Ato|) na pyetën (se) sa (veta|vetë|persona|njerëz) do (të) (ishim|jemi|bëheshim) gjithsej.
+          - (Ata|Ato|) na pyetën (se) sa (veta|vetë|persona|njerëz) do (të) (ishim|jemi) në total.
         gap: pyetën / pyetëm / pyeti
       - id: sdmesg5o
         sq: U{them} thashë se prisnim afërsisht tridhjetë të ftuar.
@@ -266,6 +313,7 @@ lessons:
         en: You (informal) told me that you had booked the table!
         also:
           - (Ti) më (the|ke thënë) (se|që) (e) (kishe|ke) rezervuar tavolinën!
+          - (Ti) më (the|ke thënë) (se|që) (e) (kishe|ke) rezervuar tryezën!
         gap: the / tha / thashë
       - id: sxfi6kcp
         sq: Vjehrra po{ing} i{them} numëron kushërinjtë që nga mëngjesi.
@@ -278,6 +326,16 @@ lessons:
         en: I have heard that hundreds of people come to Albanian weddings.
         also:
           - (Unë) kam dëgjuar (se|që) (në dasmat shqiptare vijnë qindra (njerëz|veta|vetë)|qindra (njerëz|veta|vetë) vijnë në dasmat shqiptare|vijnë qindra (njerëz|veta|vetë) në dasmat shqiptare).
+      - id: s3dgl9q7
+        sq: Darka do të përfundojë afërsisht në mesnatë.
+        en: The dinner will finish at approximately midnight.
+        also:
+          - Darka do (të) (përfundojë|mbarojë) ((afërsisht|përafërsisht) në mesnatë|rreth mesnatës|aty nga mesnata).
+      - id: sgro3l53
+        sq: E{it} kemi caktuar datën, por nuk e{it} kemi rezervuar sallën.
+        en: We have set the date, but we haven't booked the hall.
+        also:
+          - ((Ne) (e) kemi (caktuar|vendosur) datën|Datën e kemi (caktuar|vendosur)), (por|po) (nuk (e) kemi rezervuar sallën|sallën nuk e kemi rezervuar).
 story:
   title: Thirty guests
   scene: At Goni's café, Ema tries to find out what has happened to her small wedding.
@@ -336,10 +394,10 @@ forms:
   përmend: { përméndi: he/she mentioned }
   premtoj: { premtói: he/she promised }
   detaj: { detájet: the details }
-  përhap: { përhápi: he/she spread }
+  përhap: { përhápi: he/she spread, përháp: you spread; he/she spreads }
   martohem: { martóheshim: we were getting married }
   përshëndet: { përshëndéti: he/she greeted }
-  njoftoj: { njoftúan: they notified, njoftójë: he/she let know (subjunctive) }
+  njoftoj: { njoftúan: they notified, njoftójë: he/she let know (subjunctive), njoftói: he/she/it notified }
   koncert: { koncértin: the concert (object) }
   konfirmoj: { konfirmói: he/she confirmed }
   pres: { prísnim: we were waiting; we were expecting }
@@ -354,7 +412,7 @@ forms:
   pranoj: { pranúan: they admitted; they accepted }
   histori: { historínë: the story; the history (object) }
   pëshpërit: { pëshpëríti: he/she whispered, pëshpërítni: you whisper (polite or plural) }
-  tregoj: { tregója: I was telling; tell (after të in the past) }
+  tregoj: { tregója: I was telling; tell (after të in the past), tregósh: you tell; you show (subjunctive) }
   ulem: { úleshim: we used to sit down; sit down (after të in the past) }
   lutem: { lúta: I begged (after u or iu) }
   ndërpres: { ndërpríste: he/she was interrupting; interrupt (after të in the past) }
@@ -373,4 +431,10 @@ forms:
   jam: { jem: I be (subjunctive) }
   i ftuar: { të ftúar: guests }
   nga: { nga: from; where from; each (before a number) }
+  gënjej: { gënjén: you lie; he/she lies }
+  shpjegim: { shpjegímin: the explanation (object) }
+  pyes: { pýesësh: you ask (subjunctive) }
+  takim: { takímin: the meeting; the appointment (object) }
+  thërras: { thërrásin: they call }
+  përfundoj: { përfundójë: he/she/it finish (subjunctive) }
 names: [ Gónin ]

@@ -52,6 +52,12 @@ lessons:
         en: Candidates must have experience and be over twenty.
         also:
           - Kandidatët duhet të kenë (përvojë|eksperiencë) (dhe|e) (duhet) të jenë mbi njëzet vjeç.
+      - id: sutm0yq9
+        sq: Kandidati duhet të{to} jetë{jam} në gjendje të{to} punojë në grup.
+        en: The candidate must be able to work in a team.
+        also:
+          - (Kandidati|Kandidatja) duhet të jetë në gjendje (të punojë|që të punojë|për të punuar) në (një) (grup|ekip|skuadër).
+          - (Kandidati duhet të jetë i aftë|Kandidatja duhet të jetë e aftë) (të punojë|për të punuar) në (një) (grup|ekip|skuadër).
   - id: lxb3882g
     title: Tell us about yourself
     words:
@@ -79,6 +85,7 @@ lessons:
         also:
           - (Aktualisht|Aktualisht unë|Unë aktualisht) punoj (si) (inxhinier|inxhiniere) në një (kompani|firmë) të huaj.
           - (Unë) punoj aktualisht (si) (inxhinier|inxhiniere) në një (kompani|firmë) të huaj.
+          - (Për momentin|Tani) (unë) punoj (si) (inxhinier|inxhiniere) në një (kompani|firmë) të huaj.
       - id: s8wnm7gv
         sq: Kjo është diploma ime, të cilën e{it} mora vjet.
         en: This is my diploma, which I got last year.
@@ -97,6 +104,18 @@ lessons:
         also:
           - (Inxhinieri të cilit|Inxhinierja së cilës) (ju) i (shkruat|keni shkruar) është (me|në) pushime.
         gap: të cilit / të cilin / së cilës
+      - id: sdmo9cne
+        sq: Gjatë kohës së lirë studioj gjuhë të huaja.
+        en: During my free time I study foreign languages.
+        also:
+          - (Gjatë kohës (së|sime të) lirë|Në kohën (e|time të) lirë) (unë) (studioj|mësoj) gjuhë të huaja.
+          - (Unë) (studioj|mësoj) gjuhë të huaja (gjatë kohës (së|sime të) lirë|në kohën (e|time të) lirë).
+      - id: sjuwnmot
+        sq: Gjatë karrierës sime kam krijuar dy kompani.
+        en: During my career I have created two companies.
+        also:
+          - Gjatë karrierës (sime) (unë) kam (krijuar|themeluar|hapur) dy (kompani|firma).
+          - (Unë) kam (krijuar|themeluar|hapur) dy (kompani|firma) gjatë karrierës (sime).
   - id: l3b28t56
     title: Strengths and weaknesses
     words:
@@ -131,6 +150,7 @@ lessons:
           - (Ju) si punoni (kur jeni) nën presion?
           - Si punoni ju kur jeni nën presion?
           - Kur jeni nën presion, si punoni?
+          - Si punoni (ju) kur jeni nën trysni?
       - id: s2h9wzga
         sq: Përshtatem shpejt me njerëzit me të cilët punoj.
         en: I adapt quickly to the people with whom I work.
@@ -147,6 +167,14 @@ lessons:
         en: What do you (polite) think of the way we work?
         also:
           - (Ju) (çfarë |ç'|si )mendoni për mënyrën (si|se si|sesi|me të cilën) (ne) punojmë?
+          - Si ju duket mënyra (si|se si|sesi) (ne) punojmë?
+          - (Ju) (çfarë |ç')mendoni për mënyrën tonë të punës?
+      - id: s50h2tzs
+        sq: Nuk e{it} humb kontrollin kur jam nën presion.
+        en: I don't lose control when I am under pressure.
+        also:
+          - (Unë) nuk (e) (humb|humbas) kontrollin kur jam nën (presion|trysni).
+          - Kur jam nën (presion|trysni), (unë) nuk (e) (humb|humbas) kontrollin.
   - id: lasdn6x0
     title: What the job involves
     words:
@@ -191,6 +219,17 @@ lessons:
         also:
           - (Drejtori, zyra e të cilit|Drejtoresha, zyra e së cilës) (është|ndodhet) (lart|sipër), (ju pret|do t'ju presë|do t'ju takojë) tani.
         gap: të cilit / së cilës / të cilëve
+      - id: su9g77nl
+        sq: Departamenti i{of} sigurisë ka shumë përgjegjësi.
+        en: The security department has many responsibilities.
+        also:
+          - (Departamenti|Sektori) i sigurisë ka (shumë|mjaft|plot) përgjegjësi.
+      - id: szdt3sd8
+        sq: Ne kontrollojmë kryesisht faturat dhe porositë.
+        en: We mainly check the bills and the orders.
+        also:
+          - (Ne) (kontrollojmë kryesisht|kryesisht kontrollojmë) faturat (dhe|e) porositë.
+          - Kryesisht ne kontrollojmë faturat (dhe|e) porositë.
   - id: l3uz44d8
     title: Pay and conditions
     words:
@@ -206,11 +245,13 @@ lessons:
         en: I am looking for a full-time job.
         also:
           - (Unë) (kërkoj|po kërkoj|jam duke kërkuar) (një) punë me kohë të plotë.
+          - (Unë) (kërkoj|po kërkoj|jam duke kërkuar) (një) punë me orar të plotë.
       - id: sylo3dqz
         sq: Paga për{për} të cilën folëm nuk e{it} përfshin shpërblimin.
         en: The pay about which we spoke does not include the bonus.
         also:
           - (Paga|Rroga) për të cilën (ne) (folëm|biseduam|kemi folur) nuk (e) përfshin shpërblimin.
+          - (Paga|Rroga) për të cilën (ne) (folëm|biseduam|kemi folur) nuk (e) përfshin bonusin.
         gap: të cilën / të cilin / e cila
       - id: s71ffbn3
         sq: A do të ishit gati të{to} punonit me turne?
@@ -233,7 +274,18 @@ lessons:
         en: The colleagues to whom we gave a bonus had worked at night.
         also:
           - Kolegët të cilëve (ne) u (dhamë|kemi dhënë) (një) shpërblim kishin punuar (natën|gjatë natës).
+          - Kolegët të cilëve (ne) u (dhamë|kemi dhënë) (një) bonus kishin punuar (natën|gjatë natës).
         gap: të cilëve / të cilit / të cilët
+      - id: sv2l0oby
+        sq: Ju ofrojmë një kontratë me kohë të plotë.
+        en: We are offering you (polite) a full-time contract.
+        also:
+          - (Ne) (po) ju ofrojmë (një) kontratë me (kohë|orar) të plotë.
+      - id: s8q83cfa
+        sq: Paga është e ulët, por mundësitë janë të mëdha.
+        en: The pay is low, but the opportunities are great.
+        also:
+          - (Paga|Rroga) është e (ulët|vogël), (por|po) mundësitë janë të mëdha.
   - id: lit2x1uj
     title: We'll be in touch
     words:
@@ -260,6 +312,7 @@ lessons:
         en: The young woman whom we hired made a very good impression on us.
         also:
           - Vajza (të cilën e|që e|që) (punësuam|morëm në punë) na (la|bëri) (një) përshtypje shumë të mirë.
+          - (E reja|Gruaja e re|Vajza e re) (të cilën e|që e|që) (punësuam|morëm në punë) na (la|bëri) (një) përshtypje shumë të mirë.
         gap: të cilën / të cilin / së cilës
       - id: sq2tdbrn
         sq: Cila ditë do të ishte më{more} e përshtatshme për ju?
@@ -272,12 +325,24 @@ lessons:
         en: I would be grateful to you (polite) if you let me know this week.
         also:
           - (Unë) do (t'ju|të) isha (mirënjohës|mirënjohëse) (po të|nëse do të|nëse|sikur të) më (njoftonit|lajmëronit) këtë javë.
+          - (Unë) do (t'ju|të) isha (mirënjohës|mirënjohëse) nëse më (njoftoni|lajmëroni) këtë javë.
         gap: njoftonit / njoftonin / njoftuar
       - id: s7yzh5w0
         sq: Pse duhet t'ju punësojmë pikërisht ju?
         en: Why should we hire you (polite) in particular?
         also:
           - (Pse|Përse) (duhet) t'ju (punësojmë|marrim në punë) (pikërisht|tamam) ju?
+      - id: soow7mq8
+        sq: Nëse ju punësojmë, kur mund të{to} filloni?
+        en: If we hire you (polite), when can you start?
+        also:
+          - (Nëse ju|Në qoftë se ju|Po t'ju) (punësojmë|marrim në punë), kur (mund|mundeni) të (filloni|nisni)?
+          - Kur (mund|mundeni) të (filloni|nisni), (nëse ju|në qoftë se ju|po t'ju) (punësojmë|marrim në punë)?
+      - id: s3i5tfif
+        sq: Duhet të{to} paraqiteni në zyrë para{before} orës tetë.
+        en: You (polite) must report to the office before eight o'clock.
+        also:
+          - (Ju) duhet të paraqiteni ((në zyrë|te zyra) (para|përpara) orës tetë|(para|përpara) orës tetë (në zyrë|te zyra)).
 story:
   title: The right man for the job
   scene: Arben has an interview at the office that looks after old monuments. The teacher plays the director.
@@ -330,6 +395,8 @@ story:
     - who: teacher
       sq: Për ju, në tetë pa{pa} pesë.
       en: For you, at five to eight.
+glosses:
+  - { id: wey54h4j, sq: i úlët, en: low, pos: adjective, fem: e úlët }
 forms:
   i cili: { e cíla: who; which (feminine), të cílin: whom; which (masculine object), të cílën: whom; which (feminine object), të cílët: who; whom; which (masculine plural), të cílat: who; whom; which (feminine plural), të cílit: to whom; whose (masculine), së cílës: to whom; whose (feminine), të cílëve: to whom; whose (masculine plural), të cílave: to whom; whose (feminine plural) }
   ndihmoj: { ndihmójë: he/she help (subjunctive) }
@@ -337,7 +404,7 @@ forms:
   prezantoj: { prezantóhem: I introduce myself }
   kandidat: { kandidátët: the candidates }
   koleg: { kolégun: the colleague (object), kolége: colleague (a woman) }
-  karrierë: { karriérën: the career (object) }
+  karrierë: { karriérën: the career (object), karriérës: "(of, to) the career" }
   shkruaj: { shkrúat: you wrote (polite or plural) }
   përgjegjësi: { përgjegjësísh: responsibilities (after çfarë) }
   kompani: { kompanítë: the companies }
@@ -361,3 +428,12 @@ forms:
   flas: { flísni: you speak; speak! (polite or plural) }
   rregulloj: { rregullój: I fix; I set (a clock) }
   pushim: { pushíme: holidays }
+  punoj: { punójë: he/she work (subjunctive) }
+  gjendje: { gjéndje: able (në gjendje të + verb) }
+  kohë: { kóhës: "(of, to) the time" }
+  kontroll: { kontróllin: the control; the check-up (object) }
+  siguri: { sigurísë: "(of, to) security" }
+  kontrolloj: { kontrollójmë: we check }
+  faturë: { fatúrat: the bills }
+  porosi: { porosítë: the orders }
+  mundësi: { mundësítë: the opportunities }

@@ -27,6 +27,7 @@ lessons:
         also:
           - Në (cilin kanal|ç'kanal|çfarë kanali) (jepen|transmetohen) lajmet (në) anglisht?
           - Lajmet në anglisht në cilin kanal (jepen|transmetohen)?
+          - Në (cilin kanal|ç'kanal|çfarë kanali) shfaqen lajmet në anglisht?
         gap: jepen / jepet / japim
       - id: sz1d5x1e
         sq: Videoja u publikua mbrëmë nga një gazetar.
@@ -40,17 +41,30 @@ lessons:
         en: This event is being talked about all over the country.
         also:
           - (Për këtë ngjarje po flitet|Po flitet për këtë ngjarje) në (të gjithë|gjithë|tërë|mbarë) vendin.
+          - (Për këtë ngjarje flitet|Flitet për këtë ngjarje) në (të gjithë|gjithë|tërë|mbarë) vendin.
       - id: sewde2tz
         sq: Gazetarët nuk u lejuan të{to} hynin në sallë.
         en: The journalists were not allowed to enter the hall.
         also:
           - Gazetarët nuk (u lejuan|lejoheshin) (që) të (hynin|futeshin|hyjnë) në sallë.
+          - Gazetarëve nuk (iu lejua|u lejohej) (që) të (hynin|futeshin) në sallë.
       - id: sou04o3e
         sq: Rezultatet do të publikohen nesër në mëngjes.
         en: The results will be released tomorrow morning.
         also:
           - Rezultatet do (të) (publikohen|shpallen) nesër në mëngjes.
           - Nesër në mëngjes do (të) (publikohen|shpallen) rezultatet.
+      - id: s1m478uw
+        sq: Ngjarja u filmua nga kamerat e{of} sigurisë.
+        en: The event was filmed by the security cameras.
+        also:
+          - Ngjarja (u filmua|është filmuar|u regjistrua) (nga kamerat e|prej kamerave të) sigurisë.
+      - id: s4hhvvsb
+        sq: E njëjta intervistë u transmetua në çdo kanal.
+        en: The same interview was broadcast on every channel.
+        also:
+          - E njëjta intervistë (u transmetua|është transmetuar|u dha) në (çdo kanal|të gjitha kanalet).
+          - Në (çdo kanal|të gjitha kanalet) (u transmetua|u dha) e njëjta intervistë.
   - id: lzpy9brr
     title: Government and parliament
     words:
@@ -97,6 +111,17 @@ lessons:
         also:
           - Vendimi (është marrë|u mor) (nga qeveria e (kaluar|mëparshme)|prej qeverisë së (kaluar|mëparshme)).
           - Vendimin e (mori|ka marrë) qeveria e (kaluar|mëparshme).
+      - id: skskxuxo
+        sq: Të drejtat e{of} fëmijëve mbrohen me ligj.
+        en: Children's rights are protected by law.
+        also:
+          - Të drejtat e fëmijëve (mbrohen|janë të mbrojtura) (me ligj|nga ligji).
+      - id: sjpflsmk
+        sq: U miratuan rregulla të reja për mbrojtjen e{of} natyrës.
+        en: New rules were approved for the protection of nature.
+        also:
+          - (U miratuan|Janë miratuar) rregulla të reja për (mbrojtjen e natyrës|të mbrojtur natyrën).
+          - Rregulla të reja (u miratuan|janë miratuar) për (mbrojtjen e natyrës|të mbrojtur natyrën).
   - id: lbwjb4it
     title: In the square
     words:
@@ -143,6 +168,17 @@ lessons:
         en: Elections are held once every four years.
         also:
           - Zgjedhjet (zhvillohen|mbahen|bëhen) (një herë në|çdo|një herë në çdo) katër (vjet|vite).
+      - id: s1r9d4xm
+        sq: Protesta e{of} radhës do të zhvillohet të shtunën.
+        en: The next protest will be held on Saturday.
+        also:
+          - Protesta (e radhës|e ardhshme|tjetër) do (të) (zhvillohet|mbahet|bëhet) (të shtunën|ditën e shtunë).
+          - Të shtunën do (të) (zhvillohet|mbahet|bëhet) protesta (e radhës|e ardhshme|tjetër).
+      - id: s6osothg
+        sq: Qytetarët po{ing} ecin nëpër qytet me flamuj në duar.
+        en: The citizens are walking through the city with flags in their hands.
+        also:
+          - Qytetarët (po ecin|ecin|janë duke ecur) (nëpër qytet|përmes qytetit) me flamuj (në duar|në dorë|nëpër duar|në duart e tyre).
   - id: lz3epy5h
     title: After the storm
     words:
@@ -165,6 +201,7 @@ lessons:
         en: Two people were injured and were taken to hospital.
         also:
           - Dy (persona|njerëz|veta|vetë) u plagosën (dhe|e) (u dërguan|u çuan) në spital.
+          - Dy (persona|njerëz|veta|vetë) u lënduan (dhe|e) (u dërguan|u çuan) në spital.
         gap: u plagosën / plagosën / u plagos
       - id: saxxfmrf
         sq: Për fat të mirë, nuk ka pasur viktima.
@@ -177,6 +214,7 @@ lessons:
         also:
           - (Në|Nëpër) fshatra po shpërndahen (ushqime|ushqim) (dhe|e) batanije.
           - (Ushqime (dhe|e) batanije po shpërndahen|Po shpërndahen ushqime (dhe|e) batanije) (në|nëpër) fshatra.
+          - (Ushqim (dhe|e) batanije po shpërndahen|Po shpërndahen ushqim (dhe|e) batanije) (në|nëpër) fshatra.
         gap: shpërndahen / shpërndahem / shpërndarë
       - id: sb2zro7f
         sq: Shpërthimi u dëgjua deri në qendër të{of} qytetit.
@@ -194,6 +232,12 @@ lessons:
         also:
           - Njëzet familje (u shpëtuan|janë shpëtuar) gjatë natës.
           - Gjatë natës (njëzet familje u shpëtuan|janë shpëtuar njëzet familje).
+      - id: sziqt5qx
+        sq: Pas përmbytjes, forcat e{of} ushtrisë u dërguan në veri.
+        en: After the flood, the army's forces were sent to the north.
+        also:
+          - (Pas|Mbas) përmbytjes, forcat (e ushtrisë|ushtarake) (u dërguan|u çuan|janë dërguar) në veri.
+          - Forcat (e ushtrisë|ushtarake) (u dërguan|u çuan|janë dërguar) në veri (pas|mbas) përmbytjes.
   - id: lsrakwal
     title: In court
     words:
@@ -215,6 +259,7 @@ lessons:
         en: He is accused of having stolen forty sheep.
         also:
           - (Ai) akuzohet (se|që) (ka vjedhur|vodhi) dyzet dele.
+          - (Ai) akuzohet për vjedhjen e dyzet deleve.
         gap: akuzohet / akuzon / akuzohen
       - id: s88dmdby
         sq: Sipas prokurorit, hetimi nuk është mbyllur ende.
@@ -227,6 +272,7 @@ lessons:
         also:
           - Çështja do (të) (dërgohet|çohet) në (gjykatë|gjyq) muajin (tjetër|e ardhshëm|që vjen).
           - Muajin (tjetër|e ardhshëm|që vjen) çështja do (të) (dërgohet|çohet) në (gjykatë|gjyq).
+          - Rasti do (të) (dërgohet|çohet) në (gjykatë|gjyq) muajin (tjetër|e ardhshëm|që vjen).
         gap: dërgohet / dërgojë / dërguar
       - id: srq66v4r
         sq: Gjykata vendosi se gruaja ishte e pafajshme.
@@ -238,6 +284,17 @@ lessons:
         en: Don't accuse me, the cake was eaten by the dog! (informal)
         also:
           - Mos më akuzo (mua), (torta u hëngër nga qeni|tortën e hëngri qeni)!
+          - Mos më akuzo (mua), (torta është ngrënë nga qeni|tortën e ka ngrënë qeni)!
+      - id: sn7qpmpy
+        sq: Burri është liruar, sepse ishte i pafajshëm.
+        en: The man has been released, because he was innocent.
+        also:
+          - Burri (është liruar|u lirua|është lënë i lirë), (sepse|se|pasi|ngaqë) (ai) ishte i pafajshëm.
+      - id: sphavcoy
+        sq: Prokurori kërkoi një dënim më{more} të rëndë.
+        en: The prosecutor asked for a heavier sentence.
+        also:
+          - (Prokurori|Prokurorja) (kërkoi|ka kërkuar) (një) dënim më të (rëndë|ashpër).
   - id: lq1d5tfa
     title: World news
     words:
@@ -284,6 +341,18 @@ lessons:
         en: The news spread quickly in the international newspapers.
         also:
           - Lajmi u përhap (shpejt|me shpejtësi) (në|nëpër) gazetat ndërkombëtare.
+      - id: sfhdiy5l
+        sq: Ministrat e{it} nënshkruan marrëveshjen dje.
+        en: The ministers signed the agreement yesterday.
+        also:
+          - Ministrat (e) (nënshkruan|firmosën) (marrëveshjen dje|dje marrëveshjen).
+          - Dje ministrat (e) (nënshkruan|firmosën) marrëveshjen.
+      - id: sod91pep
+        sq: Një film shqiptar u shpall fitues i{of} festivalit.
+        en: An Albanian film was declared the winner of the festival.
+        also:
+          - Një film shqiptar (u shpall|është shpallur) (fitues|fituesi) i festivalit.
+          - Fitues i festivalit u shpall një film shqiptar.
 story:
   title: Breaking news
   scene: A crowd has filled the street outside Goni's café. The teacher plays a television reporter.
@@ -335,6 +404,9 @@ story:
       en: "Breaking news: the crisis has been resolved. Cheese wins!"
 glosses:
   - { id: wzofaib3, sq: kuvénd, en: assembly; parliament, pos: noun, gender: m, def: kuvéndi, pl: kuvénde }
+  - { id: wztlew2y, sq: filmój, en: I film, pos: verb }
+  - { id: wl9zrie3, sq: lirój, en: I release; I set free, pos: verb, past: liróva, part: lirúar }
+  - { id: wnz77zwx, sq: dëním, en: sentence; punishment, pos: noun, gender: m, def: dëními }
 forms:
   ndërtoj: { ndërtóhet: it is built, ndërtóhen: they are built, ndërtóhej: it was being built, ndërtóheshin: they were being built, u ndërtúa: it was built, u ndërtúan: they were built }
   hap: { hápet: it is opened; it opens, u hap: it was opened; it opened }
@@ -342,8 +414,8 @@ forms:
   flas: { flítet: it is spoken; it is talked about }
   shes: { shítet: it is sold; for sale }
   jap: { jépet: it is given; it is shown, jépen: they are given; they are shown }
-  miratoj: { miratóhet: it is approved, u miratúa: it was approved }
-  transmetoj: { transmetóhet: it is broadcast }
+  miratoj: { miratóhet: it is approved, u miratúa: it was approved, u miratúan: they were approved }
+  transmetoj: { transmetóhet: it is broadcast, u transmetúa: it was broadcast }
   publikoj: { u publikúa: it was released, publikóhen: they are released }
   vend: { véndin: the place; the country (object) }
   gazetar: { gazetárët: the journalists }
@@ -354,7 +426,7 @@ forms:
   pagë: { págat: the wages }
   ligj: { lígjet: the laws }
   bëhem: { bë́hen: they become; they are made }
-  zhvilloj: { u zhvillúa: it was held; it developed, zhvillóhen: they are held; they develop }
+  zhvilloj: { u zhvillúa: it was held; it developed, zhvillóhen: they are held; they develop, zhvillóhet: it is held; it develops }
   parlament: { parlaméntit: "(of, to) parliament" }
   qytetar: { qytetárët: the citizens }
   këshilloj: { këshillóhen: they are advised }
@@ -362,7 +434,7 @@ forms:
   bllokoj: { u bllokúan: they were blocked }
   zgjedhje: { zgjédhjet: the elections; the choices }
   dëmtoj: { u dëmtúan: they were damaged }
-  përmbytje: { përmbýtjet: the floods }
+  përmbytje: { përmbýtjet: the floods, përmbýtjes: "(of, to) the flood" }
   plagos: { u plagósën: they were injured }
   dërgoj: { u dërgúan: they were sent; they were taken, dërgóhet: it is sent }
   dëgjoj: { u dëgjúa: it was heard }
@@ -372,7 +444,7 @@ forms:
   muaj: { múajin: the month (object) }
   vendos: { vendósi: he/she decided; he/she placed, vendóset: it is decided; it is placed }
   ha: { u hë́ngër: it was eaten, háhet: it is eaten }
-  nënshkruaj: { u nënshkrúa: it was signed }
+  nënshkruaj: { u nënshkrúa: it was signed, nënshkrúan: they signed; he/she signs }
   zgjidh: { zgjídhet: it is resolved, u zgjidh: it was resolved }
   gazetë: { gazétat: the newspapers }
   organizoj: { u organizúa: it was organised }
@@ -400,3 +472,16 @@ forms:
   mblidhem: { mblédhur: gathered }
   im: { tim: "my (masculine; object, to or of)" }
   çështje: { çë́shtja: the matter; the case }
+  filmoj: { u filmúa: it was filmed }
+  kamerë: { kamérat: the cameras }
+  i drejtë: { të dréjtat: the rights }
+  mbroj: { mbróhen: they are protected }
+  mbrojtje: { mbrójtjen: the protection; the defence (object) }
+  natyrë: { natýrës: "(of, to) nature" }
+  radhë: { rádhës: "(of, to) the queue; next (e radhës)" }
+  forcë: { fórcat: the forces }
+  ushtri: { ushtrísë: "(of, to) the army" }
+  ministër: { minístrat: the ministers }
+  marrëveshje: { marrëvéshjen: the agreement (object) }
+  festival: { festiválit: "(of, to) the festival" }
+  i njëjtë: { e një́jta: the same (feminine) }

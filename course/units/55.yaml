@@ -50,6 +50,16 @@ lessons:
         also:
           - Xhamat e thyer (duhen hequr|duhet të hiqen) me kujdes.
           - Duhen hequr me kujdes xhamat e thyer.
+      - id: sgeo0cgz
+        sq: Shkallët e jashtme janë në gjendje të keqe.
+        en: The outer stairs are in bad condition.
+        also:
+          - Shkallët e jashtme janë në (një) gjendje të keqe.
+      - id: sizkaok4
+        sq: Lagështia futet në shtëpi nga themelet.
+        en: The damp gets into the house from the foundations.
+        also:
+          - (Lagështia|Lagështira) (futet|hyn) (në shtëpi (nga themelet|prej themeleve)|(nga themelet|prej themeleve) në shtëpi).
   - id: lbunkdv8
     title: The roof first
     words:
@@ -85,6 +95,7 @@ lessons:
         en: The roof should have been fixed many years ago.
         also:
           - Çatia (duhej (rregulluar|riparuar|ndrequr)|(duhej|duhet) të ishte (rregulluar|riparuar)|duhej të rregullohej) shumë (vite|vjet) më parë.
+          - Çatia (duhej (rregulluar|riparuar|ndrequr)|(duhej|duhet) të ishte (rregulluar|riparuar)) para shumë (vitesh|vjetësh).
         gap: duhej / duheshin / duhen
       - id: so9ijjvw
         sq: Sa tjegulla duhen blerë për gjithë çatinë?
@@ -97,6 +108,17 @@ lessons:
         also:
           - (Ne) do (t'i|të) (zëvendësojmë|ndërrojmë) (trarët e tavanit një nga një|një nga një trarët e tavanit).
           - Trarët e tavanit do t'i ndërrojmë një nga një.
+      - id: s1503igs
+        sq: Disa tjegulla kanë lëvizur dhe duhen rregulluar.
+        en: Some tiles have moved and need fixing.
+        also:
+          - (Disa|Ca) tjegulla kanë lëvizur (dhe|e) (duhen (rregulluar|ndrequr|riparuar)|duhet të rregullohen).
+      - id: sqosczwe
+        sq: Trarët e kalbur do{will} t'i hedhim.
+        en: We will throw the rotten beams away.
+        also:
+          - (Ne) do (t'i|të) (hedhim|flakim) (tutje) trarët e kalbur.
+          - Trarët e kalbur do t'i (hedhim|flakim) (tutje).
   - id: lj9yd277
     title: The toolbox
     words:
@@ -145,6 +167,18 @@ lessons:
           - Dërrasat duhen matur dy herë (dhe|e) (duhen) prerë (vetëm) një herë.
           - Dërrasat duhet të maten dy herë (dhe|e) të priten një herë.
         gap: matur / masin / mati
+      - id: swq0fv0y
+        sq: Për çfarë përdoret kjo vegël?
+        en: What is this tool used for?
+        also:
+          - Për çfarë (përdoret|shërben) (kjo vegël|ky mjet)?
+          - (Kjo vegël|Ky mjet) për çfarë (përdoret|shërben)?
+      - id: si8mf1vh
+        sq: A mund ta nxjerrësh këtë gozhdë nga dërrasa?
+        en: Can you (informal) get this nail out of the plank?
+        also:
+          - (A) (mund|mundesh) (ta|të) (nxjerrësh|heqësh) këtë gozhdë (nga dërrasa|prej dërrasës)?
+          - (A) e (nxjerr|heq) dot këtë gozhdë (nga dërrasa|prej dërrasës)?
   - id: lhjktyvc
     title: Water and wires
     words:
@@ -160,6 +194,7 @@ lessons:
         en: The plumber needs to be called, because this pipe leaks.
         also:
           - (Duhet thirrur hidrauliku|Duhet të thirret hidrauliku|Duhet të thërrasim hidraulikun), (se|sepse) (ky tub (po) (pikon|rrjedh)|(po) (pikon|rrjedh) ky tub).
+          - Hidrauliku (duhet thirrur|duhet të thirret), (se|sepse) ky tub (po) (pikon|rrjedh).
         gap: thirrur / thërret / thirri
       - id: snyolw0r
         sq: Elektricisti tha se prizat duheshin ndërruar të gjitha.
@@ -194,6 +229,11 @@ lessons:
         en: Turn off the water, because the new pipe hasn't been connected yet! (informal)
         also:
           - (Mbylle|Mbyll) ujin, (se|sepse) tubi i ri (nuk është lidhur (ende|akoma)|(ende|akoma) nuk është lidhur)!
+      - id: sgzt6995
+        sq: Elektricisti u përpoq ta riparonte prizën.
+        en: The electrician tried to repair the socket.
+        also:
+          - Elektricisti (u përpoq|u mundua|provoi) (që) (ta|të) (riparonte|rregullonte|ndreqte|riparojë|rregullojë) prizën.
   - id: lav61qcy
     title: Keeping the old
     words:
@@ -239,6 +279,16 @@ lessons:
         en: Don't sit there, the paint hasn't dried yet! (informal)
         also:
           - Mos u ul (aty|atje), (se) boja (nuk është tharë (ende|akoma)|(ende|akoma) nuk është tharë)!
+      - id: s5ctkaxr
+        sq: Kjo derë e gdhendur është punë dore.
+        en: This carved door is handmade.
+        also:
+          - Kjo derë e gdhendur është (punim dore|(e) (punuar|bërë) me dorë).
+      - id: sknuvu3h
+        sq: Materialet e lira nuk zgjasin shumë.
+        en: Cheap materials don't last long.
+        also:
+          - Materialet e lira nuk (zgjasin|zgjatin|rezistojnë) (shumë|gjatë|shumë kohë).
   - id: loevgkn8
     title: Nearly finished
     words:
@@ -287,6 +337,16 @@ lessons:
         also:
           - Me oxhakun (e) ndezur, shtëpia duket (thuajse|pothuajse|pothuaj|gati) (si) e re.
           - Shtëpia duket (thuajse|pothuajse|pothuaj|gati) (si) e re me oxhakun (e) ndezur.
+      - id: s6ot3ei5
+        sq: Hajdeni t'i nxjerrim mobiliet në korridor!
+        en: Come on, all of you, let's take the furniture out into the hallway!
+        also:
+          - (Hajdeni|Ejani) (të gjithë) (le) (t'i|të) nxjerrim (mobiliet|mobiljet) (jashtë) në korridor!
+      - id: ssewehvz
+        sq: Bodrumi është plot me plehra që duhen hedhur.
+        en: The cellar is full of rubbish that needs throwing away.
+        also:
+          - Bodrumi është (plot|plot me|i mbushur me|mbushur me) (plehra|mbeturina) (që|të cilat) (duhen (hedhur|flakur)|duhet të hidhen).
 story:
   title: Just one tap
   scene: Prizren. Leo has asked Arben, as an architect, to take a quick look at one small thing.
@@ -340,6 +400,7 @@ glosses:
   - { id: wlscjap9, sq: me ndreq, en: to fix (Kosovo), pos: phrase }
   - { id: w3sj6mv3, sq: rrýmë, en: electricity (Kosovo); current, pos: noun, gender: f, def: rrýma }
   - { id: wch1987t, sq: tháhem, en: I get dry, pos: verb, past: u tháva, part: thárë }
+  - { id: wa5yps0g, sq: pléhra, en: rubbish, pos: noun, gender: f, def: pléhrat }
 forms:
   mur: { múret: the walls, múrin: the wall (object) }
   duhet: { dúheshin: they were needed; they had to be, dúhen: they must be; they are needed }
@@ -358,14 +419,14 @@ forms:
   çekiç: { çekíçin: the hammer (object) }
   vegël: { véglat: the tools }
   dërrasë: { dërrásat: the planks; the floorboards }
-  prizë: { prízat: the sockets }
-  riparoj: { riparóni: you repair (polite or plural), riparói: he/she repaired }
+  prizë: { prízat: the sockets, prízën: the socket (object) }
+  riparoj: { riparóni: you repair (polite or plural), riparói: he/she repaired, riparónte: he/she was repairing; repair (after të in the past) }
   tub: { túbat: the pipes }
   bojë: { bójën: the paint (object) }
   ngjyrë: { ngjýrën: the colour (object) }
   zonë: { zónës: "(of, to) the area" }
   tullë: { túllat: the bricks }
-  përdor: { e përdórura: used (feminine plural), të përdórur: used }
+  përdor: { e përdórura: used (feminine plural), të përdórur: used, përdóret: it is used }
   i ri: { të réjat: the new ones (feminine); the news }
   punëtor: { punëtórët: the workers }
   korridor: { korridórin: the hallway (object) }
@@ -385,3 +446,11 @@ forms:
   humb: { húmbur: lost; gone missing }
   lidh: { lídhur: tied; connected }
   ndërroj: { ndërrúar: changed; replaced }
+  futem: { fútet: he/she/it gets in }
+  hedh: { hédhim: we throw; we throw away }
+  nxjerr: { nxjérrësh: you take out (subjunctive), nxjérrim: we take out }
+  përpiqem: { u përpóq: he/she tried }
+  dorë: { dóre: (of a) hand; by hand }
+  material: { materiálet: the materials }
+  i lirë: { të líra: cheap; free (feminine plural) }
+  zgjat: { zgjásin: they last }
