@@ -26,6 +26,7 @@ lessons:
         also:
           - Pamja (nga këtu|prej këtu|që këtu|prej këtej) qenka e jashtëzakonshme!
           - Qenka e jashtëzakonshme pamja (nga këtu|prej këtu|që këtu)!
+          - Pamja që këtej qenka e jashtëzakonshme!
         gap: qenka / qenke / qenkan
       - id: sr6m1oo1
         sq: Mos më thuaj, Goni paska edhe një kushëri tjetër!
@@ -49,11 +50,17 @@ lessons:
         also:
           - (Eh|Ah), sa shpejt (ikka|kaluaka|shkuaka) koha me ju!
           - (Eh|Ah), me ju sa shpejt (ikka|kaluaka) koha!
+          - Epo, sa shpejt (ikka|kaluaka|shkuaka) koha me ju!
       - id: smu5zves
         sq: Nuk do ta besosh, po{but} paskam fituar!
         en: You (informal) won't believe it, but it turns out I've won!
         also:
           - (Ti) nuk (do ta besosh|ke për ta besuar), (po|por) (unë) paskam fituar!
+      - id: st62uwgl
+        sq: Sa çudi, paskemi të njëjtat mendime!
+        en: How amazing, it turns out we have the same opinions!
+        also:
+          - (Sa çudi|Çudi|Çfarë çudie|Ç'çudi), (ne) paskemi (të njëjtat (mendime|opinione)|(mendime|opinione) të njëjta)!
   - id: lof0jrvo
     title: How you've changed!
     words:
@@ -103,6 +110,18 @@ lessons:
           - Fëmijët e tu sa të lezetshëm qenkan!
           - Sa të lezetshëm i paske fëmijët!
         gap: qenkan / qenka / qenkemi
+      - id: snq9dehs
+        sq: Sa e lezetshme qenka vajza juaj!
+        en: How cute your daughter is! (polite, surprised)
+        also:
+          - Sa e lezetshme (që) qenka (vajza|bija|goca) juaj!
+          - Vajza juaj sa e lezetshme qenka!
+          - Sa të lezetshme e paskeni vajzën!
+      - id: sl201lk2
+        sq: "E{it} pashë shokun tënd: qenka plakur shumë!"
+        en: "I saw your (informal) friend: why, he has aged a lot!"
+        also:
+          - "(Unë) (e) pashë (shokun|mikun) tënd: (ai) qenka plakur shumë!"
   - id: ljbinsm8
     title: Paying compliments
     words:
@@ -128,6 +147,7 @@ lessons:
           - Këto biskota i paske bërë ti vetë?
           - Vetë i paske bërë këto biskota?
           - (Ti) i paske bërë këto biskota vetë?
+          - (Pra|Domethënë), ((ti) i paske bërë vetë këto biskota|këto biskota i paske bërë (ti) vetë)?
         gap: paske / qenke / paskam
       - id: svpn8tzh
         sq: Ema, ti gatuake si një eksperte!
@@ -135,12 +155,14 @@ lessons:
         also:
           - Ema, (ti) gatuake si (një) (eksperte|ekspert)!
           - (Ti) gatuake si (një) (eksperte|ekspert), Ema!
+          - Ema, (ti) gatuake si (një) (mjeshtre|profesioniste)!
       - id: swygidvl
         sq: E{it} paskeni rregulluar shtëpinë me shumë stil!
         en: Why, you (plural) have done up the house with a lot of style!
         also:
           - (Ju) e paskeni rregulluar (shtëpinë me shumë stil|me shumë stil shtëpinë)!
           - Shtëpinë e paskeni rregulluar me shumë stil!
+          - ((Ju) e paskeni rregulluar shtëpinë|Shtëpinë e paskeni rregulluar) me shumë shije!
         gap: paskeni / paskemi / qenkeni
       - id: skucm6by
         sq: Kjo verë{wine} e{of} gjyshit qenka e shkëlqyeshme!
@@ -154,6 +176,17 @@ lessons:
         also:
           - (Ti) ditke (të bësh edhe|edhe të bësh) komplimente!
           - Edhe komplimente ditke të bësh (ti)!
+          - (Pra|Domethënë), (ti) ditke (të bësh edhe|edhe të bësh) komplimente!
+      - id: slkhfd4n
+        sq: Këto qenkan biskotat e famshme të{of} gjyshes!
+        en: So these are Grandma's famous biscuits!
+        also:
+          - (Pra|Domethënë), këto qenkan biskotat e famshme të gjyshes!
+      - id: smsxofc1
+        sq: Paskeni zgjedhur një restorant të shkëlqyeshëm!
+        en: Why, you (plural) have chosen a splendid restaurant!
+        also:
+          - (Ju) paskeni zgjedhur (një) restorant (të shkëlqyeshëm|të shkëlqyer|të mrekullueshëm)!
   - id: l5008riz
     title: Nasty surprises
     words:
@@ -188,18 +221,32 @@ lessons:
         en: So it wasn't a ghost, but the neighbour's cat!
         also:
           - Nuk (paska qenë|qenka) (një) fantazmë, (por|po) macja e (fqinjit|komshiut|fqinjes)!
+          - (Pra|Domethënë), nuk (paska qenë|qenka) (një) fantazmë, (por|po) macja e (fqinjit|komshiut|fqinjes)!
         gap: qenë / ishte / jetë
       - id: sntjr5rv
         sq: Bobo, paskemi ngelur pa{pa} benzinë në mes të{of} malit!
         en: Oh no, it turns out we're left without petrol halfway up the mountain!
         also:
           - (Bobo|Obobo|O jo|Oh jo), (ne) paskemi (ngelur|mbetur) (pa benzinë në mes të malit|në mes të malit pa benzinë)!
+          - (Bobo|Obobo|O jo|Oh jo), (ne) paskemi (ngelur|mbetur) pa benzinë në gjysmë të malit!
         gap: paskemi / paskeni / paskan
       - id: s3dryl6t
         sq: Një burrë kaq i madh paska frikë nga merimangat?
         en: So such a big man is afraid of spiders?
         also:
           - Një burrë (kaq|aq) i madh (paska frikë|u trembka) (nga merimangat|prej merimangave)?
+          - (Pra|Domethënë), një burrë (kaq|aq) i madh paska frikë nga merimangat?
+      - id: sqr0selt
+        sq: Kur shoh një merimangë, vdes nga frika!
+        en: When I see a spider, I die of fright!
+        also:
+          - Kur (unë) (shoh|shikoj) (një|ndonjë|) merimangë, (unë) vdes (nga frika|prej frikës)!
+          - (Unë) vdes (nga frika|prej frikës) kur (shoh|shikoj) (një|ndonjë|) merimangë!
+      - id: seogzilm
+        sq: Bobo, sa i tmerrshëm qenka ky trafik!
+        en: Oh no, how terrible this traffic is! (surprised)
+        also:
+          - (Bobo|Obobo|O jo|Oh jo), (sa i tmerrshëm (që) qenka ky trafik|ky trafik sa i tmerrshëm qenka)!
   - id: lztk10fx
     title: It's a small world
     words:
@@ -240,6 +287,7 @@ lessons:
         also:
           - (Me sa duket|Siç duket|Si duket), paska rënë (borë|dëborë) (gjithë|tërë) natën.
           - (Me sa duket|Siç duket), (gjithë|tërë) natën paska rënë (borë|dëborë).
+          - Paska rënë (borë|dëborë) (gjithë|tërë) natën.
         gap: rënë / ra / bie
       - id: sgbym1uv
         sq: Qëlloi që ishim në të njëjtin avion.
@@ -247,6 +295,17 @@ lessons:
         also:
           - (Qëlloi|Rastisi|Ndodhi) (që|që ne|të|që të) ishim në të njëjtin (avion|aeroplan).
           - (Ne) qëlluam në të njëjtin (avion|aeroplan).
+      - id: sgci9xn0
+        sq: Çfarë rastësie, paske punuar me babin tim!
+        en: What a coincidence, it turns out you (informal) have worked with my dad!
+        also:
+          - (Çfarë rastësie|Ç'rastësi), (ti) paske punuar me ((babin|babanë|babain) tim|tim atë)!
+      - id: shaih1rx
+        sq: Me sa duket, edhe ju banuakeni këndej!
+        en: Apparently you live round here too! (plural, surprised)
+        also:
+          - (Me sa duket|Siç duket|Si duket), (edhe ju banuakeni|edhe ju jetuakeni) (këndej|këtej|këtu afër|këtu rrotull)!
+          - (Me sa duket|Siç duket), (banuakeni|jetuakeni) edhe ju (këndej|këtej|këtu afër|këtu rrotull)!
   - id: ltl8j981
     title: Lost for words
     words:
@@ -279,12 +338,14 @@ lessons:
         en: We are still shocked by that news.
         also:
           - (Ne) (jemi (ende|akoma)|(ende|akoma) jemi) (të tronditur|të tronditura) (nga ai lajm|prej atij lajmi).
+          - (Ne) (jemi (ende|akoma)|(ende|akoma) jemi) (të shokuar|të shokuara) nga ai lajm.
       - id: srga5xm9
         sq: Shefi qenka me humor të mirë sot!
         en: Why, the boss is in a good mood today!
         also:
           - (Shefi|Shefja) (qenka (me humor të mirë|në humor (të mirë)) sot|sot qenka (me humor të mirë|në humor (të mirë)))!
           - Sot (shefi|shefja) qenka (me humor të mirë|në humor (të mirë))!
+          - ((Shefi|Shefja) qenka (me humor|në qejf) sot|Sot (shefi|shefja) qenka (me humor|në qejf))!
         gap: qenka / qenke / paska
       - id: six0fn1i
         sq: Pas dhjetë vjetësh, u shfaq papritur te dera.
@@ -292,6 +353,18 @@ lessons:
         also:
           - (Pas|Mbas) dhjetë (vjetësh|vitesh), (ai) (u shfaq (papritur|papritmas|befas)|papritur u shfaq) (te dera|në derë).
           - (Ai) u shfaq (papritur|papritmas) (te dera|në derë) (pas|mbas) dhjetë (vjetësh|vitesh).
+          - (Pas|Mbas) dhjetë (vjetësh|vitesh), (ai) (papritmas|befas) u shfaq (te dera|në derë).
+      - id: sv7ryrxe
+        sq: Paske qarë? Dukesh shumë e tronditur.
+        en: So you (informal) have been crying? You look very shocked.
+        also:
+          - (Pra) (ti) paske qarë? (Ti) (dukesh|më dukesh) shumë (e|i) (tronditur|shokuar).
+      - id: sw3udtpj
+        sq: Plaku paska shumë humor!
+        en: Why, the old man has a great sense of humour!
+        also:
+          - (Plaku|I moshuari) paska (shumë humor|shumë sens humori|(një) sens të (madh|mirë) humori)!
+          - Paska shumë humor plaku!
 story:
   title: You're early!
   scene: Sunday lunch at Drita's is at two. At half past one, the doorbell rings.
@@ -341,6 +414,9 @@ story:
     - who: era
       sq: Gjyshe, shtroje drekën në dy e{and} pesë.
       en: Grandma, serve lunch at five past two.
+glosses:
+  - { id: wzpg8qtd, sq: këndéj, en: round here; this way, pos: adverb }
+  - { id: wewzwlpx, sq: i guxímshëm, en: brave; daring, pos: adjective, fem: e guxímshme }
 forms:
   jam: { qénkam: I am (surprised), qénke: you are (surprised), qénka: he/she/it is (surprised), qénkemi: we are (surprised), qénkeni: you are (surprised; polite or plural), qénkan: they are (surprised) }
   kam: { páskam: I have (surprised), páske: you have (surprised), páska: he/she/it has; there is (surprised), páskemi: we have (surprised), páskeni: you have (surprised; polite or plural), páskan: they have (surprised) }
@@ -369,3 +445,5 @@ forms:
   marr vesh: { móri vesh: he/she found out }
   bëj: { bë́jnë: they do; they fit }
   ha: { ha: I eat; eat! }
+  biskotë: { biskótat: the biscuits }
+  banoj: { banúakeni: you live (surprised; polite or plural) }

@@ -49,6 +49,17 @@ lessons:
         also:
           - Amin, (qofshim (gjithmonë|gjithnjë|përherë)|gjithmonë qofshim) (bashkë|së bashku) si sot!
         gap: qofshim / qofshin / qofsha
+      - id: sf9a9931
+        sq: Paçi gjithmonë bekimin e{of} Zotit!
+        en: May you (plural) always have God's blessing!
+        also:
+          - (Ju) (e) paçi (gjithmonë|gjithnjë|përherë) bekimin e (Zotit|Perëndisë)!
+          - (Gjithmonë paçi bekimin e (Zotit|Perëndisë)|Paçi bekimin e (Zotit|Perëndisë) gjithmonë)!
+      - id: slohc2ue
+        sq: Perëndia qoftë me ju gjatë udhëtimit!
+        en: May God be with you (plural) during the journey!
+        also:
+          - ((Perëndia|Zoti) qoftë|Qoftë (Perëndia|Zoti)) me ju gjatë (udhëtimit|rrugës)!
   - id: lo9evenr
     title: A new baby
     words:
@@ -65,6 +76,7 @@ lessons:
         also:
           - (Qoftë) me jetë të gjatë, ju rroftë (vajza|goca|çupa)!
           - Ju rroftë (vajza|goca), me jetë të gjatë!
+          - (Pastë) jetë të gjatë, ju rroftë (vajza|goca)!
         gap: rroftë / rrofshin / rrofsha
       - id: s29u7geh
         sq: Po{ing} fle në djep si një engjëll.
@@ -95,6 +107,16 @@ lessons:
         en: Thank you for the visit, may we come to you (plural) on happy occasions!
         also:
           - (Ju) faleminderit për vizitën, (ju) ardhshim (për|në|ndër) gëzime!
+      - id: skbyo8q6
+        sq: A beson gjyshja jote në syrin e keq?
+        en: Does your (informal) grandmother believe in the evil eye?
+        also:
+          - ((A) beson gjyshja jote|Gjyshja jote (a) beson) (në syrin e keq|te syri i keq)?
+      - id: stkhppvr
+        sq: Shikojeni si fle, qenka një engjëll i vërtetë!
+        en: "Look how he sleeps: why, he's a real angel! (plural)"
+        also:
+          - (Shikojeni|Shikoni|Shiheni|Shihni) (se) si (po) fle, (ai) qenka (një) engjëll i vërtetë!
   - id: lpegk4je
     title: "A new couple, a new home"
     words:
@@ -130,6 +152,7 @@ lessons:
         also:
           - Kjo shtëpi pastë (gjithmonë|gjithnjë|përherë) bukë (dhe|e) bollëk!
           - Pastë (gjithmonë|gjithnjë|përherë) bukë (dhe|e) bollëk kjo shtëpi!
+          - (Kjo shtëpi pastë gjithmonë bukë (dhe|e) (begati|bereket)|Pastë gjithmonë bukë (dhe|e) (begati|bereket) kjo shtëpi)!
       - id: sn4dupvv
         sq: Jetofshin në paqe dhe në harmoni!
         en: May they live in peace and in harmony!
@@ -142,6 +165,17 @@ lessons:
         also:
           - Qofshi (të lumtur (përjetë|gjithë jetën|përgjithmonë)|përjetë të lumtur), ti (dhe|e) Ema!
           - Ti (dhe|e) Ema qofshi të lumtur (përjetë|gjithë jetën|përgjithmonë)!
+          - Qofshi të lumtur (për jetë|për gjithë jetën), ti (dhe|e) Ema!
+      - id: sz338qyn
+        sq: Mos rrini në prag, futuni brenda!
+        en: Don't stand on the doorstep, come inside! (plural)
+        also:
+          - Mos (rrini|qëndroni) (në prag|te pragu|në prag të derës), (futuni|hyni|ejani|hajdeni) brenda!
+      - id: s9dph02a
+        sq: Dhëndri premton se do ta dojë përjetë.
+        en: The groom promises that he will love her for life.
+        also:
+          - Dhëndri (i) premton (se|që) do ta (dojë|dashurojë) (atë) (përjetë|gjithë jetën|për gjithë jetën|përgjithmonë).
   - id: l8qcpf8s
     title: Offering condolences
     words:
@@ -157,11 +191,14 @@ lessons:
         en: My condolences, I am very sorry about your (polite) father.
         also:
           - (Ngushëllime|Ngushëllimet e mia), më (vjen|erdhi) shumë keq për babanë tuaj.
+          - (Ngushëllime|Ngushëllimet e mia), më (vjen|erdhi) shumë keq për (babain|babin) tuaj.
       - id: s203k5ce
         sq: Fqinji ynë ndërroi jetë mbrëmë, në moshën nëntëdhjetë vjeç.
         en: Our neighbour passed away last night, at the age of ninety.
         also:
           - ((Fqinji|Komshiu) ynë ndërroi jetë mbrëmë|Mbrëmë ndërroi jetë (fqinji|komshiu) ynë|Mbrëmë (fqinji|komshiu) ynë ndërroi jetë), në moshën (nëntëdhjetë vjeç|nëntëdhjetëvjeçare).
+          - (Fqinji ynë|Komshiu ynë|Fqinja jonë) (ndërroi jetë|u nda nga jeta) mbrëmë, në moshën nëntëdhjetëvjeçare.
+          - ((Fqinji|Komshiu) ynë u nda nga jeta mbrëmë, në moshën nëntëdhjetë vjeç|Fqinja jonë (ndërroi jetë|u nda nga jeta) mbrëmë, në moshën nëntëdhjetë (vjeç|vjeçe)).
       - id: sacnstbb
         sq: E gjithë lagjja shkoi ta ngushëllonte familjen.
         en: The whole neighbourhood went to offer condolences to the family.
@@ -186,6 +223,18 @@ lessons:
         also:
           - Është (një) humbje e dhimbshme, (Zoti ju dhëntë|ju dhëntë Zoti|Perëndia ju dhëntë) (forcë|fuqi).
         gap: dhëntë / dha / dhënë
+      - id: sl9opk0p
+        sq: E{it} ndaj me ju këtë hidhërim të madh.
+        en: I share this great sorrow with you (plural).
+        also:
+          - (Unë) (e) ndaj (me ju këtë (hidhërim të madh|dhimbje të madhe)|këtë (hidhërim të madh|dhimbje të madhe) me ju).
+          - Këtë hidhërim të madh e ndaj me ju.
+      - id: sxeb9n30
+        sq: Vdekja e saj qe shumë e dhimbshme për ne.
+        en: Her death was very painful for us.
+        also:
+          - Vdekja e saj (qe|ishte|ka qenë) shumë e (dhimbshme|dhembshme) për ne.
+          - Për ne vdekja e saj (qe|ishte|ka qenë) shumë e (dhimbshme|dhembshme).
   - id: l3srzwsb
     title: The last farewell
     words:
@@ -202,6 +251,7 @@ lessons:
         also:
           - Varrimi (bëhet|do të bëhet|është|zhvillohet|do të zhvillohet) nesër në (orën) dymbëdhjetë.
           - Nesër në (orën) dymbëdhjetë (bëhet|do të bëhet) varrimi.
+          - (Varrimi|Funerali) (bëhet|do të bëhet|mbahet|do të mbahet|zhvillohet) nesër në (orën) dymbëdhjetë.
       - id: sp8rhzqa
         sq: Leo çoi lule te varri i{of} stërgjyshit.
         en: Leo took flowers to his great-grandfather's grave.
@@ -231,6 +281,16 @@ lessons:
         also:
           - (Pushoftë|U prehtë) në paqe, (ne) (nuk do ta harrojmë (kurrë|asnjëherë)|kurrë nuk do ta harrojmë).
         gap: Pushoftë / Pushofsh / Pushoi
+      - id: si33uxj4
+        sq: A duhet të{to} çojmë lule në varrim?
+        en: Should we take flowers to the funeral?
+        also:
+          - (A) (duhet) të (çojmë|marrim) lule në (varrim|funeral)?
+      - id: s9x7dicn
+        sq: Thonë se njerëzit e mirë shkojnë në parajsë kur vdesin.
+        en: They say that good people go to heaven when they die.
+        also:
+          - (Thonë|Thuhet|Ata thonë) (se|që) (njerëzit e mirë shkojnë në parajsë kur vdesin|kur vdesin, njerëzit e mirë shkojnë në parajsë|njerëzit e mirë, kur vdesin, shkojnë në parajsë).
   - id: lsidrb3t
     title: Everyday blessings
     words:
@@ -252,12 +312,14 @@ lessons:
         also:
           - (Zoti ta shpërbleftë|Ta shpërbleftë Zoti) (gjithë|të gjithë|tërë) këtë mirësi!
           - (Zoti të shpërbleftë|Të shpërbleftë Zoti) për (gjithë|të gjithë|tërë) këtë mirësi!
+          - (Zoti ta shpërbleftë|Ta shpërbleftë Zoti) për (gjithë|të gjithë|tërë) këtë mirësi!
         gap: shpërbleftë / shpërblefsh / shpërbleu
       - id: sud11btu
         sq: "Gjyshi ngriti filxhanin dhe tha: \"Rrofshi sa malet!\""
         en: Grandad raised his cup and said, "May you all live as long as the mountains!"
         also:
           - "Gjyshi (e) ngriti filxhanin (e tij) (dhe|e) tha: \"(Rrofshi|Jetofshi) sa malet!\""
+          - 'Gjyshi (e) ngriti (filxhanin|gotën) (e tij) (dhe|e) tha: "(Rrofshi|Jetofshi) (të gjithë) sa malet!"'
         gap: Rrofshi / Rrofshin / Rroftë
       - id: skzxt9ua
         sq: Larg qoftë, mos na ndodhtë kurrë një gjë e tillë!
@@ -275,11 +337,17 @@ lessons:
         en: May it go well for you (informal) at the interview today!
         also:
           - Të (shkoftë|ectë) mbarë (sot në intervistë|në intervistë sot|intervista sot|sot intervista)!
+          - Të (shkoftë|vaftë) (mbarë|mirë) (sot në intervistë|në intervistë sot|intervista sot|sot intervista)!
       - id: s5q23ljr
         sq: Edhe juve ju ardhshin vetëm lajme të mira!
         en: May only good news come to you (plural) too!
         also:
           - Ju ardhshin (edhe juve vetëm lajme të mira|vetëm lajme të mira edhe juve)!
+      - id: sg3fbtyc
+        sq: E{it} falënderoj Zotin për mirësinë tuaj.
+        en: I thank God for your (polite) kindness.
+        also:
+          - (Unë) (e) falënderoj (Zotin|Perëndinë) për mirësinë tuaj.
 story:
   title: The wrong pocket
   scene: "Ema has two visits to pay today: one to a new baby and one to a family in mourning. She rehearses first."
@@ -336,8 +404,9 @@ glosses:
   - { id: worri34c, sq: krýet shëndósh, en: my condolences (Kosovo), pos: phrase }
   - { id: wl004jqo, sq: rroj, en: I live, pos: verb }
   - { id: wlt2kx7g, sq: bíjë, en: daughter; my girl, pos: noun, gender: f, def: bíja }
+  - { id: wdc2g49m, sq: shëndóshë e mírë, en: safe and sound, pos: phrase }
 forms:
-  jam: { qófsha: may I be, qofsh: may you be, qófshim: may we be, qófshi: may you be (polite or plural), qófshin: may they be }
+  jam: { qófsha: may I be, qofsh: may you be, qófshim: may we be, qófshi: may you be (polite or plural), qófshin: may they be, qe: he/she/it was; you were (simple past) }
   kam: { páça: may I have, paç: may you have, pástë: may he/she/it have, páçim: may we have, páçi: may you have (polite or plural), páçin: may they have }
   jetoj: { jetófsha: may I live, jetófsh: may you live, jetóftë: may he/she live, jetófshim: may we live, jetófshi: may you live (polite or plural), jetófshin: may they live }
   vij: { árdhtë: may he/she/it come, árdhshim: may we come, árdhshin: may they come }
@@ -360,7 +429,7 @@ forms:
   ndërroj jetë: { ndërrói jétë: he/she passed away }
   ngushëlloj: { ngushëllónte: he/she was consoling; console (after të in the past) }
   kujtoj: { kujtóni: you remember (polite or plural) }
-  çoj: { çói: he/she took (somewhere) }
+  çoj: { çói: he/she took (somewhere), çójmë: we take (somewhere) }
   stërgjysh: { stërgjýshit: "(of, to) the great-grandfather" }
   dëgjoj: { dëgjóftë: may he/she hear }
   lutje: { lútjet: the prayers }
@@ -380,3 +449,12 @@ forms:
   tjetër: { të tjérë: other; more (masculine plural) }
   ju: { júve: to you (polite or plural) }
   të gjithë: { e gjíthë: the whole; all }
+  zot: { zótit: "(of, to) God; (of, to) Mr", zótin: God; Mr (object) }
+  udhëtim: { udhëtímit: "(of, to) the journey" }
+  syri i keq: { sýrin e keq: the evil eye (object) }
+  shikoj: { shikójeni: "look at him, her or it (polite or plural command)" }
+  futem: { fútuni: come in; go in (polite or plural command) }
+  premtoj: { premtón: you promise; he/she promises }
+  dua: { dójë: he/she love; he/she want (subjunctive) }
+  vdes: { vdésin: they die }
+  mirësi: { mirësínë: the kindness (object) }

@@ -52,11 +52,18 @@ lessons:
         en: We have different points of view, but we discuss things without quarrelling.
         also:
           - (Ne) kemi pikëpamje të ndryshme, (por|po|megjithatë) (diskutojmë|i diskutojmë gjërat) pa u (zënë|grindur).
+          - (Ne) kemi këndvështrime të ndryshme, (por|po|megjithatë) (diskutojmë|i diskutojmë gjërat) pa u (zënë|grindur).
       - id: s8nuoupt
         sq: Disa mendojnë ndryshe, por nuk e{it} shprehin hapur.
         en: Some think differently, but they don't express it openly.
         also:
           - (Disa|Ca) (njerëz) mendojnë ndryshe, (por|po|megjithatë) nuk e shprehin (hapur|haptas|hapur këtë).
+          - (Disa|Ca) (njerëz) mendojnë ndryshe, (por|po|megjithatë) nuk e shprehin haptazi.
+      - id: smn2dndd
+        sq: E{it} kam të vështirë t'i shpreh mendimet në shqip.
+        en: I find it hard to express my thoughts in Albanian.
+        also:
+          - ((Unë) e kam të vështirë|Më duket e vështirë|Është e vështirë për mua) (që) (t'i|të) shpreh mendimet (e mia) (në shqip|shqip|në gjuhën shqipe).
   - id: lstjpm7m
     title: "Yes, but"
     words:
@@ -72,12 +79,14 @@ lessons:
         en: The rent is high; nevertheless, we like the flat.
         also:
           - Qiraja është e (lartë|shtrenjtë), (por) megjithatë ((apartamenti|banesa) na pëlqen|(neve) na pëlqen (apartamenti|banesa)).
+          - Qiraja është e lartë, (sidoqoftë|gjithsesi) ((apartamenti|banesa) na pëlqen|na pëlqen (apartamenti|banesa)).
         gap: megjithatë / prandaj / sepse
       - id: shog6i4w
         sq: Nuk dua t'ju kundërshtoj, por e{it} keni gabim.
         en: I don't want to contradict you (polite), but you are wrong.
         also:
           - (Unë) nuk dua t'ju kundërshtoj, (por|po) (ju) (e keni gabim|jeni gabim|gaboni|gaboheni).
+          - (Unë) nuk dua t'ju kundërshtoj, (por|po) (ju) nuk keni të drejtë.
       - id: s6vfmjk7
         sq: Nuk u mërzita, përkundrazi, u kënaqa shumë.
         en: I wasn't bored; on the contrary, I enjoyed myself a lot.
@@ -100,6 +109,18 @@ lessons:
         en: The price seems reasonable; however, I want to think it over.
         also:
           - Çmimi (më) duket i arsyeshëm, (megjithatë|por|mirëpo|gjithsesi) (unë) dua (të mendohem|ta mendoj) (pak).
+          - Çmimi (më) duket i arsyeshëm, sidoqoftë (unë) dua (të mendohem|ta mendoj) (pak).
+      - id: sdj2ep1f
+        sq: Është e kotë ta kundërshtosh gjyshin.
+        en: It's pointless to contradict Grandad.
+        also:
+          - Është (e kotë|kot) (që) (ta|të) kundërshtosh gjyshin.
+          - Nuk ka kuptim (që) (ta|të) kundërshtosh gjyshin.
+      - id: s8xv0kh5
+        sq: Duhet ta pranosh se plani im është i arsyeshëm.
+        en: You (informal) must admit that my plan is reasonable.
+        also:
+          - (Ti) duhet (ta|të) pranosh (se|që) plani im është i arsyeshëm.
   - id: lc0403e7
     title: For and against
     words:
@@ -131,6 +152,7 @@ lessons:
         en: We were expecting a negative answer, and yet they accepted.
         also:
           - (Ne) (po) prisnim (një) përgjigje negative, (mirëpo|por|megjithatë) (ata|ato|) pranuan.
+          - (Ne) (po) prisnim (një) përgjigje negative, (e|dhe|por) (megjithatë|prapëseprapë) (ata|ato|) pranuan.
         gap: mirëpo / sepse / nëse
       - id: ss6zyz5i
         sq: Ti sheh anën pozitive, ndërsa unë shoh faturën.
@@ -143,6 +165,16 @@ lessons:
         en: We wanted to go out, but then it started to rain.
         also:
           - (Ne) (donim|deshëm) të dilnim, (mirëpo|por|por pastaj) (filloi|nisi) (të binte shi|të bjerë shi|shiu).
+      - id: s9595ib4
+        sq: Ne mendojmë për punën, ndërsa ata mendojnë për pushimet.
+        en: We think about work, whereas they think about the holidays.
+        also:
+          - Ne mendojmë për (punën|punë), (ndërsa|kurse) (ata|ato) (mendojnë) për (pushimet|pushime).
+      - id: svrltnbn
+        sq: Në qytet njerëzit fitojnë më{more} shumë, mirëpo çmimet janë të larta.
+        en: In the city people earn more, but then prices are high.
+        also:
+          - (Në qytet njerëzit fitojnë më (shumë|tepër)|Njerëzit fitojnë më (shumë|tepër) në qytet|Njerëzit në qytet fitojnë më (shumë|tepër)), (mirëpo|por|po) çmimet janë të larta.
   - id: l82t0vul
     title: Making your case
     words:
@@ -164,6 +196,7 @@ lessons:
         en: Your (informal) argument is strong; nevertheless, it doesn't convince me.
         also:
           - Argumenti yt është i fortë, (megjithatë|por|mirëpo|por megjithatë) (mua) nuk më bind.
+          - Argumenti yt është i fortë, (sidoqoftë|gjithsesi) (mua) nuk më bind.
       - id: smif4gqd
         sq: Si mund ta vërtetosh që ke të drejtë?
         en: How can you (informal) prove that you are right?
@@ -186,6 +219,16 @@ lessons:
         en: The fact that I keep quiet doesn't mean that I agree.
         also:
           - Fakti (që|se) (unë) (hesht|po hesht|nuk flas) nuk do të thotë (se|që) (jam dakord|pajtohem).
+      - id: sza3t8y6
+        sq: Faktet tregojnë se kemi të drejtë.
+        en: The facts show that we are right.
+        also:
+          - Faktet (e) (tregojnë|vërtetojnë|dëshmojnë) (se|që) (ne) kemi të drejtë.
+      - id: sfdyhhkw
+        sq: Ju nuk më{me} kuptoni, prandaj po{ing} e{it} shpjegoj përsëri.
+        en: You (plural) don't understand me, that's why I'm explaining it again.
+        also:
+          - (Ju) nuk (po) më kuptoni, (prandaj|ndaj|kështu që) (unë) (po) e shpjegoj (përsëri|prapë|sërish|edhe një herë).
   - id: lj8faq2d
     title: A fair debate
     words:
@@ -201,6 +244,7 @@ lessons:
         en: The debate was long; however, nobody shouted.
         also:
           - Debati (ishte|qe) i gjatë, (megjithatë|por|mirëpo) ((askush|asnjeri) nuk bërtiti|nuk bërtiti (askush|njeri|asnjeri)).
+          - Debati (ishte|qe) i gjatë, (sidoqoftë|gjithsesi) ((askush|asnjeri) nuk bërtiti|nuk bërtiti (askush|njeri|asnjeri)).
       - id: smz0ku5r
         sq: Është e lehtë të{to} kritikosh kur nuk bën asgjë vetë.
         en: It's easy to criticise when you do nothing yourself.
@@ -228,6 +272,7 @@ lessons:
         en: In general the young leave, whereas the old stay.
         also:
           - (Në përgjithësi|Përgjithësisht) të rinjtë (ikin|largohen), (ndërsa|kurse) (pleqtë|të moshuarit) (rrinë|qëndrojnë|mbeten).
+          - (Në përgjithësi|Përgjithësisht) të rinjtë (ikin|largohen), (ndërsa|kurse) të vjetrit (rrinë|qëndrojnë|mbeten).
         gap: ndërsa / sepse / nëse
       - id: sswuo05j
         sq: Duhet ta dëgjosh idenë para se ta kritikosh.
@@ -235,6 +280,12 @@ lessons:
         also:
           - (Ti) duhet (ta|të) dëgjosh idenë (para|përpara) se ta kritikosh.
           - (Para|Përpara) se ta kritikosh, duhet (ta|të) dëgjosh idenë.
+      - id: sblz0bii
+        sq: Nuk e{it} kuptoj qëllimin e{of} këtij debati.
+        en: I don't understand the purpose of this debate.
+        also:
+          - (Unë) nuk (po) (e) kuptoj (qëllimin|synimin) e këtij debati.
+          - (Qëllimin|Synimin) e këtij debati nuk e kuptoj.
   - id: lp7zd106
     title: Putting it to the vote
     words:
@@ -250,6 +301,7 @@ lessons:
         en: We can't agree, so let's vote.
         also:
           - (Ne) nuk (po) (merremi (dot) vesh|biem (dot) dakord), (prandaj|ndaj|kështu që) (le të|të|hajde të) votojmë.
+          - (Ne) nuk (mund|mundemi) të (biem dakord|merremi vesh), (prandaj|ndaj|kështu që) (le të|të|hajde të) votojmë.
         gap: prandaj / ndërsa / megjithatë
       - id: s6awego2
         sq: Propozimi u miratua me vetëm një votë kundër.
@@ -273,12 +325,24 @@ lessons:
         en: We are different; nevertheless, we have a common goal.
         also:
           - (Ne) jemi (të ndryshëm|të ndryshme|ndryshe), (megjithatë|por|mirëpo) kemi një (qëllim|objektiv|synim) të përbashkët.
+          - (Ne) jemi (të ndryshëm|të ndryshme), (sidoqoftë|gjithsesi) kemi një (qëllim|objektiv|synim) të përbashkët.
         gap: të përbashkët / i përbashkët / të përbashkëta
       - id: sss5ggcv
         sq: Unë votova për propozimin, ndërsa ai votoi kundër.
         en: I voted for the proposal, whereas he voted against.
         also:
           - (Unë) votova (për propozimin|pro propozimit), (ndërsa|kurse) ai (votoi) kundër.
+      - id: s93trk3q
+        sq: Le të kthehemi te propozimi i parë.
+        en: Let's go back to the first proposal.
+        also:
+          - (Le|Hajde|) të (kthehemi|rikthehemi) (te propozimi i parë|tek propozimi i parë|në propozimin e parë).
+          - (Le) t'i (kthehemi|rikthehemi) propozimit të parë.
+      - id: s9anl9gy
+        sq: Propozimi i parë mori dy vota, ndërsa i dyti pesë.
+        en: The first proposal got two votes, whereas the second got five.
+        also:
+          - Propozimi i parë (mori|fitoi) dy vota, (ndërsa|kurse) i dyti (mori|fitoi|) pesë (vota).
 story:
   title: Berat or Tirana?
   scene: The family meets to decide where the wedding will be. Era is in the chair, with a wooden spoon.
@@ -333,6 +397,7 @@ story:
       en: Take it, son. You'll need it for the wedding lights.
 glosses:
   - { id: wflz6e8s, sq: hérë pas hére, en: from time to time, pos: phrase }
+  - { id: w81abdvn, sq: i kótë, en: pointless, pos: adjective, fem: e kótë }
 forms:
   diskutoj: { diskutónim: we were discussing, diskutójmë: we discuss }
   ftohem: { u ftoh: it went cold; he/she caught a cold }
@@ -364,4 +429,13 @@ forms:
   bind: { bind: I persuade; it convinces }
   plak: { pléqtë: the old; old people }
   pajtohem: { pajtóhem: I make up (after a quarrel); I agree }
+  mendim: { mendímet: the thoughts; the opinions }
+  kundërshtoj: { kundërshtósh: you contradict (subjunctive) }
+  pranoj: { pranósh: you admit; you accept (subjunctive) }
+  fitoj: { fitójnë: they earn; they win }
+  i lartë: { të lárta: high (feminine plural) }
+  tregoj: { tregójnë: they show; they tell }
+  qëllim: { qëllímin: the purpose (object) }
+  ke të drejtë: { kémi të dréjtë: we are right }
+  respekt: { respéktin: the respect (object) }
 names: [ Berátin, Léos ]

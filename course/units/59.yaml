@@ -20,6 +20,8 @@ lessons:
         also:
           - (Unë) do (të) (doja|dëshiroja) të (flisja|flas|bisedoja) me menaxherin, (ju|të) lutem.
           - (Ju|Të) lutem, (unë) do (të) (doja|dëshiroja) të (flisja|flas|bisedoja) me menaxherin.
+          - (Unë) do (të) (doja|dëshiroja) të (flisja|flas) me (menaxheren|përgjegjësin), (ju|të) lutem.
+          - (Unë) (dëshiroj|doja|desha) të flas me menaxherin, (ju|të) lutem.
         gap: doja / dua / donte
       - id: s1kxi8s3
         sq: Ku mund të{to} bëj një ankesë për shërbimin?
@@ -39,6 +41,7 @@ lessons:
         also:
           - (Ne) (kemi një orë (që jemi) këtu|jemi këtu prej një ore) (dhe|e) (askush|asnjeri) nuk na ka shërbyer.
           - (Ne) (kemi një orë (që jemi) këtu|jemi këtu prej një ore) (dhe|e) nuk na ka shërbyer (askush|asnjeri|njeri).
+          - Ka një orë që jemi këtu (dhe|e) ((askush|asnjeri) nuk na ka shërbyer|nuk na ka shërbyer (askush|asnjeri|njeri)).
       - id: sy9bwsao
         sq: Një klient i pakënaqur nuk kthehet më{more} këtu.
         en: A dissatisfied customer doesn't come back here again.
@@ -51,6 +54,17 @@ lessons:
         also:
           - (A) do (të) (ishte e mundur|kishit mundësi|kishte mundësi) (që) të na (shërbenit|shërbeni) (jashtë|përjashta).
         gap: ishte / ishit / kishte
+      - id: s8zfbhc1
+        sq: Jemi të pakënaqur me cilësinë e{of} shërbimit.
+        en: We are dissatisfied with the quality of the service.
+        also:
+          - (Ne) (jemi (të pakënaqur|të pakënaqura)|nuk jemi (të kënaqur|të kënaqura)) (me cilësinë|nga cilësia) e shërbimit.
+      - id: shqh50z5
+        sq: Do të dëshiroja ta bëja ankesën me shkrim.
+        en: I would like to make the complaint in writing.
+        also:
+          - (Unë) do (të) (dëshiroja|doja) (ta|të) (bëja|bëj) (ankesën me shkrim|me shkrim ankesën).
+          - (Unë) dëshiroj (ta|të) bëj ankesën me shkrim.
   - id: lsme30ha
     title: Taking it back
     words:
@@ -86,6 +100,7 @@ lessons:
           - Pa (kupon|faturë|kuponin) nuk ((mund|mundemi) t'ju rimbursojmë|ju rimbursojmë dot), zonjë.
           - (Ne) nuk ((mund|mundemi) t'ju rimbursojmë|ju rimbursojmë dot) pa (kupon|faturë|kuponin), zonjë.
           - Zonjë, pa (kupon|faturë) nuk ((mund|mundemi) t'ju rimbursojmë|ju rimbursojmë dot).
+          - Pa (kupon|faturë) nuk ((mund|mundemi) t'jua kthejmë|jua kthejmë dot) (paratë|lekët), zonjë.
       - id: s7eilvw6
         sq: Do të preferonit një produkt tjetër apo paratë?
         en: Would you (polite) prefer another product or the money?
@@ -98,6 +113,17 @@ lessons:
         also:
           - Pajisja u prish (vetëm|veç) dy ditë (pas|mbas) blerjes.
           - (Vetëm|Veç) dy ditë (pas|mbas) blerjes (pajisja u prish|u prish pajisja).
+      - id: sphnkway
+        sq: Ky celular ka një defekt, a mund ta kthejmë?
+        en: This mobile has a fault, can we return it?
+        also:
+          - Ky (celular|telefon) (ka (një)|është me) defekt, (a) ((mund|mundemi) ta kthejmë|e kthejmë dot)?
+      - id: sgtdyc9n
+        sq: Këtë lloj produkti nuk e{it} shesim më{more}.
+        en: We don't sell this kind of product any more.
+        also:
+          - (Ne) nuk (e) shesim më këtë (lloj|tip) produkti.
+          - Këtë (lloj|tip) produkti (ne) nuk e shesim më.
   - id: l676w3d5
     title: This is unacceptable
     words:
@@ -113,6 +139,7 @@ lessons:
         en: Sorry to bother you (polite), but the toilet has no water.
         also:
           - (Më falni|Më vjen keq) që (po) ju (bezdis|shqetësoj), (por|po) (tualeti|banja|në tualet) nuk ka ujë.
+          - Më falni për (shqetësimin|bezdinë), (por|po) (tualeti|banja|në tualet) nuk ka ujë.
       - id: szav0fta
         sq: Zhurma e{of} lokalit poshtë është bërë{bëhem} e padurueshme.
         en: The noise from the bar downstairs has become unbearable.
@@ -126,6 +153,7 @@ lessons:
           - (Ne) (ju) kërkojmë (ndjesë|falje) për shqetësimin, zotëri.
           - Zotëri, (ne) (ju) kërkojmë (ndjesë|falje) për shqetësimin.
           - Na falni për shqetësimin, zotëri.
+          - (Ne) (ju) kërkojmë (ndjesë|falje) për bezdinë, zotëri.
       - id: svhfsr0o
         sq: Është e papranueshme t'i trajtoni klientët kështu!
         en: It is unacceptable for you (plural) to treat customers like this!
@@ -150,6 +178,12 @@ lessons:
         also:
           - (Askush|Asnjeri) nuk më ka trajtuar (ndonjëherë|kurrë|asnjëherë) (kaq|aq) keq.
           - Nuk më ka trajtuar (ndonjëherë|kurrë|asnjëherë) (askush|njeri|asnjeri) (kaq|aq) keq.
+      - id: szeyeuy6
+        sq: Vapa brenda kësaj dhome është e padurueshme.
+        en: The heat inside this room is unbearable.
+        also:
+          - (Vapa|Nxehtësia) (brenda kësaj dhome|(brenda) në këtë dhomë) është e padurueshme.
+          - (Brenda kësaj dhome|Në këtë dhomë) (vapa|nxehtësia) është e padurueshme.
   - id: lnly5yni
     title: Still waiting
     words:
@@ -166,6 +200,7 @@ lessons:
         also:
           - Dërgesa (duhej|duhet) të kishte (mbërritur|ardhur|arritur) javën (e kaluar|që shkoi|që kaloi).
           - Dërgesa duhej të (mbërrinte|vinte) javën (e kaluar|që shkoi|që kaloi).
+          - Dërgesa (duhej|duhet) të kishte (mbërritur|ardhur|arritur) javën e shkuar.
         gap: kishte / ishte / kishin
       - id: sjslckb0
         sq: Banorët ankohen për mungesën e{of} energjisë elektrike.
@@ -195,6 +230,17 @@ lessons:
         en: We need an extra blanket, because the electric stove doesn't work.
         also:
           - ((Neve) na duhet|(Ne) kemi nevojë për) një batanije (shtesë|tjetër|më shumë), (se|sepse) (soba elektrike nuk (punon|funksionon)|nuk (punon|funksionon) soba elektrike).
+      - id: s70p6nbp
+        sq: Zakonisht dërgesa arrin brenda dy ditësh.
+        en: The delivery usually arrives within two days.
+        also:
+          - (Zakonisht dërgesa (arrin|mbërrin|vjen)|Dërgesa zakonisht (arrin|mbërrin|vjen)|Dërgesa (arrin|mbërrin|vjen) zakonisht) brenda dy (ditësh|ditëve).
+      - id: saokl2dw
+        sq: Na e{it} kanë ndërprerë energjinë elektrike pa{pa} na njoftuar.
+        en: They have cut off our electric power without notifying us.
+        also:
+          - (Ata) na (e) (kanë (ndërprerë|prerë)|ndërprenë|prenë) (energjinë|rrymën) (elektrike) pa na (njoftuar|lajmëruar).
+          - (Ata) na (i) (kanë (ndërprerë|prerë)|ndërprenë|prenë) dritat pa na (njoftuar|lajmëruar).
   - id: ln4sjic2
     title: A formal letter
     words:
@@ -217,6 +263,8 @@ lessons:
         also:
           - (Unë) (po) ju (bashkëngjit|bashkëngjis) një kopje të kontratës.
           - (Unë) (po) (bashkëngjit|bashkëngjis) një kopje të kontratës për ju.
+          - (Unë) (po) ju bashkëlidh një kopje të kontratës.
+          - (Unë) (po) ju dërgoj bashkëngjitur një kopje të kontratës.
       - id: s4w9tbz4
         sq: Ju informojmë se zyra do të jetë{jam} e mbyllur nesër.
         en: We inform you (polite) that the office will be closed tomorrow.
@@ -240,6 +288,17 @@ lessons:
         also:
           - (Unë) (po) (e) pres përgjigjen tuaj. (Me respekt|Sinqerisht|Me nderime), Ema.
           - (Jam|Mbetem|) në pritje të përgjigjes suaj. (Me respekt|Sinqerisht), Ema.
+      - id: svwwliy8
+        sq: Ju informojmë se dokumentet tuaja janë të gatshme.
+        en: We inform you (polite) that your documents are ready.
+        also:
+          - (Ne) ju (informojmë|njoftojmë) (se|që) dokumentet tuaja janë (të gatshme|gati).
+      - id: s83lvxmy
+        sq: Për dijeni, po{ing} ju dërgoj një kopje të{of} faturës.
+        en: For your information, I am sending you (polite) a copy of the bill.
+        also:
+          - Për (dijeni|dijeninë tuaj|informacion|informacionin tuaj), (unë) (po) ju dërgoj një kopje të faturës.
+          - (Unë) (po) ju dërgoj (për dijeni një kopje të faturës|një kopje të faturës për (dijeni|dijeninë tuaj)).
   - id: lgod279l
     title: Putting it right
     words:
@@ -267,6 +326,7 @@ lessons:
         en: I would like a solution, not another excuse.
         also:
           - (Unë) do (të) (doja|dëshiroja) një zgjidhje, (dhe|e|) jo një (justifikim tjetër|tjetër justifikim).
+          - (Unë) do (të) (doja|dëshiroja) zgjidhje, jo një (justifikim tjetër|tjetër justifikim).
       - id: sg4trqrl
         sq: "Shitësi na mashtroi: ky nuk është mjaltë i vërtetë!"
         en: "The seller cheated us: this isn't real honey!"
@@ -285,6 +345,18 @@ lessons:
         also:
           - (Unë) shpresoj (që) (ta|të) (zgjidhim|mbyllim) këtë (çështje|punë) (përfundimisht|një herë e mirë), pa avokatë.
           - (Unë) shpresoj (që) (ta|të) (zgjidhim|mbyllim) (përfundimisht|një herë e mirë) këtë (çështje|punë), pa avokatë.
+          - (Unë) shpresoj (që) (ta|të) (zgjidhim|mbyllim) këtë (çështje|punë) një herë e përgjithmonë, pa avokatë.
+      - id: sp96grcq
+        sq: Avokati mendon se na kanë mashtruar.
+        en: The lawyer thinks that they have cheated us.
+        also:
+          - (Avokati|Avokatja) mendon (se|që) (ata|ato|) na (kanë mashtruar|mashtruan).
+      - id: s8u507qa
+        sq: Si konsumator, dua t'i mbroj të drejtat e mia.
+        en: As a consumer, I want to protect my rights.
+        also:
+          - Si (konsumator|konsumatore), (unë) (dua|dëshiroj) (t'i|të) mbroj të drejtat e mia.
+          - (Unë) (dua|dëshiroj) (t'i|të) mbroj të drejtat e mia si (konsumator|konsumatore).
 story:
   title: Dear Sir
   scene: Goni's café. The wedding invitations have come back from the printer, and Ema has opened the box.
@@ -338,6 +410,8 @@ story:
       sq: "Ema! Goni, shkruaji menjëherë: presim një muaj!"
       en: "Ema! Goni, write to him at once: we'll wait a month!"
 names: [ Agróni ]
+glosses:
+  - { id: wo79plje, sq: dijení, en: knowledge; information, pos: noun, gender: f, def: dijenía }
 forms:
   lutem: { lútesha: I was asking; (I would) ask }
   ndërroj: { ndërrónit: you changed; (you would) change (polite or plural) }
@@ -345,9 +419,9 @@ forms:
   porosi: { porosínë: the order (object) }
   vëmendje: { vëméndjen: the attention (object) }
   menaxher: { menaxhérin: the manager (object) }
-  shërbim: { shërbímin: the service (object) }
+  shërbim: { shërbímin: the service (object), shërbímit: "(of, to) the service" }
   shërbej: { shërbénit: you served; (you would) serve (polite or plural) }
-  kthej: { kthéja: I was returning; (I would) return }
+  kthej: { kthéja: I was returning; (I would) return, kthéjmë: we return (something) }
   blerje: { blérjes: (of) the purchase }
   mund: { múndemi: we can }
   kupon: { kupónin: the receipt (object) }
@@ -359,7 +433,7 @@ forms:
   bezdis: { bezdíste: it bothered; (it would) bother }
   ankohem: { ankóhen: they complain, ankóheni: you complain (polite or plural) }
   mungesë: { mungésën: the lack (object) }
-  energji: { energjísë: of the energy; of the power }
+  energji: { energjísë: of the energy; of the power, energjínë: the energy; the power (object) }
   dërgesë: { dërgésën: the delivery (object) }
   tjetër: { të tjéra: other; further (feminine plural) }
   informoj: { informójmë: we inform, informónit: you informed (polite or plural) }
@@ -378,3 +452,7 @@ forms:
   i parë: { e pára: the first one; first (feminine plural) }
   shkruaj: { shkrúaji: write to him/her! }
   prish: { u prish: it broke down }
+  cilësi: { cilësínë: the quality (object) }
+  dëshiroj: { dëshirója: I wished; (I would) like }
+  dhomë: { dhóme: room (after a preposition) }
+  faturë: { fatúrës: "(of, to) the bill" }

@@ -25,16 +25,19 @@ lessons:
         en: Do you (informal) believe in love at first sight?
         also:
           - (A) (ti) beson (te dashuria|tek dashuria|në dashurinë) me shikim të parë?
+          - (A) (ti) beson në dashuri me shikim të parë?
       - id: s3c3fvrh
         sq: Ishte shumë tërheqës, por tepër i turpshëm për të folur.
         en: He was very attractive, but too shy to speak.
         also:
           - (Ai) (ishte|qe) shumë (tërheqës|simpatik), (por|po) (tepër|shumë) i turpshëm (për të folur|që të fliste).
+          - (Ai) ishte shumë tërheqës, (por|po) (tepër|shumë) (i ndrojtur|i druajtur) (për të folur|që të fliste).
       - id: shg6li5i
         sq: Partneri im është nga Shkodra, prandaj po{ing} mësoj shqip.
         en: My (male) partner is from Shkodër; that's why I'm learning Albanian.
         also:
           - (Partneri|I dashuri) im është (nga Shkodra|prej Shkodre), (prandaj|ndaj) (unë) (po mësoj|mësoj|jam duke mësuar) (shqip|shqipen).
+          - (Partneri|I dashuri) im është nga Shkodra, (ja pse|për këtë arsye) (po) mësoj (shqip|shqipen).
       - id: svgwdbcx
         sq: I{him} shkruanim njëri-tjetrit çdo natë deri vonë.
         en: We used to write to each other every night until late.
@@ -48,6 +51,18 @@ lessons:
         also:
           - (Ata) ((e) kuptojnë njëri-tjetrin|kuptohen|merren vesh) (vetëm me një shikim|me një shikim (të vetëm)|me vetëm një shikim).
           - (Ato) (e) kuptojnë njëra-tjetrën (vetëm me një shikim|me një shikim (të vetëm)).
+          - (Ata) ((e) kuptojnë njëri-tjetrin|kuptohen|merren vesh) (vetëm me|me vetëm|me) një vështrim.
+      - id: sphdq8d0
+        sq: Dua që ta takosh partnerin tim.
+        en: I want you (informal) to meet my (male) partner.
+        also:
+          - (Unë) dua (që (ti)) ((ta|të) (takosh|njohësh)|të (takohesh|njihesh) me) (partnerin|të dashurin) tim.
+      - id: smmuwjas
+        sq: Ata buzëqeshnin duke shikuar njëri-tjetrin.
+        en: They were smiling while looking at each other.
+        also:
+          - (Ata) (po) buzëqeshnin (duke (e) (shikuar|parë)|ndërsa (e) (shikonin|shihnin)) njëri-tjetrin.
+          - (Ato) (po) buzëqeshnin (duke (e) (shikuar|parë)|ndërsa (e) (shikonin|shihnin)) njëra-tjetrën.
   - id: ld51qy1x
     title: Being yourself
     words:
@@ -86,6 +101,7 @@ lessons:
         en: He looks tough, but in fact he is very sensitive.
         also:
           - (Ai) duket i fortë, (por|po) në (fakt|të vërtetë) është (shumë|tepër) i ndjeshëm.
+          - (Ai) duket i ashpër, (por|po) në (fakt|të vërtetë) është (shumë|tepër) i ndjeshëm.
       - id: sqsiiijy
         sq: I{him} thashë vetes se krenaria nuk vlen asgjë.
         en: I told myself that pride is worth nothing.
@@ -98,6 +114,12 @@ lessons:
         also:
           - Me mua (ti) (mund|mundesh) të jesh (gjithmonë|gjithnjë) (vetja|vetvetja).
           - (Ti) (mund të jesh gjithmonë|gjithmonë mund të jesh) (vetja|vetvetja) me mua.
+          - Me mua (ti) gjithmonë mund të jesh (vetja|vetvetja).
+      - id: suzfmzcr
+        sq: Sillu mirë me të tjerët dhe me veten.
+        en: Behave well towards others and towards yourself. (informal)
+        also:
+          - Sillu mirë (me të tjerët (dhe|e|edhe) (me) veten (tënde)|ndaj të tjerëve (dhe|e) (ndaj) vetes).
   - id: lhksng73
     title: The quarrel
     words:
@@ -119,6 +141,7 @@ lessons:
         en: The row started because nobody wanted to wash the dishes.
         also:
           - (Sherri|Grindja) (filloi|nisi) (sepse|se|ngaqë) (askush|asnjeri) nuk donte (t'i|të) lante enët.
+          - (Sherri|Grindja) (filloi|nisi) (sepse|se|ngaqë) (askush|asnjeri) nuk donte (t'i|të) lante pjatat.
       - id: s8pfk3ty
         sq: Xhelozia jote ka filluar të{to} më{me} acarojë.
         en: Your (informal) jealousy has started to irritate me.
@@ -132,6 +155,7 @@ lessons:
         also:
           - (Nga inati|Prej inatit|Nga zemërimi) (ne) i thamë ((njëri-tjetrit|njëra-tjetrës) fjalë të ashpra|fjalë të ashpra (njëri-tjetrit|njëra-tjetrës)).
           - (Ne) i thamë (njëri-tjetrit fjalë të ashpra|fjalë të ashpra njëri-tjetrit) nga inati.
+          - (Nga inati|Nga zemërimi) (ne) i thamë ((njëri-tjetrit|njëra-tjetrës) fjalë të rënda|fjalë të rënda (njëri-tjetrit|njëra-tjetrës)).
       - id: s3jwl8a5
         sq: Pse bëhesh kaq i ashpër me veten?
         en: Why do you (informal) get so harsh with yourself?
@@ -143,6 +167,18 @@ lessons:
         en: It irritates me when you (informal) start a row in front of the children.
         also:
           - (Mua) më (acaron|nervozon) kur (ti) (bën sherr|nis sherr|fillon sherr|grindesh) (para|përpara|në sy të) fëmijëve.
+          - (Më acaron|Më nervozon|Acarohem|Nervozohem) kur (ti) (bën sherr|(nis|fillon) një (sherr|grindje)) (para|përpara) fëmijëve.
+      - id: s6ptiu3m
+        sq: Lërmë të qetë, nuk dua të{to} grindem!
+        en: Leave me in peace, I don't want to quarrel! (informal)
+        also:
+          - (Lërmë|Më lër) (të qetë|rehat|në qetësi|në paqe), (unë) nuk dua të (grindem|zihem|bëj sherr)!
+      - id: se02huoo
+        sq: Ai bëri sherr me të dashurën nga xhelozia.
+        en: He had a row with his girlfriend out of jealousy.
+        also:
+          - (Ai) (bëri (një) sherr|u grind|u zu) me të dashurën (e tij|e vet|) (nga xhelozia|prej xhelozisë|për xhelozi).
+          - Nga xhelozia (ai) (bëri (një) sherr|u grind|u zu) me të dashurën (e tij|e vet|).
   - id: lu8bslpd
     title: Not speaking
     words:
@@ -172,6 +208,7 @@ lessons:
         also:
           - (Pas|Mbas) ndarjes (ata) nuk (i folën më njëri-tjetrit|folën më me njëri-tjetrin|folën më bashkë).
           - (Ata) nuk (i folën më njëri-tjetrit|folën më me njëri-tjetrin) (pas|mbas) ndarjes.
+          - (Pas|Mbas) ndarjes (ata) nuk (i flisnin më njëri-tjetrit|flisnin më me njëri-tjetrin).
         gap: ndarjes / ndarja / ndarjen
       - id: sckcic4l
         sq: Nuk do ta tradhtoja kurrë njeriun që dua.
@@ -179,6 +216,7 @@ lessons:
         also:
           - (Unë) nuk do (ta|të) tradhtoja (kurrë|asnjëherë) (njeriun|personin) që (e) dua.
           - (Unë) (kurrë|asnjëherë) nuk do (ta|të) tradhtoja (njeriun|personin) që (e) dua.
+          - (Unë) (nuk do ta tradhtoja kurrë|kurrë nuk do ta tradhtoja) (njeriun|personin) që (e) dashuroj.
       - id: s5edc5ru
         sq: Vetëm një frikacak ndahet nga e dashura me mesazh.
         en: Only a coward breaks up with his girlfriend by text.
@@ -189,7 +227,18 @@ lessons:
         en: He is afraid of loneliness, but doesn't tell anyone.
         also:
           - (Ai) (ka frikë nga vetmia|e ka frikë vetminë), (por|po) nuk (ia|i) (thotë|tregon) (askujt|njeriu|asnjeriu).
+          - (Ai) i trembet vetmisë, (por|po) nuk (ia|i) (thotë|tregon) (askujt|njeriu).
         gap: vetmia / vetminë / vetmisë
+      - id: si2ckw3l
+        sq: Heshtja jote më{me} lëndon më{more} shumë se fjalët.
+        en: Your (informal) silence hurts me more than words.
+        also:
+          - Heshtja jote më (lëndon|dhemb|vret) më (shumë|tepër) (se|sesa) fjalët.
+      - id: sl6u7zl0
+        sq: Ti më{me} premtove se nuk do të më{me} tradhtoje kurrë.
+        en: You (informal) promised me that you would never betray me.
+        also:
+          - (Ti) më (premtove|ke premtuar) (se|që) (nuk do (të) më (tradhtoje|tradhtosh) (kurrë|asnjëherë)|(kurrë|asnjëherë) nuk do (të) më (tradhtoje|tradhtosh)).
   - id: ldomz3za
     title: Making up
     words:
@@ -234,6 +283,17 @@ lessons:
         en: We sat down at the edge of the sea and talked honestly.
         also:
           - (Ne) u ulëm (buzë|në buzë të|në breg të) detit (dhe|e) (folëm|biseduam) (sinqerisht|hapur).
+      - id: sqw7802q
+        sq: Jepi një përqafim dhe kërkoji falje.
+        en: Give her a hug and apologise to her. (informal)
+        also:
+          - (Jepi (asaj) një përqafim|I jep një përqafim|Përqafoje) (dhe|e) (kërkoji|i kërko) (falje|ndjesë).
+      - id: sl2epce5
+        sq: Sinqerisht, nuk ke pse të{to} shqetësohesh.
+        en: Honestly, you (informal) have no reason to worry.
+        also:
+          - Sinqerisht, (ti) nuk ke (pse|përse|(asnjë) arsye (që|pse|)) të (shqetësohesh|bëhesh merak|merakosesh).
+          - Sinqerisht, (ti) nuk ke (pse shqetësohesh|(asnjë) arsye për t'u shqetësuar).
   - id: lm7s9klf
     title: For the long run
     words:
@@ -275,12 +335,24 @@ lessons:
         also:
           - Pa (mbështetjen|përkrahjen) tënde (unë) nuk do (të) isha (këtu sot|sot këtu).
           - (Unë) nuk do (të) isha (këtu sot|sot këtu) pa (mbështetjen|përkrahjen) tënde.
+          - Pa (mbështetjen|përkrahjen) tënde (unë) sot nuk do (të) isha këtu.
         gap: tënde / tënd / jote
       - id: srx4ci3v
         sq: Si i{them} ke marrëdhëniet me familjen e{of} bashkëshortit?
         en: How are your (informal) relations with your husband's family?
         also:
           - Si (i ke marrëdhëniet|janë marrëdhëniet e tua|e ke marrëdhënien) me familjen e (bashkëshortit|burrit) (tënd)?
+      - id: shtkepou
+        sq: Ajo bashkëjeton me të dashurin prej dy vjetësh.
+        en: She has been living with her boyfriend for two years.
+        also:
+          - (Ajo) (po) (bashkëjeton|jeton) (me të dashurin (e saj|e vet|) prej dy (vjetësh|vitesh)|prej dy (vjetësh|vitesh) me të dashurin (e saj|e vet|)).
+          - (Ajo) ka dy (vjet|vite) që (bashkëjeton|jeton) me të dashurin (e saj|e vet|).
+      - id: sydxj4ft
+        sq: Lidhjet e forta kanë nevojë për besim dhe mbështetje.
+        en: Strong relationships need trust and support.
+        also:
+          - (Lidhjet|Marrëdhëniet) e forta (kanë nevojë për|kërkojnë|duan) besim (dhe|e) (mbështetje|përkrahje).
 story:
   title: Not speaking
   scene: After a row over the seating plan, Ema is in the kitchen and Arben is on the balcony. Era goes to and fro.
@@ -355,17 +427,17 @@ forms:
   largoj: { largó: push away! }
   ndarje: { ndárjes: (of) the break-up }
   flas: { fólën: they spoke }
-  tradhtoj: { tradhtója: I betrayed; (I would) betray }
+  tradhtoj: { tradhtója: I betrayed; (I would) betray, tradhtóje: you betrayed; (you would) betray }
   njeri: { njeríun: the person (object) }
   ndahem: { ndáhet: he/she breaks up; it is divided }
-  i dashur: { e dáshura: the girlfriend }
-  lëndoj: { lëndója: I was hurting; (I would) hurt }
+  i dashur: { e dáshura: the girlfriend, të dáshurën: the girlfriend (object), të dáshurin: the boyfriend (object) }
+  lëndoj: { lëndója: I was hurting; (I would) hurt, lëndón: you hurt; he/she/it hurts }
   qetësoj: { qetësón: you calm; he/she/it calms }
   pajtohem: { u pajtúam: we made up }
   puth: { púthëm: we kissed }
   buzëqeshje: { buzëqéshjen: the smile (object) }
   ulem: { u úlëm: we sat down }
-  bashkëjetoj: { bashkëjetúam: we lived together }
+  bashkëjetoj: { bashkëjetúam: we lived together, bashkëjetón: you live with; he/she lives with (a partner) }
   bashkëshort: { bashkëshórtin: the husband (object), bashkëshórtit: of the husband; to the husband }
   gjysh: { gjýshërit: the grandparents }
   qëndroj: { qëndrúan: they stayed }
@@ -378,3 +450,13 @@ forms:
   ngrij: { ngrin: you freeze; he/she/it freezes }
   prek: { prékën: they touched }
   secili: { secílin: each one (object) }
+  takoj: { takósh: (that you) meet }
+  partner: { partnérin: the partner (object) }
+  buzëqesh: { buzëqéshnin: they were smiling }
+  sillem: { síllu: behave! }
+  lë: { lë́rmë: leave me; let me (command) }
+  premtoj: { premtóve: you promised }
+  jap: { jépi: give him; give her (command) }
+  kërkoj: { kërkóji: ask him or her for (command) }
+  shqetësohem: { shqetësóhesh: you worry }
+  lidhje: { lídhjet: the relationships; the connections }

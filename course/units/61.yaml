@@ -32,11 +32,13 @@ lessons:
         en: Which field of study have you (informal) decided to choose?
         also:
           - (Ti) (cilën degë|çfarë dege|ç'degë) (ke vendosur|vendose) të zgjedhësh?
+          - (Ti) cilën (fushë|degë) studimi (ke vendosur|vendose) të zgjedhësh?
       - id: sqf2rhwj
         sq: Profesori na priste te hyrja e{of} fakultetit.
         en: The professor was waiting for us at the entrance to the faculty.
         also:
           - Profesori (na priste|po na priste|ishte duke na pritur) (te hyrja e|tek hyrja e|në hyrje të|në hyrjen e) fakultetit.
+          - (Pedagogu|Profesoresha|Profesorja) (po) na priste (te hyrja e|në hyrje të|në hyrjen e) fakultetit.
         gap: hyrja / hyrë / hyjmë
       - id: strfkmnz
         sq: Regjistrimi mbaron nesër, prandaj duhet të{to} regjistrohesh sot.
@@ -50,6 +52,17 @@ lessons:
         also:
           - (Në këtë fakultet|Te ky fakultet|Ky fakultet) ka më (shumë|tepër) vajza (se|sesa) djem.
           - Ka më (shumë|tepër) vajza (se|sesa) djem në këtë fakultet.
+      - id: sw4mepza
+        sq: Ishim shokë shkolle, kurse tani ai është profesor.
+        en: We were school friends, and now he is a professor.
+        also:
+          - (Ne) (ishim|kemi qenë) (shokë|miq) shkolle, (kurse|ndërsa|dhe|e) (tani (ai)|ai tani) është (profesor|pedagog).
+      - id: s9ta29n5
+        sq: Në këtë fakultet futen vetëm studentët më{more} të mirë.
+        en: Only the best students get into this faculty.
+        also:
+          - Në këtë fakultet (futen|hyjnë|pranohen) vetëm (studentët|nxënësit) më të mirë.
+          - Vetëm (studentët|nxënësit) më të mirë (futen|hyjnë|pranohen) në këtë fakultet.
   - id: l9ngddl3
     title: Favourite subjects
     words:
@@ -96,6 +109,17 @@ lessons:
         also:
           - (Teorinë e di|(Unë) (e) di teorinë), (por|po) nuk kam (njeri) me kë (të|ta) praktikoj.
           - (Teorinë e di|(Unë) (e) di teorinë), (por|po) nuk kam me kë të (praktikohem|ushtrohem).
+      - id: s2xv0ez0
+        sq: Në këtë lëndë mësojmë pjesët e{of} trupit.
+        en: In this subject we learn the parts of the body.
+        also:
+          - Në këtë lëndë (ne) (i) mësojmë pjesët e trupit.
+          - (Ne) (i) mësojmë pjesët e trupit në këtë lëndë.
+      - id: sfm6ce4q
+        sq: Letërsia të{you} ndihmon të{to} njohësh një popull.
+        en: Literature helps you to get to know a people.
+        also:
+          - Letërsia (të ndihmon (që) (të|ta) njohësh|të ndihmon për të njohur|ju ndihmon (që) (të|ta) njihni) një popull.
   - id: lp21tu2n
     title: Reading and writing
     words:
@@ -141,6 +165,16 @@ lessons:
         also:
           - (Shqiptimi yt është i mirë|Shqiptimin e ke të mirë|Ke shqiptim të mirë), (por|po) shqiptoje më (ngadalë|avash).
         gap: Shqiptimi / Shqiptuar / Shqiptoj
+      - id: s5m22sie
+        sq: Mos e{it} harro pikën në fund të{of} fjalisë.
+        en: Don't forget the full stop at the end of the sentence. (informal)
+        also:
+          - Mos (e) harro pikën në (fund të|fundin e) fjalisë.
+      - id: seqvhrmz
+        sq: Nëse nuk e{it} di fjalën, shihe në fjalor.
+        en: If you don't know the word, look it up in the dictionary. (informal)
+        also:
+          - ((Nëse|Në qoftë se) nuk (e) (di|njeh)|Po nuk e dite|Po të mos e dish) fjalën, (shihe|shikoje|kërkoje) (në fjalor|te fjalori).
   - id: lw5xbamg
     title: The exam
     words:
@@ -181,6 +215,7 @@ lessons:
         also:
           - (Po të|Nëse|Në qoftë se) përqendrohesh, do (ta|të) (marrësh|kalosh) provimin pa vështirësi.
           - (Ti) do (ta|të) (marrësh|kalosh) provimin pa vështirësi (po të|nëse) përqendrohesh.
+          - Po u përqendrove, do (ta|të) (marrësh|kalosh) provimin pa vështirësi.
         gap: marrësh / marrë / more
       - id: s60306m8
         sq: Gjatë testit ndalohet përdorimi i{of} celularit.
@@ -189,6 +224,17 @@ lessons:
           - Gjatë testit (ndalohet|është i ndaluar|nuk lejohet) përdorimi i (celularit|telefonit).
           - (Ndalohet|Nuk lejohet) përdorimi i (celularit|telefonit) gjatë testit.
           - Gjatë testit, përdorimi i (celularit|telefonit) (ndalohet|është i ndaluar|nuk lejohet).
+      - id: sb6s9qlt
+        sq: Çohu, se provimi fillon për një orë!
+        en: Get up, because the exam starts in an hour! (informal)
+        also:
+          - (Çohu|Ngrihu), (se|sepse) (provimi (fillon|nis) (për një orë|pas një ore)|(për një orë|pas një ore) (fillon|nis) provimi)!
+      - id: s9oq0p0b
+        sq: Duhet ta mbyllësh librin para se të{to} fillojë testi.
+        en: You (informal) must close the book before the test starts.
+        also:
+          - (Ti) duhet (ta|të) mbyllësh librin (para|përpara) se (të (fillojë|nisë) testi|testi të (fillojë|nisë)).
+          - (Para|Përpara) se të (fillojë|nisë) testi, (ti) duhet (ta|të) mbyllësh librin.
   - id: lg2e04oo
     title: Getting better
     words:
@@ -236,6 +282,17 @@ lessons:
           - Ushtrimi më i mirë për trurin është përsëritja.
           - Për trurin, përsëritja është ushtrimi më i mirë.
         gap: Përsëritja / Përsërit / Përsëritur
+      - id: soxe3g1r
+        sq: Niveli i{of} këtij kursi është tepër i lartë për mua.
+        en: The level of this course is too high for me.
+        also:
+          - Niveli i këtij kursi është shumë i lartë për mua.
+          - Për mua, niveli i këtij kursi është (tepër|shumë) i lartë.
+      - id: srs45rv1
+        sq: Dua të{to} kaloj në një nivel më{more} të lartë.
+        en: I want to move on to a higher level.
+        also:
+          - (Unë) (dua|dëshiroj) (që) të (kaloj|ngjitem|shkoj) në (një) nivel më të lartë.
   - id: le0f4jio
     title: Further study
     words:
@@ -269,6 +326,7 @@ lessons:
         en: She does research on the waters of the lake.
         also:
           - (Ajo) (bën|kryen) (kërkime|studime) (për|mbi) ujërat e liqenit.
+          - (Ajo) (bën|kryen) hulumtime (për|mbi) ujërat e liqenit.
       - id: sj8gqh44
         sq: Sipas një studimi, të ecurit e{it} ndihmon të menduarit.
         en: According to a study, walking helps thinking.
@@ -281,6 +339,17 @@ lessons:
         also:
           - (Pas|Mbas) një kërkimi të gjatë, ((ne) (e) gjetëm librin|librin e gjetëm) në bibliotekë.
           - (Ne) (e) gjetëm librin në bibliotekë (pas|mbas) një kërkimi të gjatë.
+      - id: sg8w6weg
+        sq: Me këto nota mund të{to} fitosh një bursë.
+        en: With these marks you (informal) can win a scholarship.
+        also:
+          - Me këto nota (ti) (mund|mundesh) të (fitosh|marrësh) (një) bursë.
+          - (Ti) (mund|mundesh) të (fitosh|marrësh) (një) bursë me këto nota.
+      - id: sma5vsra
+        sq: Ky studim tregon si veprojnë ilaçet në trup.
+        en: This study shows how medicines act in the body.
+        also:
+          - Ky studim tregon (si|se si|sesi) (veprojnë (ilaçet|barnat)|(ilaçet|barnat) veprojnë) në (trup|organizëm).
 story:
   title: The exam
   scene: Leo is about to sit his Albanian certificate, and Era is coaching him in the corridor. The teacher is the examiner.
@@ -356,7 +425,7 @@ forms:
   praktikoj: { praktikón: you practise; he/she practises }
   teori: { teorínë: the theory (object) }
   shqiptoj: { shqiptóhet: it is pronounced, shqiptóje: pronounce it! }
-  fjali: { fjalínë: the sentence (object) }
+  fjali: { fjalínë: the sentence (object), fjalísë: "(of, to) the sentence" }
   fjalor: { fjalórin: the dictionary (object) }
   shkrim: { shkrímin: the writing (object) }
   lexoj: { lexójnë: they read }
@@ -367,7 +436,7 @@ forms:
   korrigjoj: { korrigjó: correct!, korrigjói: he/she corrected }
   i lehtë: { të léhta: easy; light (feminine plural) }
   nivel: { nivélin: the level (object) }
-  fitoj: { fitói: he/she won }
+  fitoj: { fitói: he/she won, fitósh: (that you) win; earn }
   garë: { gárën: the contest (object) }
   gramatikë: { gramatíkës: of grammar }
   pyetje: { pýetjet: the questions }
@@ -386,4 +455,14 @@ forms:
   rresht: { rréshtin: the line (object) }
   ndryshoj: { ndryshói: he/she changed }
   mësoj: { mësói: he/she taught; he/she learnt }
-  pikë: { píkë: point; points }
+  pikë: { píkë: point; points, píkën: the full stop; the point; the drop (object) }
+  shkollë: { shkólle: (of a) school }
+  futem: { fúten: they get in }
+  trup: { trúpit: "(of, to) the body" }
+  njoh: { njóhësh: (that you) know; get to know }
+  shoh: { shíhe: look at it; look it up (command) }
+  çohem: { çóhu: get up! }
+  mbyll: { mbýllësh: (that you) close }
+  filloj: { fillójë: (that he/she/it) start }
+  veproj: { veprójnë: they act }
+  ilaç: { iláçet: the medicines }

@@ -20,6 +20,7 @@ lessons:
         also:
           - Sot (të gjitha|gjithë) këpucët (janë me|kanë) (tridhjetë (për qind|përqind) (ulje|zbritje)|(ulje|zbritje) tridhjetë (për qind|përqind)).
           - (Të gjitha|Gjithë) këpucët (janë me|kanë) tridhjetë (për qind|përqind) (ulje|zbritje) sot.
+          - Sot (të gjitha|gjithë) këpucët janë tridhjetë (për qind|përqind) më (lirë|të lira).
       - id: sh28iqpp
         sq: Një e treta e{of} rrogës më{me} shkon për ushqim.
         en: A third of my salary goes on food.
@@ -51,6 +52,17 @@ lessons:
         also:
           - (Paga|Rroga) mesatare (u rrit|është rritur) (me) tetë (për qind|përqind).
         gap: mesatare / mesatar / mesatarë
+      - id: sv9gdja0
+        sq: Para{before} Krishtlindjeve biletat kushtojnë dyfish.
+        en: Before Christmas the tickets cost double.
+        also:
+          - (Para|Përpara) (Krishtlindjeve|Krishtlindjes) biletat kushtojnë (dyfish|dyfishin|dy herë më shumë).
+          - Biletat kushtojnë (dyfish|dyfishin|dy herë më shumë) (para|përpara) (Krishtlindjeve|Krishtlindjes).
+      - id: s1clvy24
+        sq: Dyzet për qind e{of} klientëve paguajnë me kartë.
+        en: Forty per cent of the customers pay by card.
+        also:
+          - Dyzet (për qind|përqind) e klientëve paguajnë me kartë.
   - id: lrnfs8g4
     title: The household budget
     words:
@@ -79,6 +91,7 @@ lessons:
         also:
           - Qiraja mujore është katërqind euro, plus (uji|ujin) (dhe|e) dritat.
           - Qiraja (mujore është katërqind euro|është katërqind euro në muaj), plus uji (dhe|e) (dritat|energjia (elektrike)|rryma|korrenti).
+          - Qiraja mujore është katërqind euro, plus (ujin (dhe|e) (energjinë (elektrike)|rrymën|korrentin)|ujë (dhe|e) (drita|rrymë|energji (elektrike))).
         gap: mujore / mujor / muaj
       - id: shwpsae6
         sq: Gjysmën e{of} kursimeve e{it} shpenzova për çatinë.
@@ -98,6 +111,16 @@ lessons:
         also:
           - (Kafeja|Kafja) është shpenzimi më i madh (në buxhetin|i buxhetit) tim mujor.
           - Shpenzimi më i madh (në buxhetin|i buxhetit) tim mujor është (kafeja|kafja).
+      - id: s4iacc4e
+        sq: Këto kursime i{them} mbajmë si rezervë.
+        en: We keep these savings as a reserve.
+        also:
+          - (Këto kursime (ne) i (mbajmë|ruajmë)|(Ne) (i) (mbajmë|ruajmë) këto kursime) (si|si një|për|) rezervë.
+      - id: sv7qcqxq
+        sq: Do të doja të{to} udhëtoja, por me këtë buxhet nuk mundem.
+        en: I would like to travel, but on this budget I can't.
+        also:
+          - (Unë) do (të) (doja|dëshiroja|më pëlqente) të (udhëtoja|udhëtoj), (por|po) (me këtë buxhet nuk (mundem|mund|kam mundësi)|nuk (mundem|kam mundësi) me këtë buxhet).
   - id: lp5oedjy
     title: Borrowing and paying
     words:
@@ -119,6 +142,7 @@ lessons:
         also:
           - (A) (mund|mundem) (ta|të) paguaj (frigoriferin me këste|me këste frigoriferin)?
           - Frigoriferin (a) mund ta paguaj me këste?
+          - (A) (mund|mundem) të paguaj (për frigoriferin me këste|me këste për frigoriferin)?
         gap: këste / këstit / kësti
       - id: shglhx73
         sq: A mundesh të{to} më{me} japësh hua dy mijë lekë?
@@ -126,6 +150,7 @@ lessons:
         also:
           - (A) (mund|mundesh) të më japësh ((hua|borxh) dy mijë lekë|dy mijë lekë (hua|borxh))?
           - (A) më jep (dot) ((hua|borxh) dy mijë lekë|dy mijë lekë (hua|borxh))?
+          - (A) (mund|mundesh) të më huazosh dy mijë lekë?
         gap: japësh / marrësh / japë
       - id: sdumlu3o
         sq: Pagesa e{of} këstit të parë bëhet në janar.
@@ -139,12 +164,24 @@ lessons:
         en: In which currency do you (polite) wish to make the payment?
         also:
           - (Në|Me) (cilën monedhë|çfarë monedhe|ç'monedhë) (dëshironi|doni) (ta|të) (bëni|kryeni) pagesën?
+          - (Në|Me) (cilën valutë|çfarë valute) (dëshironi|doni) (ta|të) (bëni|kryeni) pagesën?
       - id: sxkxnbww
         sq: I{them} kemi paguar tashmë dy të tretat e{of} kredisë.
         en: We have already paid two thirds of the loan.
         also:
           - (Ne) (i) kemi (paguar|shlyer) (tashmë) dy të tretat e kredisë.
           - (Ne) tashmë (i) kemi (paguar|shlyer) dy të tretat e kredisë.
+      - id: sadt6ljx
+        sq: E{it} pyeta bankën për një kredi me interes të ulët.
+        en: I asked the bank about a low-interest loan.
+        also:
+          - (Unë) ((e) pyeta bankën|pyeta në bankë) për (një) kredi me interes të ulët.
+      - id: suxgkgft
+        sq: Paratë që more hua duhet t'i kthesh.
+        en: You (informal) must return the money that you borrowed.
+        also:
+          - (Ti) duhet (t'i|të) kthesh (paratë|lekët) që (i) (more|ke marrë) (hua|borxh).
+          - (Paratë|Lekët) që (i) (more|ke marrë) (hua|borxh) duhet t'i kthesh.
   - id: l5fl9lij
     title: Starting a business
     words:
@@ -190,6 +227,18 @@ lessons:
         en: If you (informal) invest now, the profit may be double.
         also:
           - (Po të investosh|Nëse investon|Në qoftë se investon|Po investove) tani, fitimi mund të jetë (dyfish|i dyfishtë|dy herë më i madh).
+      - id: siorqvzl
+        sq: A e{it} ke paguar sigurimin e{of} makinës?
+        en: Have you (informal) paid the car insurance?
+        also:
+          - (A) (ti) (e) (ke paguar|pagove) (sigurimin|siguracionin) e makinës?
+          - (Sigurimin|Siguracionin) e makinës (a) e (ke paguar|pagove)?
+      - id: sovsdyja
+        sq: Kompania ka investuar miliona euro në këtë projekt.
+        en: The company has invested millions of euros in this project.
+        also:
+          - (Kompania|Firma) (ka investuar|investoi) miliona euro (në këtë|te ky|për këtë) projekt.
+          - Në këtë projekt (kompania|firma) ka investuar miliona euro.
   - id: l1fe5b8l
     title: Making and selling
     words:
@@ -219,12 +268,14 @@ lessons:
         also:
           - Familja e tij (merret|është marrë) me tregti (prej shumë vitesh|prej vitesh|për shumë vite).
           - Prej shumë vitesh familja e tij merret me tregti.
+          - Familja e tij ka shumë (vite|vjet) që merret me tregti.
       - id: skfe7ntv
         sq: Mos e{it} bli qilimin pa{pa} bërë{bëj} pak pazar.
         en: Don't buy the rug without haggling a bit. (informal)
         also:
           - Mos (e) (bli|blej) qilimin pa bërë (pak|një çikë) pazar.
           - Qilimin mos e (bli|blej) pa bërë (pak|një çikë) pazar.
+          - Mos (e) (bli|blej) tapetin pa bërë (pak|një çikë) pazar.
       - id: sxddt90c
         sq: Reklama më{more} e mirë është një klient i kënaqur.
         en: The best advert is a satisfied customer.
@@ -237,6 +288,17 @@ lessons:
         also:
           - Këto këpucë (prodhohen|bëhen) në Shqipëri (dhe|e) eksportohen në Itali.
         gap: prodhohen / prodhojnë / prodhohet
+      - id: sto5v4i6
+        sq: Bëj pak pazar para se të{to} biesh dakord.
+        en: Haggle a bit before you agree. (informal)
+        also:
+          - Bëj (pak|një çikë) pazar (para|përpara) se të (biesh dakord|pranosh).
+          - (Para|Përpara) se të (biesh dakord|pranosh), bëj (pak|një çikë) pazar.
+      - id: skry3sw7
+        sq: Fabrika e{it} blen lëkurën në Itali dhe prodhon çanta.
+        en: The factory buys the leather in Italy and produces bags.
+        also:
+          - Fabrika (e) blen lëkurën në Itali (dhe|e) (prodhon|bën) çanta.
   - id: lrmkj9ga
     title: The economy
     words:
@@ -259,6 +321,7 @@ lessons:
         also:
           - (A) (janë të përfshira|janë përfshirë|përfshihen) taksat në këtë çmim?
           - Taksat (a) (janë të përfshira|janë përfshirë|përfshihen) në këtë çmim?
+          - (A) janë taksat të përfshira në këtë çmim?
         gap: taksat / taksave / taksën
       - id: s9zytujp
         sq: Autostrada e re kushtoi gati një miliard euro.
@@ -278,11 +341,22 @@ lessons:
         en: Have you (informal) calculated how much tax you have to pay?
         also:
           - (A) (ti) (e) (ke llogaritur|llogarite) (se) sa (taksa|taksë) duhet të paguash?
+          - (A) (ti) (e) (ke llogaritur|llogarite) (se) sa tatim duhet të paguash?
       - id: srlgmtdj
         sq: Rritja e{of} çmimeve po{ing} e{it} dëmton ekonominë e{of} vendit.
         en: The rise in prices is damaging the country's economy.
         also:
           - Rritja e çmimeve (po (e) dëmton|(e) dëmton|është duke (e) dëmtuar) ekonominë e (vendit|shtetit).
+      - id: s6tsf5c7
+        sq: Ekonomia po{ing} rritet, por rrogat mbeten të ulëta.
+        en: The economy is growing, but wages remain low.
+        also:
+          - Ekonomia (po rritet|rritet|është duke u rritur|është në rritje), (por|po|mirëpo) (rrogat|pagat) (mbeten|ngelen|qëndrojnë) të ulëta.
+      - id: sb8s87io
+        sq: Çdo ndryshim i{of} taksave i{them} prek bizneset e vogla.
+        en: Every change in taxes affects small businesses.
+        also:
+          - Çdo ndryshim (i taksave|në taksa) ((i) prek|ndikon (te|tek|në)) bizneset e vogla.
 story:
   title: Ten per cent
   scene: Goni's café. The guest list has reached four hundred and twenty, and Goni is quoting for the food.
@@ -338,11 +412,13 @@ story:
 glosses:
   - { id: wvob6hqq, sq: présje, en: comma; decimal point, pos: noun, gender: f, def: présja }
   - { id: wbwtbugm, sq: páre, en: money (informal; usual in Kosovo), pos: noun, gender: f, def: párja }
+  - { id: wtyt9ym3, sq: rezérvë, en: reserve; spare, pos: noun, gender: f, def: rezérva }
+  - { id: wvkmlh26, sq: bíe dakórd, en: I come to an agreement, pos: phrase }
 forms:
   i tretë: { të trétat: thirds }
   i katërt: { e kátërta: the fourth; quarter, të kátërtën: the fourth; quarter (object) }
-  rrogë: { rrógës: of the salary }
-  rritem: { u rrit: it rose; he/she grew up }
+  rrogë: { rrógës: of the salary, rrógat: the wages }
+  rritem: { u rrit: it rose; he/she grew up, rrítet: he/she/it grows; it rises }
   hotel: { hotélet: the hotels }
   shpenzim: { shpenzímet: the expenses }
   kursim: { kursímeve: of the savings, kursímet: the savings }
@@ -366,7 +442,7 @@ forms:
   vetja: { véte: oneself (after a preposition) }
   merrem: { mérret: he/she/it deals (with); it is taken }
   përfshij: { të përfshíra: included (feminine plural) }
-  taksë: { táksat: the taxes }
+  taksë: { táksat: the taxes, táksave: "(of, to) the taxes" }
   kushtoj: { kushtói: it cost }
   çmim: { çmímeve: of the prices }
   dëmtoj: { dëmtón: you damage; he/she/it damages }
@@ -377,3 +453,13 @@ forms:
   konkurrencë: { konkurréncën: the competition (object) }
   studioj: { studiói: he/she studied }
   dritë: { drítat: the lights; the electricity }
+  Krishtlindje: { Krishtlíndjeve: (of) Christmas }
+  udhëtoj: { udhëtója: I was travelling; (I would) travel }
+  kthej: { kthesh: (that you) return; give back }
+  sigurim: { sigurímin: the insurance (object) }
+  milion: { milióna: millions }
+  lëkurë: { lëkúrën: the leather; the skin (object) }
+  i ulët: { të úlëta: low (feminine plural) }
+  biznes: { biznéset: the businesses }
+  bie dakord: { bíesh dakórd: (that you) agree }
+  dua: { dója: I wanted; (I would) like }
