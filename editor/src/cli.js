@@ -5,11 +5,11 @@ import { registerCheckCommand } from './commands/check.js';
 import { registerExportCommand } from './commands/export.js';
 import { registerIdsCommand } from './commands/ids.js';
 import { registerPublishCommand } from './commands/publish.js';
-import { importRecordings } from './commands/importRecordings.js';
+import { registerImportRecordingsCommand } from './commands/importRecordings.js';
 import { registerRosterCommand } from './commands/roster.js';
-import { script } from './commands/script.js';
+import { registerScriptCommand } from './commands/script.js';
 import { registerShowCommand } from './commands/show.js';
-import { voice } from './commands/voice.js';
+import { registerVoiceCommand } from './commands/voice.js';
 
 const program = new Command('editor')
   .description("The school's tools for the Fole course")
@@ -24,9 +24,9 @@ registerCheckCommand(program);
 registerExportCommand(program);
 registerIdsCommand(program);
 registerShowCommand(program);
-voice(program);
-script(program);
-importRecordings(program);
+registerVoiceCommand(program);
+registerScriptCommand(program);
+registerImportRecordingsCommand(program);
 registerPublishCommand(program);
 registerRosterCommand(program);
 

@@ -11,23 +11,23 @@ export function clipKey({ voice, speech }) {
     .slice(0, 12);
 }
 
-function openShelf(dir) {
-  const fileOf = (key) => path.join(dir, key.slice(0, 2), `${key}.mp3`);
+function openClipDirectory(directory) {
+  const getPath = (key) => path.join(directory, key.slice(0, 2), `${key}.mp3`);
   return {
-    fileOf,
-    has: (key) => fs.existsSync(fileOf(key)),
+    getPath,
+    has: (key) => fs.existsSync(getPath(key)),
     keys: () =>
-      (fs.existsSync(dir) ? fs.readdirSync(dir, { recursive: true }) : [])
+      (fs.existsSync(directory) ? fs.readdirSync(directory, { recursive: true }) : [])
         .filter((name) => name.endsWith('.mp3'))
         .map((name) => path.basename(name, '.mp3')),
-    /** Renames into place, so that an interrupted run leaves no half-written clip. */
+    /** Writes atomically, so that an interrupted run leaves no truncated clip. */
     write(key, bytes) {
-      const partial = `${fileOf(key)}.${process.pid}.partial`;
-      fs.mkdirSync(path.dirname(partial), { recursive: true });
-      fs.writeFileSync(partial, bytes);
-      fs.renameSync(partial, fileOf(key));
+      const temporaryPath = `${getPath(key)}.${process.pid}.partial`;
+      fs.mkdirSync(path.dirname(temporaryPath), { recursive: true });
+      fs.writeFileSync(temporaryPath, bytes);
+      fs.renameSync(temporaryPath, getPath(key));
     },
-    remove: (key) => fs.rmSync(fileOf(key)),
+    remove: (key) => fs.rmSync(getPath(key), { force: true }),
   };
 }
 
@@ -36,14 +36,14 @@ function openShelf(dir) {
  * apart again. A recording wins over a synthetic clip with the same key.
  */
 export function openClipStore(courseDir) {
-  const recorded = openShelf(path.join(courseDir, 'audio', 'recorded'));
-  const synthetic = openShelf(path.join(courseDir, 'audio', 'synthetic'));
-  const fileOf = (key) => (recorded.has(key) ? recorded : synthetic).fileOf(key);
+  const recorded = openClipDirectory(path.join(courseDir, 'audio', 'recorded'));
+  const synthetic = openClipDirectory(path.join(courseDir, 'audio', 'synthetic'));
+  const getPath = (key) => (recorded.has(key) ? recorded : synthetic).getPath(key);
   return {
     recorded,
     synthetic,
-    fileOf,
+    getPath,
     has: (key) => recorded.has(key) || synthetic.has(key),
-    read: (key) => fs.readFileSync(fileOf(key)),
+    read: (key) => fs.readFileSync(getPath(key)),
   };
 }

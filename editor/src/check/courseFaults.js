@@ -9,6 +9,9 @@ export async function findCourseFaults(
 ) {
   const faults = textFaults(course).filter((fault) => fault.unreadable || isIncluded(fault));
   if (textOnly) return faults;
-  const { audioFaults } = await import('../audio/audioFaults.js');
-  return [...faults, ...(await audioFaults(listUtterances(course).filter(isIncluded), courseDir))];
+  const { findAudioFaults } = await import('../audio/findAudioFaults.js');
+  return [
+    ...faults,
+    ...(await findAudioFaults(listUtterances(course).filter(isIncluded), courseDir)),
+  ];
 }

@@ -6,7 +6,7 @@ export const ABOUT_PAGES = [
     'The course':
       'The lessons, stories and guidebooks were written by a language model. No native speaker has reviewed them, so they may hold mistakes. Where an Albanian speaker tells you otherwise, trust them.',
     'The voice':
-      'The voices of the teacher and the characters are synthetic, and may differ from a native speaker’s. They are made with Kokoro, by hexgrad, under the Apache 2.0 licence. All the characters are fictional.',
+      'The voices of the teacher and the characters are synthetic, and may differ from a native speaker’s. They are made with eSpeak NG, the open-source speech synthesiser. All the characters are fictional.',
     'Pictures and type':
       'Pupla, her outfits and the characters were drawn for Fole. Picture cards are Fluent Emoji, © Microsoft Corporation, and icons are Ionicons, © Ionic, both under the MIT licence. The typeface is Montserrat, © The Montserrat Project Authors, under the SIL Open Font License 1.1.',
     Software: 'Fole is built on open-source software, including React Native, Expo and Lottie.',
@@ -15,7 +15,7 @@ export const ABOUT_PAGES = [
     'No ads, no tracking':
       'Fole has no advertising and no analytics. It talks only to the school’s own server.',
     'Without an account':
-      'Your progress and settings stay on this device. Fole asks the server only for course updates.',
+      'Your progress and settings stay on this device, and in your phone’s own backup if that is on. Fole asks the server only for course updates.',
     'With an account':
       'The server keeps your e-mail address, your progress, your subscription or student access, and your friends. Your address is used to send sign-in codes and to find you on the student roster. Your network address is used to limit abuse.',
     'What friends see':
