@@ -52,11 +52,13 @@ lessons:
         also:
           - (Mama|Mami), (ku është dhoma ime|dhoma ime ku është|ku e kam dhomën)?
           - Ku është dhoma ime, (mama|mami)?
+          - Nënë, (ku është dhoma ime|dhoma ime ku është)?
       - id: s9u8ld3n
         sq: Hajdeni në kuzhinë, çaji është gati!
         en: Come to the kitchen, the tea is ready! (plural)
         also:
           - (Hajdeni|Ejani) në kuzhinë, (çaji është gati|është gati çaji)!
+          - (Hajdeni|Ejani) (në kuzhinë|te kuzhina), (se) çaji është gati!
   - id: lekb5lyn
     title: "Where is the cat?"
     words:
@@ -107,6 +109,7 @@ lessons:
         en: Your beer is on the table. (informal)
         also:
           - Birra jote është (mbi|në) (tavolinë|tryezë).
+          - Birrën e ke (mbi|në) (tavolinë|tryezë).
       - id: s5ucrilv
         sq: A lexoni në krevat?
         en: Do you read in bed? (polite)
@@ -165,6 +168,7 @@ lessons:
         also:
           - (Kërko|Shiko|Shih) (përsëri|prapë|sërish|edhe një herë) në çantë.
           - (Kërko|Shiko|Shih) në çantë (përsëri|prapë|sërish|edhe një herë).
+          - (Kërko|Shiko|Shih) (përsëri|prapë|sërish|edhe një herë) te çanta.
       - id: sy8drnj2
         sq: Kam dy vëllezër që jetojnë jashtë.
         en: I have two brothers who live abroad.
@@ -228,6 +232,7 @@ lessons:
         also:
           - (Lart|Sipër) (jetojnë|banojnë) dy gra nga Kosova.
           - Dy gra nga Kosova (jetojnë|banojnë) (lart|sipër).
+          - (Dy gra nga Kosova (jetojnë|banojnë) në katin e sipërm|Në katin e sipërm (jetojnë|banojnë) dy gra nga Kosova).
   - id: lo3tmh2c
     title: "Is anyone home?"
     words:
@@ -291,6 +296,7 @@ lessons:
         en: My neighbour is a policeman.
         also:
           - Komshiu im është polic.
+          - (Fqinjin|Komshiun) e kam polic.
 story:
   title: Someone in the kitchen
   scene: Ema is alone in the flat when she hears something. She phones Arben from the bedroom.

@@ -55,17 +55,18 @@ lessons:
           - (Tregu|Pazari) është afër këtu.
         gap: Tregu / Treg / Tregje
       - id: sg994pgu
-        sq: Çfarë lloj rrushi është ky?
-        en: What kind of grapes are these?
+        sq: Nga është ky rrush?
+        en: Where are these grapes from?
         also:
-          - (Çfarë lloj|Ç'lloj) rrushi është (ky)?
-          - Çfarë rrushi është ky?
+          - (Nga|Prej nga) (është|vjen) ky rrush?
+          - Ky rrush nga (është|vjen)?
       - id: ss5wuhgj
         sq: Ja molla jote, zemër.
         en: Here's your apple, darling.
         also:
           - Ja (ku është) molla jote, (zemër|shpirt).
           - (Zemër|Shpirt), ja molla jote.
+          - Ja (molla jote|ku e ke mollën), (zemër|shpirt|e dashur|i dashur).
   - id: lkqwupz6
     title: Half a kilo
     words:
@@ -121,6 +122,7 @@ lessons:
         en: The tomato is from the garden, the cheese from the market.
         also:
           - Domatja është nga kopshti, djathi (është) nga (tregu|pazari).
+          - Domatja është nga kopshti, (kurse|ndërsa) djathi (është) nga (tregu|pazari).
   - id: lvz90746
     title: "How much is it?"
     words:
@@ -233,8 +235,9 @@ lessons:
         sq: Ku blini domate kaq lirë?
         en: Where do you buy tomatoes so cheaply? (polite)
         also:
-          - (Ju) ku (blini|bleni) domate (kaq|aq) lirë?
-          - (Ju) ku i (blini|bleni) domatet (kaq|aq) lirë?
+          - (Ju) ku blini domate (kaq|aq) lirë?
+          - (Ju) ku i blini domatet (kaq|aq) lirë?
+          - (Ju) ku i blini (kaq|aq) lirë domatet?
   - id: leyf6z4q
     title: It's a deal
     words:
@@ -291,6 +294,7 @@ lessons:
         en: Some buy, some only taste.
         also:
           - (Disa|Ca) blejnë, (disa|ca|të tjerët) vetëm provojnë.
+          - (Disa|Ca) blejnë, (disa|ca) (të tjerë) (vetëm|thjesht) provojnë.
 story:
   title: A hard bargain
   scene: Ema has read that you should always offer half. The teacher plays a stallholder who still counts in old lekë.

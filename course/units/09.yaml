@@ -56,6 +56,7 @@ lessons:
         en: How many hours do you study at school? (plural)
         also:
           - (Ju) sa orë (mësoni|studioni|bëni mësim) në shkollë?
+          - Sa orë (mësoni|studioni) ju në shkollë?
       - id: sjagz0s5
         sq: Ne mendojmë se është akoma herët.
         en: We think that it's still early.
@@ -118,11 +119,13 @@ lessons:
           - (Ata) (mësojnë|studiojnë) anglisht të mërkurën.
           - (Të mërkurën ato|Ata të mërkurën|Ato të mërkurën) (mësojnë|studiojnë) anglisht.
           - Ato (mësojnë|studiojnë) anglisht të mërkurën.
+          - Ditën e mërkurë (ata) (mësojnë|studiojnë) anglisht.
       - id: s93jnf7s
         sq: E premtja është akoma larg!
         en: Friday is still a long way off!
         also:
           - E premtja (është (akoma|ende)|(akoma|ende) është) (shumë) larg!
+          - Është (akoma|ende) (shumë) larg e premtja!
   - id: l77pqpt0
     title: The weekend
     words:
@@ -177,10 +180,10 @@ lessons:
           - (Ne) jemi në Berat çdo të shtunë.
           - Çdo të shtunë ne jemi në Berat.
       - id: s5jhy9ei
-        sq: Java ka vetëm një të diel!
-        en: The week has only one Sunday!
+        sq: Java ka shtatë ditë.
+        en: A week has seven days.
         also:
-          - Java ka veç një të diel!
+          - Një javë ka shtatë ditë.
       - id: svphe8ah
         sq: Pushimi është vetëm dhjetë minuta.
         en: The break is only ten minutes.
@@ -297,12 +300,15 @@ lessons:
           - (Ju) kur (do të) filloni (punë|punën) nesër?
           - (Ju) kur e filloni punën nesër?
           - Nesër kur (filloni punë|filloni punën|e filloni punën)?
+          - (Ju) kur (e|do ta|do të) (filloni|nisni) punën nesër?
       - id: se3aetec
         sq: Sot mbarojmë herët.
         en: We finish early today.
         also:
           - (Ne) (sot (mbarojmë|përfundojmë) herët|(mbarojmë|përfundojmë) herët sot).
           - Sot ne mbarojmë herët.
+          - (Ne) (sot do të (mbarojmë|përfundojmë) herët|do të (mbarojmë|përfundojmë) herët sot).
+          - (Ne) sot mbarojmë shpejt.
 story:
   title: No time for coffee
   scene: Ema and Leo are at a table in Goni's with their diaries open, trying to arrange a coffee.
@@ -362,3 +368,4 @@ forms:
   mbaroj: { mbarón: you finish; he/she/it finishes, mbarójmë: we finish }
   mësoj: { mësóni: you learn; you study (polite or plural), mësójnë: they learn; they study (also teach) }
   mendoj: { mendójmë: we think }
+  jo: { jo: not }

@@ -60,12 +60,14 @@ lessons:
         en: The shower doesn't work, what do we do?
         also:
           - (Dushi nuk (punon|funksionon)|Nuk punon dushi), (çfarë bëjmë|çfarë të bëjmë|ç'bëjmë|ç'të bëjmë)?
+          - Dushi nuk (punon|funksionon), (si t'ia|si do t'ia|çfarë do të) bëjmë?
       - id: so97t86i
         sq: Zakonisht fillojnë punë në tetë.
         en: They usually start work at eight.
         also:
           - (Ata) zakonisht (fillojnë punë|fillojnë punën|e fillojnë punën) në (orën) tetë.
           - (Zakonisht ata|Zakonisht ato|Ato zakonisht) (fillojnë punë|fillojnë punën|e fillojnë punën) në (orën) tetë.
+          - (Ata) (zakonisht (e) nisin punën|(e) (fillojnë|nisin) punën zakonisht) në (orën) tetë.
   - id: lv2wy1cn
     title: Out of the door
     words:
@@ -127,6 +129,7 @@ lessons:
           - Të dielën (ata) (e) mbyllin herët.
           - (Ata) (e) mbyllin herët të dielën.
           - (Të dielën ato|Ata të dielën|Ato të dielën) mbyllin herët.
+          - (Të dielën|Të dielave) (ata) mbyllin (herët|shpejt).
   - id: lgct0bzm
     title: "Who's cooking?"
     words:
@@ -178,6 +181,7 @@ lessons:
         also:
           - (Ju) çfarë (gatuani|po gatuani|do të gatuani) për darkë?
           - Për darkë çfarë (do të) gatuani?
+          - (Ç'po|Ç'do të) gatuani për darkë?
       - id: syts7et7
         sq: Djali dhe vajza ndihmojnë në shtëpi.
         en: The boy and the girl help at home.
@@ -240,6 +244,7 @@ lessons:
         also:
           - Vlora takohet me shumë njerëz në spital.
           - Në spital Vlora takon shumë njerëz.
+          - Vlora takon plot njerëz në spital.
   - id: llq4dmaz
     title: Lights out
     words:
@@ -305,6 +310,7 @@ lessons:
         also:
           - (Ju) (pse|përse) nuk (telefononi|merrni në telefon) (kurrë|asnjëherë)?
           - (Ju) pse nuk merrni (kurrë|asnjëherë) në telefon?
+          - (Ju) pse (kurrë|asnjëherë) nuk telefononi?
 story:
   title: A hard day's work
   scene: For her homework, Era has to describe a grown-up's working day. She has chosen Goni.

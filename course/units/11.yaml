@@ -58,6 +58,7 @@ lessons:
         also:
           - (Ti) çfarë (dëshiron|do) për drekë?
           - Për drekë çfarë (dëshiron|do)?
+          - (Ti) çfarë do të (doje|dëshiroje) për drekë?
       - id: swskuhzu
         sq: Restoranti ka vetëm pesë tavolina.
         en: The restaurant has only five tables.
@@ -119,6 +120,7 @@ lessons:
         en: I'll get a salad for my wife too.
         also:
           - (Unë) (marr|po marr|do të marr) një sallatë (edhe|dhe) për (gruan|gruan time|time shoqe).
+          - (Unë) (marr|po marr|do të marr) (një sallatë edhe|edhe një sallatë) për (gruan|bashkëshorten) (time).
       - id: sixhc0m5
         sq: Një supë për fëmijën, ju lutem.
         en: A soup for the child, please.
@@ -179,11 +181,13 @@ lessons:
           - (A) keni (supë pule|supë me pulë) sot?
           - Ju keni supë pule sot?
           - Sot (a) keni supë pule?
+          - (A) keni sot supë pule?
       - id: s5qix7pf
         sq: Orizi është gati, pula akoma jo.
         en: The rice is ready, the chicken not yet.
         also:
           - (Orizi|Pilafi) është gati, pula ((akoma|ende) jo|jo (akoma|ende)).
+          - (Orizi|Pilafi) është gati, (kurse|ndërsa) pula ((akoma|ende) jo|jo (akoma|ende)).
   - id: le9tq76y
     title: Laying the table
     words:
@@ -234,12 +238,14 @@ lessons:
         also:
           - Ku është thika e bukës?
           - Thika (për bukën|e bukës) ku është?
+          - Ku është thika për bukë?
       - id: s3exizys
         sq: Ti merr thikën, unë marr pirunin.
         en: You take the knife, I'll take the fork. (informal)
         also:
           - Ti merr thikën, unë (po marr|do të marr) pirunin.
           - Ti merr thikën, unë pirunin.
+          - (Ti merre|Merr ti|Merre ti) thikën, unë (marr|po marr|do të marr) pirunin.
   - id: ltuyrplo
     title: The fight for the bill
     words:

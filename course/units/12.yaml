@@ -113,11 +113,10 @@ lessons:
         also:
           - (Ne) njohim një (mjek|mjeke|doktor|doktoreshë) shumë të mirë.
       - id: ss3d0r66
-        sq: Këtu kemi fqinjë të rinj.
-        en: We have new neighbours here.
+        sq: Kemi fqinjë të rinj.
+        en: We have new neighbours.
         also:
-          - Këtu (ne) kemi (fqinjë|komshinj) të rinj.
-          - (Ne) kemi (fqinjë|komshinj) të rinj këtu.
+          - (Ne) kemi (fqinjë|komshinj) të rinj.
   - id: lh8brplb
     title: Her mother's eyes
     words:
@@ -238,6 +237,7 @@ lessons:
         also:
           - Vajza, (ju) jeni të sigurta?
           - (A) jeni të sigurta, vajza?
+          - Goca, (a) jeni të sigurta?
   - id: l20w09v0
     title: "What is she like?"
     words:

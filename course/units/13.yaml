@@ -116,11 +116,11 @@ lessons:
         also:
           - Sa të bukura që janë ngjyrat!
       - id: s50bb5q2
-        sq: Këtu shesin vetëm këmisha blu.
-        en: They sell only blue shirts here.
+        sq: A shesin këmisha blu këtu?
+        en: Do they sell blue shirts here?
         also:
-          - Këtu (ata) shesin vetëm këmisha blu.
-          - (Ata) shesin vetëm këmisha blu këtu.
+          - (A) shesin (ata) (këmisha blu këtu|këtu këmisha blu)?
+          - Këtu (a) shesin këmisha blu?
   - id: l3rzeeun
     title: Two of each
     words:
@@ -173,13 +173,12 @@ lessons:
         sq: Këto këpucë janë të forta.
         en: These shoes are strong.
         also:
-          - Këto këpucët janë të forta.
           - Janë të forta këto këpucë.
       - id: sq8q7zk1
         sq: Dua këto syze, jo të tjerat.
         en: I want these glasses, not the others.
         also:
-          - (Unë) dua këto (syze|syzet), jo (ato) të tjerat.
+          - ((Unë) dua këto syze|Këto syze dua), jo (ato) të tjerat.
   - id: lz5a4vtm
     title: Dressed up
     words:
@@ -232,6 +231,7 @@ lessons:
         also:
           - (Ju) mbani syze, zotëri?
           - Zotëri, (a) mbani syze?
+          - A mbani ju syze, zotëri?
       - id: sj5ggz7r
         sq: Këto dy kapela janë të njëjta.
         en: These two hats are the same.
@@ -296,6 +296,7 @@ lessons:
         also:
           - (Ju) (cilën ngjyrë|çfarë ngjyre) zgjidhni?
           - Cilën ngjyrë zgjidhni ju?
+          - (Ju) ç'ngjyrë zgjidhni?
 story:
   title: Red and black
   scene: Ema is tired of being greeted in English. She takes Era to a clothes shop as her stylist.

@@ -119,12 +119,14 @@ lessons:
         en: Excuse me, I'm looking for the bank.
         also:
           - (Më falni|Më fal), (unë) (po) kërkoj bankën.
+          - (Më falni|Më fal), (unë) jam duke kërkuar bankën.
       - id: saews7do
         sq: Kush hap dyqanin nesër?
         en: Who is opening the shop tomorrow?
         also:
           - Kush (e hap|do të hapë|do ta hapë) dyqanin nesër?
           - Nesër kush (e) hap dyqanin?
+          - Kush ((po) (e) hap|do të hapë|do ta hapë) (nesër dyqanin|dyqanin nesër)?
   - id: l8znemp6
     title: Seeing the sights
     words:
@@ -184,6 +186,7 @@ lessons:
         en: Today I'm visiting the centre, tomorrow the park.
         also:
           - Sot (unë) (vizitoj|po vizitoj|do të vizitoj) qendrën, nesër parkun.
+          - Sot (vizitoj|po vizitoj|do të vizitoj) qendrën, (kurse|ndërsa) nesër parkun.
   - id: lr2u7uoe
     title: Quicker on foot
     words:
@@ -297,12 +300,14 @@ lessons:
         en: The seats here are taken.
         also:
           - Këtu vendet janë të zëna.
+          - Janë të zëna vendet këtu.
       - id: s8ttu1sa
         sq: Ka ndonjë tualet këtu?
         en: Is there a toilet here?
         also:
           - (A) ka (ndonjë|një) (tualet|banjë) këtu?
           - (A) ka (tualet|banjë) këtu?
+          - Këtu (a) ka (ndonjë) (tualet|banjë)?
 story:
   title: Where the bakery was
   scene: Ema is meeting Leo "at the cinema". She asks Goni the way, and learns that in Tirana places keep their old names.

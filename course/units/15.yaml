@@ -32,7 +32,6 @@ lessons:
         also:
           - Ju lutem, (ejani|hajdeni) këtej.
           - Hajdeni këtej, ju lutem.
-          - (Ejani|Hajdeni) nga këtej, ju lutem.
         gap: Ejani / Eja / Vijnë
       - id: safnyjb7
         sq: Te sheshi kthehuni djathtas.
@@ -64,6 +63,8 @@ lessons:
         also:
           - Të kthehemi (mbrapsht) apo të vazhdojmë?
           - Kthehemi (pas|prapa|mbrapsht) apo vazhdojmë?
+          - (A) të (kthehemi|kthehemi pas|kthehemi prapa|kthehemi mbrapsht) apo të vazhdojmë?
+          - Do të kthehemi (pas) apo do të vazhdojmë?
   - id: lv1clmnf
     title: Mind the road
     words:
@@ -118,11 +119,11 @@ lessons:
           - (Ndalo|Ndal|Prit) (pak|një moment|një çast|një minutë), jam (i|e) lodhur!
           - Ndalu (pak|një moment|një çast), jam (i|e) lodhur!
       - id: s5ua0qxi
-        sq: Kaloj këtu çdo ditë.
+        sq: Kaloj këtej çdo ditë.
         en: I pass by here every day.
         also:
-          - (Unë) kaloj (këtu|këtej|nga këtu) (çdo ditë|përditë).
-          - (Çdo ditë|Përditë) (unë) kaloj (këtu|këtej).
+          - (Unë) kaloj ((këtej|këtu) (çdo ditë|përditë)|(çdo ditë|përditë) (këtej|këtu)).
+          - (Çdo ditë|Përditë) (unë) kaloj (këtej|këtu).
   - id: lmwh28am
     title: Second on the left
     words:
@@ -175,10 +176,10 @@ lessons:
           - (Ti) (në cilin kat|në çfarë kati|në ç'kat) (jeton|banon)?
           - Në cilin kat (jeton|banon) ti?
       - id: s7hw9ekq
-        sq: Ky është djali i parë, ai është i dyti.
-        en: This is the first son, that is the second.
+        sq: Kati i parë apo i dyti?
+        en: The first floor or the second?
         also:
-          - Ky është djali i parë, ai i dyti.
+          - Kati i parë apo (kati) i dytë?
   - id: lqigmarw
     title: Landmarks
     words:
@@ -228,11 +229,14 @@ lessons:
       - id: s3x8gjkk
         sq: Pallati përballë ka dhjetë kate.
         en: The block of flats opposite has ten floors.
+        also:
+          - Pallati përballë është (me dhjetë kate|dhjetëkatësh).
       - id: sq42wccg
         sq: Kaloni sheshin, banka është përballë.
         en: Cross the square, the bank is opposite. (polite)
         also:
           - (Kaloni|Kalojeni) sheshin, (banka është përballë|përballë është banka).
+          - (Kaloni|Kalojeni) sheshin, banka ndodhet përballë.
   - id: lkhsh5g2
     title: Lost
     words:
@@ -286,6 +290,7 @@ lessons:
         also:
           - Polici (e tregon|po tregon) rrugën në hartë.
           - Polici tregon në hartë rrugën.
+          - Policja (e) tregon rrugën në hartë.
       - id: s2rmkg2y
         sq: Turistët nuk gjejnë adresën.
         en: The tourists can't find the address.

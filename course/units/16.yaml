@@ -64,7 +64,7 @@ lessons:
         sq: Po{ing} pres babin te shkolla.
         en: I'm waiting for Dad at the school.
         also:
-          - (Unë) po (e) pres (babin|babanë) (te shkolla|tek shkolla|në shkollë).
+          - (Unë) po (e) pres (babin|babanë|babain) (te shkolla|tek shkolla|në shkollë).
           - (Unë) jam duke pritur babin (te shkolla|në shkollë).
   - id: lbrb94d5
     title: On my way
@@ -119,12 +119,14 @@ lessons:
         en: Hurry, we're leaving! (plural)
         also:
           - (Nxitoni|Shpejtoni|Shpejt), (ne) po (ikim|nisemi)!
+          - (Nxitoni|Nxitohuni|Shpejtoni|Shpejt), (se) (ne) po (ikim|nisemi)!
       - id: se38pqim
         sq: Për momentin nuk po{ing} lëvizim.
         en: We aren't moving at the moment.
         also:
           - (Për momentin|Tani|Në këtë moment) (ne) nuk po lëvizim.
           - (Ne) nuk po lëvizim (për momentin|tani|në këtë moment).
+          - Tani për tani (ne) nuk po lëvizim.
   - id: ls28bdzh
     title: "Come in, sit down"
     words:
@@ -181,6 +183,7 @@ lessons:
         en: Come down quickly, I'm downstairs! (informal)
         also:
           - Zbrit shpejt, (unë jam|se jam) poshtë!
+          - (Hajde|Eja) (shpejt poshtë|poshtë shpejt), (unë) jam poshtë!
   - id: loedyqqq
     title: "What's going on?"
     words:
@@ -233,11 +236,13 @@ lessons:
         en: These things happen.
         also:
           - Ndodhin këto gjëra.
+          - Gjëra të tilla ndodhin.
       - id: sa8ahts3
         sq: Mos besoni gjithçka që lexoni.
         en: Don't believe everything that you read. (polite)
         also:
           - Mos besoni (gjithçka|gjithçka që|çdo gjë që) lexoni.
+          - Mos i besoni të gjitha ato që lexoni.
   - id: lil12d9p
     title: Catching up
     words:
@@ -292,6 +297,7 @@ lessons:
         also:
           - (Ata) po (e) (rregullojnë|ndreqin|riparojnë) (rrugën (prapë|përsëri)|(prapë|përsëri) rrugën).
           - (Prapë|Përsëri) po (e) rregullojnë rrugën.
+          - (Ata) po (e) rregullojnë (sërish rrugën|rrugën sërish).
       - id: stgxje1w
         sq: Hej, si po{ing} shkojnë punët?
         en: Hey, how are things going?

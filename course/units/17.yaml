@@ -188,6 +188,7 @@ lessons:
         en: Run, children, the lesson is starting!
         also:
           - (Vraponi, fëmijë|Fëmijë, vraponi), (po fillon mësimi|mësimi po fillon)!
+          - Vraponi, fëmijë, (se) po (fillon|nis) mësimi!
   - id: lsgnsycq
     title: "How often?"
     words:
@@ -246,6 +247,7 @@ lessons:
         also:
           - (Ju) sa herë në javë (notoni|bëni not)?
           - (Ju) sa herë notoni në javë?
+          - Sa herë në javë notoni ju?
   - id: ll81799h
     title: Free time
     words:
@@ -307,6 +309,7 @@ lessons:
         also:
           - Kjo lojë është (paksa|pakëz) e mërzitshme.
           - Është pak e mërzitshme kjo lojë.
+          - Kjo ndeshje është (pak|paksa) e mërzitshme.
 story:
   title: Beginner's luck
   scene: Grandad Sokol is visiting Tirana with his box of dominoes. He needs someone to beat.

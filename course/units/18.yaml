@@ -66,6 +66,7 @@ lessons:
         en: I love the sun, Ema loves the rain.
         also:
           - (Unë) (e) dua diellin, Ema (e) do shiun.
+          - Unë (e) dua diellin, (kurse|ndërsa) Ema (e) do shiun.
   - id: lclfxqu1
     title: Four seasons
     words:
@@ -120,6 +121,7 @@ lessons:
         also:
           - Ditët janë të shkurtra në dimër.
           - (Dimrit|Gjatë dimrit) ditët janë të shkurtra.
+          - Ditët në dimër janë të shkurtra.
       - id: s9bqd5yr
         sq: Vera{summer} këtu është e gjatë.
         en: Summer is long here.
@@ -182,6 +184,7 @@ lessons:
         en: In January the nights are long.
         also:
           - Netët janë të gjata në janar.
+          - Netët në janar janë të gjata.
   - id: lj4bn910
     title: The long summer
     words:
@@ -239,6 +242,7 @@ lessons:
         also:
           - Nga dritarja (ne) (shohim|shikojmë) malin.
           - (Ne) (e) (shohim|shikojmë) malin nga dritarja.
+          - Nga dritarja (ne) e (shohim|shikojmë) malin.
   - id: l1ji8amx
     title: "What's the date?"
     words:
@@ -298,6 +302,7 @@ lessons:
         en: October is a lovely month for walks.
         also:
           - Tetori është një muaj i bukur për shëtitje.
+          - Tetori është (një) muaj i (mrekullueshëm|këndshëm) për shëtitje.
 story:
   title: Lovely weather
   scene: It has not rained for weeks, and Ema sits sighing at Drita's window. The family is worried.

@@ -110,11 +110,11 @@ lessons:
           - Ka rëndësi të jesh këtu.
         gap: jesh / je / jem
       - id: s771uuzi
-        sq: Kjo është mënyra më{more} e lehtë.
-        en: This is the easiest way.
+        sq: Nuk më{me} pëlqen mënyra si flet ai.
+        en: I don't like the way he talks.
         also:
-          - Kjo është (mënyra|rruga) më e (lehtë|thjeshtë).
-          - Mënyra më e lehtë është kjo.
+          - (Mua) nuk më pëlqen ((mënyra) (se) si flet (ai)|mënyra (se) si ai flet).
+          - (Unë) nuk (e) pëlqej mënyrën (se) si (flet (ai)|ai flet).
       - id: sotz6q65
         sq: Mund të{to} përdorësh këtë kompjuter.
         en: You can use this computer. (informal)
@@ -345,3 +345,4 @@ forms:
   plan: { plánin: the plan (object) }
   shpresoj: { shpresójmë: we hope }
   shikoj: { shikósh: you look (after të) }
+  mos: { mos: not (after të) }

@@ -58,11 +58,13 @@ lessons:
         en: I'm looking for the station, is it far?
         also:
           - (Unë) (po) kërkoj stacionin, (a është larg|është larg|larg është)?
+          - (Unë) jam duke kërkuar stacionin, (a) është larg?
       - id: sqyslz7s
         sq: Vlora udhëton shpesh për punë.
         en: Vlora often travels for work.
         also:
           - Vlora shpesh udhëton për punë.
+          - Shpesh Vlora udhëton për punë.
   - id: locnouxs
     title: "When does it leave?"
     words:
@@ -117,6 +119,7 @@ lessons:
         en: The minibus arrives at about eight o'clock.
         also:
           - Furgoni (arrin|mbërrin) (rreth orës tetë|nga ora tetë|aty nga ora tetë).
+          - Furgoni vjen (rreth orës|nga ora|aty nga ora) tetë.
       - id: sgwq3eji
         sq: Pyet shoferin ku do të zbresim.
         en: Ask the driver where we'll get off. (informal)
@@ -177,6 +180,7 @@ lessons:
         en: Hurry, you'll miss the train! (informal)
         also:
           - (Nxito|Shpejt|Shpejto), (se) do (të|ta) (humbësh|humbasësh) trenin!
+          - (Nxito|Nxitohu|Shpejt), (se) (do (të) humbësh trenin|do ta humbësh trenin|do të të ikë treni)!
   - id: lit1ijjd
     title: At the ticket window
     words:
@@ -285,6 +289,7 @@ lessons:
         en: Stay a little longer, it's early! (informal)
         also:
           - (Qëndro|Rri) (edhe pak|pak më shumë|pak më gjatë), është herët!
+          - (Qëndro|Rri) edhe pak, se është herët!
       - id: srk0cqcv
         sq: Do të qëndrojmë një javë në fshat.
         en: We'll stay in the village for a week.

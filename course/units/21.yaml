@@ -123,6 +123,7 @@ lessons:
         also:
           - Për (çdo|ndonjë) problem, (telefononi në recepsion|telefononi recepsionin|i telefononi recepsionit|telefonojini recepsionit|merrni në telefon recepsionin).
           - Telefononi (në recepsion|recepsionin) për çdo problem.
+          - Për (çdo|ndonjë) problem, merrni recepsionin (në telefon).
   - id: l3tqasmi
     title: "Can I help you?"
     words:
@@ -237,6 +238,7 @@ lessons:
         also:
           - A mund të më sjellësh një batanije?
           - (A) më sjell dot një batanije?
+          - (A) më sjell një batanije?
       - id: sxccw1jt
         sq: Zbresim me ashensor?
         en: Shall we go down in the lift?
@@ -298,11 +300,12 @@ lessons:
         also:
           - (Na (e) dërgoni|Dërgonani|Na (e) çoni) fjalëkalimin me (një) mesazh.
           - Fjalëkalimin na e dërgoni me mesazh.
+          - Na (e) (dërgoni|çoni|nisni) (me mesazh fjalëkalimin|fjalëkalimin me mesazh).
       - id: s74wo0o8
         sq: Kjo dhomë ka pamje, të tjerat jo.
         en: This room has a view, the others don't.
         also:
-          - Kjo dhomë (ka|është me) pamje, (kurse|ndërsa) të tjerat (jo|nuk kanë).
+          - Kjo dhomë (ka|është me) pamje, (të tjerat|kurse të tjerat|ndërsa të tjerat) (jo|nuk kanë).
 story:
   title: A room with a view
   scene: Ema and Leo check in at a hotel in Berat, so as not to trouble Grandad Sokol. The teacher plays the receptionist.

@@ -179,6 +179,7 @@ lessons:
         also:
           - Fëmija im është (i) sëmurë.
           - (Unë) (e) kam fëmijën (të) sëmurë.
+          - Fëmijën e kam (të) sëmurë.
   - id: l4vpy6ax
     title: At the chemist's
     words:
@@ -237,6 +238,7 @@ lessons:
         en: The doctor will give you a prescription. (polite)
         also:
           - (Doktori|Mjeku|Doktoresha|Mjekja) do t'ju japë (një) recetë.
+          - (Doktori|Mjeku|Doktoresha|Mjekja) do ju japë një recetë.
   - id: lu9kw258
     title: Get well soon
     words:
@@ -295,6 +297,7 @@ lessons:
         also:
           - Sapo të kthehemi, (do të) shkojmë te (doktori|mjeku).
           - (Ne) (do të) shkojmë te (doktori|mjeku) sapo të kthehemi.
+          - (Sapo|Sa|Posa) të kthehemi, (do|do të) shkojmë te (doktori|mjeku).
 story:
   title: The draught
   scene: Drita has come to Berat to cook for the guests. After lunch Leo lies groaning on the sofa, and phones his cousin Vlora, the doctor.
@@ -344,3 +347,4 @@ forms:
   trup: { trúpin: the body (object) }
   mbaj: { mbáji: keep them; hold them, mbáni: keep!; hold! (polite or plural) }
   jap: { jépi: give him; give her; give them, jápë: (that) he/she gives }
+  drejt: { drejt: upright }

@@ -56,7 +56,7 @@ lessons:
         sq: Leo harron t'i heqë këpucët.
         en: Leo forgets to take off his shoes.
         also:
-          - Leo harron (t'i|të) heqë këpucët (e tij|e veta).
+          - Leo harron (t'i|të) heqë (këpucët|këpucët e tij|këpucët e veta).
   - id: l2tod4v4
     title: Our house is your house
     words:
@@ -174,6 +174,7 @@ lessons:
         also:
           - Kjo ëmbëlsirë ka çokollatë (brenda).
           - Në këtë ëmbëlsirë ka çokollatë.
+          - Kjo ëmbëlsirë përmban çokollatë.
   - id: l2vj635c
     title: Raise your glass
     words:
@@ -225,6 +226,7 @@ lessons:
         en: The pleasure is mine!
         also:
           - Është kënaqësia ime!
+          - Kënaqësia është e imja!
       - id: sqk67xel
         sq: Kam nderin t'ju ftoj në festë.
         en: I have the honour of inviting you to the party. (polite)
@@ -289,7 +291,7 @@ lessons:
         sq: Babi dhe xhaxhai nuk duken si vëllezër.
         en: Dad and my uncle don't look like brothers.
         also:
-          - (Babi|Babai) (dhe|e) xhaxhai (im) nuk (duken (si)|ngjajnë si) vëllezër.
+          - (Babi|Babai) (dhe|e) (xhaxhai|daja) (im) nuk (duken (si)|ngjajnë si) vëllezër.
 story:
   title: No means more
   scene: The whole family has gathered at Sokol's table in Berat. Era has appointed herself Ema's teacher of manners.

@@ -66,6 +66,7 @@ lessons:
         also:
           - (Mbrëmë|Dje në darkë|Dje në mbrëmje) (ne) (e) (ndryshuam|ndërruam) planin.
           - (Ne) (e) (ndryshuam|ndërruam) planin mbrëmë.
+          - Planin e (ndryshuam|ndërruam) mbrëmë.
   - id: lomt20xq
     title: A strange story
     words:
@@ -243,6 +244,7 @@ lessons:
         also:
           - Në Berat (unë) (i) harrova (gjithë|tërë|të gjitha) problemet (e mia).
           - (Unë) (i) harrova (gjithë|tërë|të gjitha) problemet (e mia) në Berat.
+          - Në Berat (i) harrova (gjithë|tërë|të gjitha) hallet (e mia).
   - id: lkxesrc7
     title: Until next time
     words:

@@ -67,6 +67,7 @@ lessons:
         en: Did you send the photograph from the picnic?
         also:
           - (A) e (dërgove|dërguat|çove|çuat) (fotografinë|foton) (nga pikniku|e piknikut)?
+          - (A) e (nise|nisët|ke dërguar|keni dërguar) (fotografinë|foton) (nga pikniku|e piknikut)?
   - id: lvpx0jxo
     title: Saturday chores
     words:
@@ -312,6 +313,7 @@ lessons:
         also:
           - ((Tezja|Halla) (ime)) më (dërgon|çon) (qershi çdo vit|çdo vit qershi).
           - Çdo vit (tezja|halla) (ime) më (dërgon|çon) qershi.
+          - (Tezja|Halla) (ime) më (dërgon|çon) qershi përvit.
   - id: lpor3bwz
     title: A lazy Sunday
     words:
@@ -369,7 +371,7 @@ lessons:
           - Ne punuam, (kurse|ndërsa) (ata|ato) bënë muhabet (gjithë|tërë) mëngjesin.
       - id: scv2fyqr
         sq: Ne mbaruam, kurse ata vazhdojnë të{to} punojnë.
-        en: We finished, whereas they continue to work.
+        en: We've finished, whereas they carry on working.
         also:
           - Ne (mbaruam|përfunduam), (kurse|ndërsa) (ata|ato) vazhdojnë (të punojnë|punën).
 story:

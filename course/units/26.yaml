@@ -244,6 +244,7 @@ lessons:
         en: How embarrassing, I forgot the most important thing!
         also:
           - (Sa turp|Çfarë turpi|Ç'turp), (unë) (e) harrova (gjënë më të rëndësishme|më të rëndësishmen)!
+          - Sa turp, (unë) kam harruar gjënë më të rëndësishme!
   - id: lu799jly
     title: Call the repairman
     words:
@@ -365,6 +366,7 @@ lessons:
         en: Luckily, I brought two pairs of shoes.
         also:
           - (Për fat të mirë|Për fat|Fatmirësisht), (unë) (solla|prura|kam sjellë|mora (me vete)) dy palë këpucë.
+          - (Për fat të mirë|Fatmirësisht), (unë) kam marrë (me vete) dy palë këpucë.
 story:
   title: The wallet
   scene: Evening at Goni's. Leo comes in, soaked to the skin.

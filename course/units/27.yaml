@@ -64,6 +64,7 @@ lessons:
         also:
           - Ku e (vure|vutë|vendose|vendosët|ke vënë|keni vënë) kutinë e (telefonit|celularit)?
           - Kutinë e (telefonit|celularit) ku e (vure|vutë)?
+          - Ku e (le|latë|ke lënë|keni lënë) kutinë e (telefonit|celularit)?
   - id: l3n1m491
     title: The corner of the street
     words:
@@ -236,6 +237,7 @@ lessons:
         en: Grandma keeps the gold under the bed.
         also:
           - Gjyshja (e) (mban|ruan) (arin|floririn) (nën krevat|nën shtrat|poshtë krevatit|poshtë shtratit).
+          - (Arin|Floririn) gjyshja e (mban|ruan) nën (krevat|shtrat).
   - id: l6h6znc8
     title: The land of the eagles
     words:
@@ -349,6 +351,7 @@ lessons:
         also:
           - Cili është kuptimi i emrit tuaj?
           - (Çfarë kuptimi ka|Ç'kuptim ka|Çfarë do të thotë) emri (yt|juaj)?
+          - Ç'do të thotë emri (yt|juaj)?
 story:
   title: Grandma's box
   scene: Vlora is visiting Tirana. Leo shows her their grandmother's box, which has come by post from the Bronx.

@@ -319,6 +319,7 @@ lessons:
         en: Leo wants to pay, but today it's my treat.
         also:
           - Leo (do|dëshiron) të paguajë, (por|po) (sot (po) qeras unë|(po) qeras unë sot|sot e kam unë).
+          - Leo (do|dëshiron) të paguajë, (por|po) sot paguaj unë.
   - id: lly6uz3y
     title: Just what I wanted
     words:
@@ -372,10 +373,12 @@ lessons:
           - (Natyrisht|Sigurisht), (ne) i (dhuruam|dhamë) (babait|babit) ((sërish|përsëri|prapë) çorape|çorape (sërish|përsëri|prapë)).
         gap: babait / babai / babanë
       - id: scup0hvo
-        sq: Më{me} bëhet qejfi që je e kënaqur.
+        sq: Më bëhet qejfi që je e kënaqur.
         en: I'm glad that you're pleased.
         also:
           - (Më bëhet qejfi|Më vjen mirë|Gëzohem) që (je (i|e)|jeni (i|e|të)) kënaqur.
+          - (Më bëhet qejfi|Më vjen mirë|Gëzohem) që jeni të kënaqura.
+          - Jam (i|e) (lumtur|gëzuar) që (je (i|e)|jeni (i|e|të)) kënaqur.
 story:
   title: The surprise
   scene: It is Drita's birthday. The family is whispering outside her kitchen.
@@ -422,6 +425,7 @@ story:
 glosses:
   - { id: wz7j9jow, sq: balónë, en: kite; balloon (Kosovo), pos: noun, gender: f, def: balóna }
   - { id: w9onws3b, sq: pícë, en: pizza, pos: noun, gender: f, def: píca, pl: píca }
+  - { id: wwbyfrfq, sq: më bë́het qéjfi, en: I'm glad, pos: phrase }
 forms:
   porosit: { porosíta: I ordered }
   tregoj: { tregóva: I told; I showed }
@@ -480,7 +484,7 @@ forms:
   tullumbace: { tullumbácet: the balloons }
   dhuroj: { dhurúam: we gave (as a gift), dhuróva: I gave (as a gift) }
   dritë: { drítën: the light (object) }
-  bëj: { bë́ji: make for him or her; make them }
+  bëj: { bë́ji: give him or her (a present); make them }
   tjetër: { të tjérëve: "(of, to) the others" }
   premtoj: { premtó: promise (command) }
   dëshirë: { dëshírën: the wish (object) }

@@ -67,6 +67,7 @@ lessons:
         also:
           - (Unë) jam (i|e) interesuar për këtë (apartament|banesë|shtëpi).
           - Më intereson (ky apartament|kjo banesë|kjo shtëpi).
+          - ((Unë) interesohem për këtë (apartament|banesë)|(Ky apartament|Kjo banesë) më intereson).
   - id: l5qpzgru
     title: Behind the wardrobe
     words:
@@ -120,11 +121,11 @@ lessons:
         also:
           - (Çfarë ka|Ç'ka|Çfarë është) (prapa|pas|mbrapa|mbas) murit?
       - id: sekq5k4e
-        sq: Sipër dollapit fëmijët nuk i{them} gjejnë karamelet.
-        en: The children won't find the sweets on top of the cupboard.
+        sq: I{them} fsheha karamelet sipër dollapit.
+        en: I hid the sweets on top of the wardrobe.
         also:
-          - Fëmijët nuk (i gjejnë (dot)|do t'i gjejnë|do të gjejnë) karamelet (sipër dollapit|mbi dollap).
-          - (Sipër dollapit|Mbi dollap) fëmijët nuk (i gjejnë (dot)|do t'i gjejnë) karamelet.
+          - (Unë) (i) (fsheha|kam fshehur) karamelet (sipër dollapit|mbi dollap).
+          - Karamelet i (fsheha|kam fshehur) (sipër dollapit|mbi dollap).
   - id: lpcz3ppx
     title: Furnished
     words:
@@ -243,6 +244,7 @@ lessons:
         en: Arben doesn't know how to use the washing machine.
         also:
           - Arbeni nuk (di|(e) di (se) si) (ta|të) përdorë (lavatriçen|makinën larëse).
+          - Arbeni nuk (e) di (se) si përdoret (lavatriçja|makina larëse).
   - id: l677b6yy
     title: Peace and quiet
     words:

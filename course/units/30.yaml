@@ -64,6 +64,7 @@ lessons:
         also:
           - ((Përpiqu|Mundohu) të zgjohesh|(Përpiquni|Mundohuni) të zgjoheni) (herët nesër|nesër herët).
           - Nesër ((përpiqu|mundohu) të zgjohesh|(përpiquni|mundohuni) të zgjoheni) herët.
+          - ((Përpiqu|Mundohu) të (çohesh|ngrihesh)|(Përpiquni|Mundohuni) të (çoheni|ngriheni)) (herët nesër|nesër herët).
   - id: l709wut5
     title: Getting ready
     words:
@@ -186,6 +187,7 @@ lessons:
         also:
           - ((Mundohu|Përpiqu) të mos vonohesh|(Mundohuni|Përpiquni) të mos vonoheni) (këtë herë|këtë radhë|kësaj here).
           - (Këtë herë|Këtë radhë) ((mundohu|përpiqu) të mos vonohesh|(mundohuni|përpiquni) të mos vonoheni).
+          - (Mundohu|Përpiqu) të mos vish (vonë|me vonesë) (këtë herë|këtë radhë).
   - id: lpz5u8k9
     title: A long day
     words:

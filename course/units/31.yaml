@@ -65,6 +65,8 @@ lessons:
         also:
           - Do (ta|të) (kuptosh|kuptoni) (menjëherë (ndryshimin|dallimin)|(ndryshimin|dallimin) menjëherë).
           - (Ti do (ta|të) kuptosh|Ju do (ta|të) kuptoni) (menjëherë (ndryshimin|dallimin)|(ndryshimin|dallimin) menjëherë).
+          - (Ndryshimin|Dallimin|Diferencën) do ta (kuptosh|kuptoni) menjëherë.
+          - Do (ta|të) (kuptosh|kuptoni) (menjëherë diferencën|diferencën menjëherë).
   - id: lxrxclxn
     title: Thicker and softer
     words:
@@ -122,6 +124,7 @@ lessons:
         en: I have thinner fingers than you.
         also:
           - (Unë) (i kam gishtat|kam gishta) më të hollë (se|sesa) (ti|ju).
+          - (Unë) gishtat i kam më të hollë (se|sesa) (ti|ju).
   - id: lgc6cfd7
     title: In the sales
     words:
@@ -150,7 +153,7 @@ lessons:
         en: You buy two and get one free.
         also:
           - (Ti) blen dy (dhe|e) merr një falas.
-          - (Ju) (blini|bleni) dy (dhe|e) merrni një falas.
+          - (Ju) blini dy (dhe|e) merrni një falas.
       - id: s55kgtjh
         sq: Arbeni shpenzon më{more} shumë se unë.
         en: Arben spends more than me.
@@ -238,7 +241,7 @@ lessons:
         sq: Besomë, është më{more} e thjeshtë sesa duket.
         en: Believe me, it's simpler than it looks.
         also:
-          - (Besomë|Më beso|Besomëni|Më besoni), është më (e|i) thjeshtë (sesa duket|se duket|se ç'duket|nga sa duket).
+          - (Besomë|Më beso|Besomëni|Më besoni), është më (e|i) thjeshtë (sesa duket|se ç'duket|nga sa duket|nga ç'duket).
   - id: l58zi207
     title: "Is it worth it?"
     words:
@@ -298,6 +301,7 @@ lessons:
         also:
           - (Këpucë të tilla|Këpucë si ato) kushtojnë më (pak|lirë) në (treg|pazar).
           - Në (treg|pazar) këpucë të tilla kushtojnë më (pak|lirë).
+          - Këpucë të tilla janë më të lira në (treg|pazar).
   - id: l1aro6k0
     title: Taking it back
     words:
@@ -355,6 +359,7 @@ lessons:
         en: Take it back to the shop, it's still under guarantee.
         also:
           - (Ktheje|Kthejeni) (në dyqan|te dyqani), (se) (është (ende|akoma) në|(ende|akoma) është në|ka (ende|akoma)) garanci.
+          - (Ktheje|Kthejeni) (në dyqan|te dyqani), (se) është (ende|akoma) me garanci.
 story:
   title: The best phone
   scene: Era has dragged Grandad Sokol to a phone shop. The teacher plays the assistant.

@@ -130,6 +130,7 @@ lessons:
         also:
           - (Ki) kujdes kur ((ta|të) kapësh|(e) kap) tenxheren!
           - (Kini) kujdes kur (ta|të|e) kapni tenxheren!
+          - (Bëj kujdes kur (ta|të) kapësh|Bëni kujdes kur (ta|të) kapni) tenxheren!
   - id: l2fy262s
     title: Peel and chop
     words:
@@ -307,6 +308,7 @@ lessons:
         en: Bring the meat, the fire is ready!
         also:
           - (Sille|Sill|Sillni|Silleni) mishin, (se) (zjarri është gati|është gati zjarri)!
+          - Bjere mishin, (se) (zjarri është gati|është gati zjarri)!
   - id: llvw8ekg
     title: Taste it!
     words:
@@ -366,7 +368,7 @@ lessons:
         en: Tell the truth, do you like the stew?
         also:
           - (Thuaje|Thuaj|Trego|Tregoje) të vërtetën, (a) të pëlqen gjella?
-          - (Thoni|Thuajeni|Tregoni) të vërtetën, (a) ju pëlqen gjella?
+          - (Thoni|Thojeni|Tregoni) të vërtetën, (a) ju pëlqen gjella?
 story:
   title: By eye
   scene: Ema has brought a notebook and kitchen scales to learn Drita's byrek.

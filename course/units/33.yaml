@@ -65,6 +65,7 @@ lessons:
         also:
           - Deri tani (ne) nuk kemi (biseduar|folur) për këtë (gjë).
           - (Ne) nuk kemi (biseduar|folur) për këtë (gjë) deri tani.
+          - Deri më tani (ne) nuk kemi (biseduar|folur) për këtë (gjë).
   - id: lkrk5zyo
     title: Abroad
     words:
@@ -120,9 +121,9 @@ lessons:
           - (Unë) (ta|të|jua|ju) kam thënë një milion herë!
       - id: sy5kckja
         sq: Kam pasur fatin të{to} jetoj jashtë shtetit.
-        en: I have had the luck to live abroad.
+        en: I have had the good fortune to live abroad.
         also:
-          - (Unë) kam pasur (fatin|fat) (që) të (jetoj|jetoja) jashtë (shtetit|vendit).
+          - (Unë) kam pasur (fatin (që)|fat) të (jetoj|jetoja) jashtë (shtetit|vendit).
           - (Unë) kam pasur fatin të (jetoj|jetoja) jashtë.
   - id: lhank8a0
     title: Sights to see
@@ -303,6 +304,7 @@ lessons:
         en: Drita has prepared a fantastic dinner.
         also:
           - Drita ka (gatuar|bërë gati) një darkë fantastike.
+          - Drita ka (përgatitur|gatuar) një darkë të mrekullueshme.
   - id: l2g14hv2
     title: Famous faces
     words:
@@ -364,6 +366,7 @@ lessons:
         also:
           - (Unë) e kam ndjekur këtë (këngëtar|këngëtare) në çdo koncert.
           - Këtë (këngëtar|këngëtare) e kam ndjekur në çdo koncert.
+          - (Unë) e kam ndjekur këtë (këngëtar|këngëtare) në të gjitha koncertet.
 story:
   title: Been everywhere
   scene: On Grandad Sokol's doorstep in Berat, Leo shows off his travel photos.

@@ -234,6 +234,7 @@ lessons:
         en: I used to help Grandad pick the olives.
         also:
           - (Unë) (e) ndihmoja gjyshin (që) (të|t'i) (mblidhte|vilte) ullinjtë.
+          - (Unë) (e) ndihmoja gjyshin për të (mbledhur|vjelë) ullinjtë.
   - id: lgoa7efv
     title: Bedtime stories
     words:
@@ -357,6 +358,7 @@ lessons:
         en: I used to know them all, but now I only remember the faces.
         also:
           - (Unë) i njihja të (gjithë|gjitha), (por|po) tani ((u) mbaj mend|më kujtohen) vetëm fytyrat.
+          - (Dikur) i njihja të (gjithë|gjitha), (por|po) tani (mbaj mend|më kujtohen|kujtoj) vetëm fytyrat.
 story:
   title: The good child
   scene: Era has come home with a nine out of ten and a torn dress. Leo and Grandad Sokol are at lunch.

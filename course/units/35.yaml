@@ -183,6 +183,7 @@ lessons:
         also:
           - Policia e (ka kapur|kapi|ka zënë) (atë), (por|po) (ai) ku i (ka fshehur|fshehu) (paratë|lekët)?
           - E (ka kapur|kapi) policia, (por|po) ku i (ka fshehur|fshehu) (paratë|lekët)?
+          - Policia e (ka kapur|kapi), (por|po) (paratë|lekët) ku i (ka fshehur|fshehu)?
   - id: l64a5d4x
     title: Smoke on the roof
     words:
@@ -243,6 +244,7 @@ lessons:
         en: The neighbours saw the smoke and brought water.
         also:
           - (Fqinjët|Komshinjtë) (e) panë tymin (dhe|e) sollën ujë.
+          - (Fqinjët|Komshinjtë) (e) panë tymin (dhe|e) prunë ujë.
   - id: lq3vwjts
     title: The ground shook
     words:
@@ -355,10 +357,10 @@ lessons:
         also:
           - (Kjo|Ajo) ishte arsyeja (përse|pse|që) (po) (të|ju) kërkoja.
       - id: sdcd19vo
-        sq: Përse nuk më{me} besoni? Po{ing} thosha të vërtetën!
-        en: Why don't you believe me? I was telling the truth!
+        sq: Përse nuk më{me} besuat? Po{ing} thosha të vërtetën!
+        en: Why didn't you believe me? I was telling the truth!
         also:
-          - (Përse|Pse) nuk më (besoni|beson)? (Unë) (po) (thosha|thoja|tregoja) të vërtetën!
+          - (Përse|Pse) nuk më (besuat|besove|besonit|besoje)? (Unë) (po) (thosha|tregoja) të vërtetën!
 story:
   title: The witnesses
   scene: Three of Goni's tables are lying in the street. The teacher plays a police officer.
@@ -462,3 +464,4 @@ forms:
   kthehem: { kthéhej: he/she was returning; he/she used to return }
   sjell: { sóllën: they brought }
   thyej: { thýen: they broke; you break; he/she breaks }
+  besoj: { besúat: you believed (polite or plural) }

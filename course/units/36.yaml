@@ -309,6 +309,7 @@ lessons:
         also:
           - (Unë) jam (shqetësuar shumë|bërë shumë merak) (kohët e fundit|së fundmi).
           - (Kohët e fundit|Së fundmi) (unë) jam (shqetësuar shumë|bërë shumë merak).
+          - (Kohët e fundit jam merakosur shumë|(Unë) jam merakosur shumë kohët e fundit).
   - id: lxkt9kpp
     title: Getting better
     words:
@@ -368,6 +369,7 @@ lessons:
         also:
           - Nuk është e shëndetshme të (pish|pini) (duhan|cigare).
           - Të pish (duhan|cigare) nuk është e shëndetshme.
+          - Pirja e duhanit nuk është e shëndetshme.
 story:
   title: A sports injury
   scene: Leo limps in to see his cousin Vlora, who is in Tirana for the week.
@@ -464,4 +466,5 @@ forms:
   gjoks: { gjóksin: the chest (object) }
   i rëndë: { të rë́nda: heavy; serious (feminine plural) }
   pi: { pish: you drink; you smoke (after të) }
+  shumicë: { shumícën: most; the majority (object) }
 names: [ Italí ]

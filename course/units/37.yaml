@@ -20,7 +20,6 @@ lessons:
         also:
           - Drita është (nëna|mamaja|mami) e Arbenit.
           - (E ëma|Nëna|Mamaja) e Arbenit është Drita.
-          - Drita është mami i Arbenit.
         gap: ëma / bija / shoqja
       - id: s4tf9vgd
         sq: I ati punon në Itali.
@@ -122,7 +121,7 @@ lessons:
         sq: Të dyja shoqet e mia mësojnë shqip.
         en: Both my friends are learning Albanian. (women)
         also:
-          - (Që) të (dyja|dy) (shoqet|miket) e mia (po) mësojnë shqip.
+          - (Që) të dyja (shoqet|miket) e mia (po) mësojnë shqip.
           - (Shoqet|Miket) e mia (po) mësojnë të dyja shqip.
   - id: lyowfhro
     title: The in-laws
@@ -180,6 +179,7 @@ lessons:
         en: My mother-in-law calls me a beauty.
         also:
           - (Vjehrra ime|Vjehrra|Ime vjehërr) më (quan|thërret) bukuroshe.
+          - (Vjehrra (ime)|Ime vjehërr) më thotë bukuroshe.
   - id: lk5mthwv
     title: "Who married whom?"
     words:
@@ -362,11 +362,11 @@ lessons:
           - Familjet tona kanë mbiemër të njëjtë.
         gap: tona / tanë / jonë
       - id: sjz7d4dc
-        sq: Ajo është e vetme pas vdekjes së motrës.
-        en: She is alone after her sister's death.
+        sq: Ajo ndihet e vetme pas vdekjes së motrës.
+        en: She feels alone after her sister's death.
         also:
-          - (Ajo) (është|ka mbetur) (e vetme|vetëm) (pas|mbas) vdekjes së (motrës|motrës së saj).
-          - (Pas|Mbas) vdekjes së (motrës|motrës së saj), (ajo) (është|ka mbetur) (e vetme|vetëm).
+          - (Ajo) ndihet (e vetme|vetëm|e vetmuar) (pas|mbas) vdekjes (së motrës (së saj)|së së motrës).
+          - (Pas|Mbas) vdekjes (së motrës (së saj)|së së motrës), (ajo) ndihet (e vetme|vetëm|e vetmuar).
 story:
   title: Who is who
   scene: Sixty relatives are coming to lunch on Sunday. At Goni's café, Era tests Ema on a family photo.

@@ -58,10 +58,10 @@ lessons:
           - (Unë) (i telefonova Arbenit|e mora Arbenin në telefon|e mora në telefon Arbenin|e telefonova Arbenin), (por|po) (ai) nuk (u|m'u) përgjigj.
         gap: përgjigj / përgjigja / përgjigjën
       - id: s3wgd6t7
-        sq: Nuk e{it} kam kuptuar pse është kaq urgjente.
-        en: I haven't understood why it is so urgent.
+        sq: Ende nuk e{it} kam kuptuar pse është kaq urgjente.
+        en: I still haven't understood why it's so urgent.
         also:
-          - (Unë) nuk (e) (kam kuptuar|kuptova) (se) (pse|përse) është (kaq|aq) urgjente.
+          - (Unë) ((ende|akoma) nuk (e) kam kuptuar|nuk (e) kam kuptuar (ende|akoma)) (se) (pse|përse) është (kaq|aq) urgjente.
   - id: l4mai94k
     title: My battery is dying
     words:
@@ -131,6 +131,7 @@ lessons:
           - (A) e solle karikuesin apo e harrove (përsëri|prapë|sërish)?
           - (A) e sollët karikuesin apo e harruat (përsëri|prapë|sërish)?
           - (A) e solle karikuesin apo (përsëri|prapë|sërish) e harrove?
+          - ((A) e more karikuesin|Karikuesin e (solle|more)) apo e harrove (përsëri|prapë|sërish)?
   - id: lllbyjxo
     title: Pass it on
     words:
@@ -192,9 +193,9 @@ lessons:
           - (A) mund (t'ia|t'i) (nisësh|nisni|dërgosh|dërgoni|çosh) (adresën Vlorës|Vlorës adresën)?
       - id: sky2q8ba
         sq: Vlora do të ta dërgojë kontaktin e{of} mjekut.
-        en: Vlora will send you the doctor's contact.
+        en: Vlora will send you the doctor's contact details.
         also:
-          - Vlora (do të ta|do të të|do ta|do t'jua|do t'ju) (dërgojë|nisë|çojë) kontaktin e (mjekut|doktorit|mjekes|doktoreshës).
+          - Vlora (do të ta|do të të|do t'jua|do t'ju) (dërgojë|nisë|çojë) kontaktin e (mjekut|doktorit|mjekes|doktoreshës).
   - id: lqmuhh35
     title: The family group
     words:
@@ -382,6 +383,7 @@ lessons:
         en: Didn't you understand me? I'll repeat it.
         also:
           - (A) nuk më (more vesh|morët vesh|kuptove|kuptuat)? (Po e|Do ta|E) (përsëris|përsërit).
+          - (A) nuk më (more vesh|morët vesh|kuptove|kuptuat)? (Po e|Do ta) them (prapë|përsëri|edhe një herë).
 story:
   title: The wrong group
   scene: Leo is on the phone to Vlora about the old photo of the door. Era is doing her homework at the next table.

@@ -179,6 +179,7 @@ lessons:
         also:
           - (Hajde|Hajdeni|Eja|Ejani) (të) (futemi|hyjmë), uji nuk është i thellë.
           - (Hajde|Hajdeni|Eja|Ejani) (të) (futemi|hyjmë), nuk është i thellë uji.
+          - (Hajde|Hajdeni|Eja|Ejani), le të (futemi|hyjmë), uji nuk është i thellë.
   - id: l4h4o6u9
     title: A boat trip
     words:
@@ -237,6 +238,7 @@ lessons:
         also:
           - Anija (largohet|niset|del|ikën) nga porti (pas dy orësh|mbas dy orësh|për dy orë).
           - Pas dy orësh anija (largohet|niset|del|ikën) nga porti.
+          - Anija (e) lë portin (pas dy orësh|mbas dy orësh).
   - id: lhd0xq4l
     title: Fresh from the grill
     words:
@@ -297,6 +299,7 @@ lessons:
         also:
           - Ku (duhet) (t'i|të) hedh guaskat e midhjeve?
           - Guaskat e midhjeve ku t'i hedh?
+          - Ku (t'i|të) hedh guackat e midhjeve?
   - id: l95gfuc5
     title: After sunset
     words:

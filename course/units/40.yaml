@@ -66,7 +66,7 @@ lessons:
         sq: Të dyja shtigjet të{you} çojnë në majë.
         en: Both paths take you to the peak.
         also:
-          - (Që) të (dyja|dy) shtigjet (të|ju) (çojnë|nxjerrin) (në majë|te maja).
+          - (Që) të dyja shtigjet (të|ju) (çojnë|nxjerrin) (në majë|te maja).
   - id: lp66imxy
     title: If the weather turns
     words:
@@ -133,6 +133,7 @@ lessons:
         also:
           - (Po të lësh|Po ta lësh|Nëse lë|Nëse e lë|Po të lini|Po ta lini|Nëse lini|Nëse e lini) (dritaren hapur|dritaren të hapur|hapur dritaren), (ne) do (të) ngrijmë.
           - Do (të) ngrijmë (po të lësh|po ta lësh|nëse lë|nëse e lë) dritaren hapur.
+          - (Po e le|Në qoftë se e lë|Në qoftë se lë) dritaren (të) hapur, do (të) ngrijmë.
   - id: l1vlpm49
     title: Through the forest
     words:
@@ -192,6 +193,7 @@ lessons:
         also:
           - (Po të (kalosh|shkosh|ecësh)|Nëse (kalon|shkon|ecën)) (nëpër pyll|përmes pyllit), do (të|t'i) dëgjosh zogjtë.
           - (Po të|Nëse) (kaloni|shkoni|ecni) (nëpër pyll|përmes pyllit), do (të|t'i) dëgjoni zogjtë.
+          - (Po kalove|Në qoftë se kalon) (nëpër pyll|përmes pyllit), do (të|t'i) dëgjosh zogjtë.
   - id: lgl7wyz5
     title: Bears and wolves
     words:
@@ -255,6 +257,7 @@ lessons:
         en: Fire keeps wild animals away.
         also:
           - Zjarri (i) mban (larg kafshët e egra|kafshët e egra larg).
+          - Zjarri (i) largon kafshët e egra.
   - id: l359gzle
     title: "North or south?"
     words:
@@ -316,6 +319,7 @@ lessons:
         en: If we follow the river, we won't lose our way.
         also:
           - (Nëse|Nëse e|Po të|Po ta) ndjekim lumin, nuk ((e|do ta|do të) (humbim|humbasim) rrugën|humbim rrugën|(do të) (humbim|humbasim)).
+          - Në qoftë se ndjekim lumin, nuk (e|do ta|do të) (humbim|humbasim) rrugën.
   - id: ljmzhkpl
     title: The guesthouse
     words:
@@ -474,6 +478,8 @@ forms:
   kafshë: { káfshët: the animals }
   heq: { héqim: we take off; we remove }
   ndihmoj: { ndihmóje: help him/her! }
+  mbaj: { mban: you keep; he/she/it keeps }
+  dëgjoj: { dëgjósh: you hear; you listen (after të) }
 glosses:
   - { id: wknqlu5s, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
 names: [ Korábi, Theth ]

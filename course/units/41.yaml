@@ -60,11 +60,10 @@ lessons:
           - Kolegët e mi pinë kafe tre herë në ditë.
           - Koleget e mia pinë kafe (tri|tre) herë në ditë.
       - id: sl3z61yu
-        sq: Drejtori është personi që do{will} t'ju takojë nesër.
-        en: The director is the person who will meet you tomorrow. (polite)
+        sq: Drejtori që do{will} t'ju takojë nesër flet anglisht.
+        en: The director who will meet you tomorrow speaks English. (polite)
         also:
-          - (Drejtori|Drejtoresha|Drejtorja) është personi (që|i cili) (do t'ju takojë|do të takohet me ju) nesër.
-          - Drejtori është njeriu (që|i cili) (do t'ju takojë|do të takohet me ju) nesër.
+          - (Drejtori (që|i cili)|(Drejtoresha|Drejtorja) (që|e cila)) (do t'ju takojë|do të takohet me ju) nesër flet anglisht.
   - id: ldyer0sm
     title: Deadlines
     words:
@@ -126,6 +125,7 @@ lessons:
         en: We have solved the matter that was bothering us.
         also:
           - (Ne) (e) (kemi zgjidhur|zgjidhëm) çështjen (që|e cila) (po) na shqetësonte.
+          - (Ne) (e) (kemi zgjidhur|zgjidhëm) problemin që (po) na shqetësonte.
   - id: ln7uw29j
     title: The right person
     words:
@@ -178,10 +178,10 @@ lessons:
         also:
           - (Shefi|Shefja) (i) vlerëson ata (që|të cilët) vijnë në (kohë|orar).
       - id: s6r2h84p
-        sq: Të gjithë e{it} vlerësojnë, është një profesionist i shkëlqyeshëm.
-        en: Everyone appreciates him, he is a splendid professional.
+        sq: Të gjithë e{it} vlerësojnë, është profesionist i shkëlqyer.
+        en: Everyone appreciates him, he is an excellent professional.
         also:
-          - Të gjithë e vlerësojnë (atë), (ai) është (një) profesionist i (shkëlqyeshëm|shkëlqyer).
+          - (Të gjithë e vlerësojnë (atë)|E vlerësojnë të gjithë), (ai) është (një) profesionist i (shkëlqyer|shkëlqyeshëm).
   - id: l6nr5sul
     title: Solving a problem
     words:
@@ -358,6 +358,7 @@ lessons:
         en: We need the services that this business offers.
         also:
           - (Na nevojiten|Na duhen|Kemi nevojë për|Ne kemi nevojë për) shërbimet që (ofron ky biznes|ky biznes ofron).
+          - Neve na (nevojiten|duhen) shërbimet që ofron ky biznes.
 story:
   title: Word for word
   scene: It is Ema's first day as a translator at a travel company. The teacher plays her boss.
@@ -447,5 +448,6 @@ forms:
   sistem: { sistémit: of or to the system }
   nevojitet: { nevojíten: they are needed }
   shërbim: { shërbímet: the services }
+  shkoj: { shkói: he/she/it went }
 glosses:
   - { id: wahv085o, sq: profesioníst, en: professional, pos: noun, gender: m, def: profesionísti, pl: profesionístë }

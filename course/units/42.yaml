@@ -59,7 +59,7 @@ lessons:
           - Përballë atij dyqani është bankomati.
       - id: sw1h4xhs
         sq: Ai do të ma kthejë borxhin pas dy javësh.
-        en: He will pay me back the debt in two weeks.
+        en: He will repay his debt to me in two weeks.
         also:
           - (Ai) do (të) (ma|më) (kthejë|lajë|paguajë) borxhin (pas dy javësh|mbas dy javësh|për dy javë).
           - Borxhin do (të) ma (kthejë|lajë|paguajë) (pas dy javësh|për dy javë).
@@ -120,6 +120,7 @@ lessons:
         en: This is the list of the things that I am sending.
         also:
           - Kjo është lista e (gjërave|sendeve) që (unë) (po dërgoj|po nis|dërgoj|jam duke dërguar).
+          - Kjo është lista me (gjërat|sendet) që po (dërgoj|nis).
   - id: l4o7hb7n
     title: Fill in this form
     words:
@@ -302,6 +303,7 @@ lessons:
         en: The young lady at that counter is very polite.
         also:
           - (Zonjusha|Vajza) (tek ai sportel|në atë sportel) është shumë e sjellshme.
+          - (Zonjusha|Vajza) te ai sportel është shumë e sjellshme.
   - id: liuty4sp
     title: "Is that possible?"
     words:
@@ -362,6 +364,7 @@ lessons:
         also:
           - (A) (është e mundur|keni mundësi|ka mundësi) (që) të (ktheheni|vini përsëri|vini prapë) nesër?
           - (A) është e mundur (që ju|për ju) të ktheheni nesër?
+          - (A) mund të (ktheheni|vini përsëri|vini prapë) nesër?
 story:
   title: This paper, that paper
   scene: Ema needs a residence permit, and has brought Goni for support. The teacher plays the clerk.

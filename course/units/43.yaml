@@ -126,6 +126,7 @@ lessons:
         also:
           - Mos ia (trego|thuaj) (sekretet (e tua) (kujtdo|çdokujt)|(kujtdo|çdokujt) sekretet (e tua)).
           - Mos ia (tregoni|thoni) (sekretet (tuaja) (kujtdo|çdokujt)|(kujtdo|çdokujt) sekretet (tuaja)).
+          - Mos i (trego|thuaj) (kujtdo sekretet (e tua)|sekretet (e tua) kujtdo).
   - id: l30b7sot
     title: Far from home
     words:
@@ -243,10 +244,10 @@ lessons:
         also:
           - (Ajo) u (zemërua|inatos|nxeh) (dhe|e) nuk tha (asnjë|as edhe një) fjalë.
       - id: sry1xmlu
-        sq: Nuk po{ing} tallem, por po{ing} sillesh si budalla.
-        en: I'm not teasing, but you are behaving like a fool.
+        sq: Pse po{ing} sillesh si budalla?
+        en: Why are you behaving like a fool?
         also:
-          - (Unë) nuk po tallem, (por|ama) (ti) po sillesh si (një) (budalla|budallaqe).
+          - (Pse|Përse) (po) (sillesh|silleni) si (një) (budalla|budallaqe)?
   - id: lnlrrwws
     title: Making up
     words:
@@ -446,6 +447,7 @@ forms:
   gënjeshtër: { gënjéshtre: "lie (of, to, after)" }
   besoj: { besójnë: they believe }
   dashuri: { dashurínë: love (object) }
+  shkoj: { shkói: he/she/it went }
 glosses:
   - { id: wak11y9v, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
   - { id: wncqzqbl, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }

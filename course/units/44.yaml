@@ -70,6 +70,7 @@ lessons:
         also:
           - (Sapo|Posa) (dalin lojtarët|lojtarët dalin), tifozët (fillojnë|nisin) të këndojnë.
           - Tifozët (fillojnë|nisin) të këndojnë (sapo|posa) (dalin lojtarët|lojtarët dalin).
+          - Sa dalin lojtarët, tifozët (fillojnë|nisin) të këndojnë.
   - id: l71dju5h
     title: Goal!
     words:
@@ -191,6 +192,7 @@ lessons:
         also:
           - Me këtë rezultat (ne) (jemi|dalim) (të parët|të parat) në grup.
           - (Ne) jemi (të parët|të parat) në grup me këtë rezultat.
+          - Me këtë rezultat (ne) jemi (në vend të parë|në vendin e parë) në grup.
   - id: lerqt4j4
     title: In training
     words:
@@ -457,6 +459,7 @@ forms:
   sulmoj: { sulmójnë: they attack }
   fitoj: { fitósh: you win; you earn (after të) }
   filloj: { fillúan: they began }
+  dal: { dálin: they come out; they go out }
 glosses:
   - { id: wwv2z912, sq: léhtë, en: easily; lightly, pos: adverb }
   - { id: ww9u8tg1, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }

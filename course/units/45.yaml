@@ -218,7 +218,6 @@ lessons:
         also:
           - Me këto këpucë nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm.
           - (Unë) nuk (eci dot|mund të eci) (në|mbi|nëpër) kalldrëm me këto këpucë.
-          - Me këto këpucë nuk (ec dot|mund të ec) (në|mbi|nëpër) kalldrëm.
       - id: s6baoc6d
         sq: Rruga për në Kosovë kalon përmes një tuneli.
         en: The road to Kosovo goes through a tunnel.
@@ -361,6 +360,7 @@ lessons:
         also:
           - (Gjyshja mendonte çdo ditë|Gjyshja çdo ditë mendonte|Çdo ditë gjyshja mendonte) për (vendlindjen|vendlindjen e saj|vendlindjen e vet).
           - Gjyshja mendonte për (vendlindjen|vendlindjen e saj|vendlindjen e vet) çdo ditë.
+          - Gjyshja (mendonte përditë për|e mendonte (çdo ditë|përditë)) vendlindjen (e saj).
 story:
   title: The gate with the bird
   scene: Leo and Vlora are in the old lanes of Prizren, with the photo and the key. The teacher plays an elderly neighbour.

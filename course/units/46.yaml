@@ -195,6 +195,7 @@ lessons:
         en: Stop, a pedestrian is crossing!
         also:
           - (Ndalu|Ndal|Ndalo|Ndaloni|Ndalni|Ndaluni), (po kalon një këmbësor|një këmbësor po kalon|një këmbësor po kalon rrugën)!
+          - (Ndalu|Ndal|Ndalo|Ndaloni), se po kalon një këmbësor!
   - id: lu5rzwty
     title: At the garage
     words:
@@ -255,10 +256,11 @@ lessons:
           - (Unë) dua të sigurohem (që|se) (frenat punojnë|frenat funksionojnë|punojnë frenat).
           - (Unë) dua të sigurohem (që|se) funksionojnë frenat.
       - id: sf86pkds
-        sq: Kontrollo nëse goma ka vrima.
-        en: Check whether the tyre has holes.
+        sq: Kontrollo nëse goma ka ndonjë vrimë.
+        en: Check whether the tyre has a hole.
         also:
-          - (Kontrollo|Kontrolloni|Shiko|Shikoni) (nëse goma ka vrima|nëse ka vrima goma|a ka vrima goma|a ka goma vrima).
+          - (Kontrollo|Kontrolloni|Shiko|Shikoni|Shih) ((nëse|mos|se mos) goma ka|(nëse|a) ka goma) (ndonjë vrimë|një vrimë|vrimë).
+          - (Kontrollo|Kontrolloni|Shiko|Shikoni|Shih) (nëse|a|mos|se mos) ka (ndonjë) vrimë goma.
   - id: l9gyju7w
     title: Let's push
     words:

@@ -127,6 +127,7 @@ lessons:
         also:
           - (Ai) lutet (dhe|e|dhe e) falënderon Zotin çdo ditë.
           - Çdo ditë (ai) lutet (dhe|e|dhe e) falënderon Zotin.
+          - (Ai) lutet dhe (e) falënderon (Zotin|Perëndinë) (çdo ditë|përditë).
   - id: lvg6wk4w
     title: Round the table
     words:
@@ -301,6 +302,7 @@ lessons:
         en: I read all your good wishes. (plural)
         also:
           - (Unë) (i) (lexova|kam lexuar) (të tëra|të gjitha|gjithë|tërë) urimet tuaja.
+          - Urimet tuaja i (lexova|kam lexuar) (të gjitha|të tëra).
   - id: l59iq62p
     title: Summer Day and Ramadan
     words:
@@ -362,6 +364,7 @@ lessons:
         also:
           - Është e vështirë (që) të agjërosh (gjatë ditëve të|në ditët e|në ditë të) nxehta.
           - (Gjatë ditëve të|Në ditët e) nxehta është e vështirë të agjërosh.
+          - Është vështirë të agjërosh (gjatë ditëve të|në ditët e) nxehta.
 story:
   title: The last baklava
   scene: New Year's Eve at Drita's. The baklava is waiting in the kitchen.

@@ -190,6 +190,7 @@ lessons:
         en: We hope to achieve what we have dreamt of.
         also:
           - (Ne) shpresojmë (që) (ta|të) (realizojmë|arrijmë) atë që kemi ëndërruar.
+          - (Ne) shpresojmë të (realizojmë|arrijmë) çfarë kemi ëndërruar.
   - id: lhtqa69z
     title: Second thoughts
     words:
@@ -306,10 +307,10 @@ lessons:
         also:
           - (Kush|Kushdo që|Ai që) vjen në Berat, (dashurohet|bie në dashuri) me qytetin.
       - id: sndolact
-        sq: Ai më{me} shkroi një letër dashurie shumë romantike.
-        en: He wrote me a very romantic love letter.
+        sq: Sa romantike, më{me} shkroi një letër dashurie!
+        en: How romantic, he wrote me a love letter!
         also:
-          - (Ai) më (shkroi|ka shkruar) një letër (dashurie shumë romantike|shumë romantike dashurie).
+          - Sa (romantike|romantik), (ai) më (shkroi|ka shkruar) një letër dashurie!
   - id: linivoy5
     title: For ever
     words:
@@ -367,6 +368,7 @@ lessons:
         en: The engagement was secret until Era found out.
         also:
           - Fejesa ishte (sekrete|sekret|e fshehtë) (derisa|gjersa) (e (mori vesh|zbuloi) Era|Era e (mori vesh|zbuloi)).
+          - Fejesa ishte (sekrete|sekret|e fshehtë) deri kur (e (mori vesh|zbuloi) Era|Era e (mori vesh|zbuloi)).
 story:
   title: Five minutes
   scene: Arben has booked the whole café for the evening. Ema doesn't know that his family is hiding behind Goni's counter.
