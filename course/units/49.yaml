@@ -301,6 +301,7 @@ lessons:
         also:
           - (Ai) (e) kishte zgjedhur (unazën (fshehurazi|fshehtas)|(fshehurazi|fshehtas) unazën).
           - Unazën (ai) e kishte zgjedhur (fshehurazi|fshehtas).
+          - (Ai) (e) kishte zgjedhur unazën në fshehtësi.
   - id: lwk49iud
     title: What they left us
     words:

@@ -187,6 +187,7 @@ lessons:
         en: No pilot would land the plane in this fog.
         also:
           - Asnjë pilot nuk do (ta|të) ulte (avionin|aeroplanin) (në|me) këtë mjegull.
+          - (Në|Me) këtë mjegull asnjë pilot nuk do (ta|të) ulte (avionin|aeroplanin).
   - id: lmzrsutq
     title: A desert island
     words:
@@ -485,3 +486,6 @@ forms:
   zhdukem: { zhdúket: he/she/it disappears }
   pamje: { pámjen: the view (object) }
   planet: { planétit: "(of, to) the planet" }
+  do të: { do të: would (before an imperfect), do ta: will … it; would … it (do të + e) }
+  do/will: { do: would (before an imperfect) }
+  ndryshe: { ndrýshe: different }

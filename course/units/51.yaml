@@ -124,6 +124,7 @@ lessons:
         also:
           - Mos (fol|thuaj) (budallallëqe|marrëzi|gjepura), (kjo) do (të) kishte qenë (një) (çmenduri|marrëzi)!
           - Mos fol kot, do (të) kishte qenë (një) (çmenduri|marrëzi)!
+          - Mos (fol|thuaj) marrëzira, (kjo) do (të) kishte qenë (një) çmenduri!
       - id: siut31aw
         sq: U përpoqa të{to} të{you} paralajmëroja, por nuk deshe të{to} dëgjoje.
         en: I tried to warn you (informal), but you didn't want to listen.
@@ -365,6 +366,7 @@ lessons:
         en: Make one more attempt, because there is still hope! (informal)
         also:
           - Bëj (edhe një (përpjekje|provë|tentativë)|(edhe) një përpjekje tjetër), (se|sepse) (ka (ende|akoma) shpresë|(ende|akoma) ka shpresë|ka shpresë (ende|akoma))!
+          - Bëj dhe një përpjekje, (se|sepse) (ka (ende|akoma)|(ende|akoma) ka) shpresë!
 story:
   title: The old door
   scene: Prizren. Leo has spent the weekend clearing out his grandmother's house. Vlora comes to see.
@@ -455,3 +457,4 @@ forms:
   gisht: { gíshtin: the finger (object) }
   dëm: { dë́min: the damage (object) }
   anije: { aníjen: the ship (object) }
+  do të: { do ta: will … it; would … it (do të + e) }

@@ -286,6 +286,7 @@ lessons:
         en: The pay is low, but the opportunities are great.
         also:
           - (Paga|Rroga) është e (ulët|vogël), (por|po) mundësitë janë të mëdha.
+          - (Paga|Rroga) është e (ulët|vogël), (por|po) mundësitë janë të shkëlqyera.
   - id: lit2x1uj
     title: We'll be in touch
     words:

@@ -122,6 +122,7 @@ lessons:
         also:
           - (U miratuan|Janë miratuar) rregulla të reja për (mbrojtjen e natyrës|të mbrojtur natyrën).
           - Rregulla të reja (u miratuan|janë miratuar) për (mbrojtjen e natyrës|të mbrojtur natyrën).
+          - Për mbrojtjen e natyrës (u miratuan|janë miratuar) rregulla të reja.
   - id: lbwjb4it
     title: In the square
     words:
@@ -234,7 +235,7 @@ lessons:
           - Gjatë natës (njëzet familje u shpëtuan|janë shpëtuar njëzet familje).
       - id: sziqt5qx
         sq: Pas përmbytjes, forcat e{of} ushtrisë u dërguan në veri.
-        en: After the flood, the army's forces were sent to the north.
+        en: After the flood, army forces were sent to the north.
         also:
           - (Pas|Mbas) përmbytjes, forcat (e ushtrisë|ushtarake) (u dërguan|u çuan|janë dërguar) në veri.
           - Forcat (e ushtrisë|ushtarake) (u dërguan|u çuan|janë dërguar) në veri (pas|mbas) përmbytjes.

@@ -113,6 +113,7 @@ lessons:
         en: Some tiles have moved and need fixing.
         also:
           - (Disa|Ca) tjegulla kanë lëvizur (dhe|e) (duhen (rregulluar|ndrequr|riparuar)|duhet të rregullohen).
+          - (Disa|Ca) tjegulla kanë lëvizur (dhe|e) duan (rregulluar|ndrequr).
       - id: sqosczwe
         sq: Trarët e kalbur do{will} t'i hedhim.
         en: We will throw the rotten beams away.
@@ -173,6 +174,7 @@ lessons:
         also:
           - Për çfarë (përdoret|shërben) (kjo vegël|ky mjet)?
           - (Kjo vegël|Ky mjet) për çfarë (përdoret|shërben)?
+          - Përse (përdoret|shërben) (kjo vegël|ky mjet)?
       - id: si8mf1vh
         sq: A mund ta nxjerrësh këtë gozhdë nga dërrasa?
         en: Can you (informal) get this nail out of the plank?

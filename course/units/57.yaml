@@ -112,6 +112,7 @@ lessons:
         en: Does your (informal) grandmother believe in the evil eye?
         also:
           - ((A) beson gjyshja jote|Gjyshja jote (a) beson) (në syrin e keq|te syri i keq)?
+          - ((A) i beson gjyshja jote|Gjyshja jote (a) i beson) syrit të keq?
       - id: stkhppvr
         sq: Shikojeni si fle, qenka një engjëll i vërtetë!
         en: "Look how he sleeps: why, he's a real angel! (plural)"
@@ -285,7 +286,7 @@ lessons:
         sq: A duhet të{to} çojmë lule në varrim?
         en: Should we take flowers to the funeral?
         also:
-          - (A) (duhet) të (çojmë|marrim) lule në (varrim|funeral)?
+          - (A) (duhet) të çojmë lule në (varrim|funeral)?
       - id: s9x7dicn
         sq: Thonë se njerëzit e mirë shkojnë në parajsë kur vdesin.
         en: They say that good people go to heaven when they die.
@@ -319,7 +320,7 @@ lessons:
         en: Grandad raised his cup and said, "May you all live as long as the mountains!"
         also:
           - "Gjyshi (e) ngriti filxhanin (e tij) (dhe|e) tha: \"(Rrofshi|Jetofshi) sa malet!\""
-          - 'Gjyshi (e) ngriti (filxhanin|gotën) (e tij) (dhe|e) tha: "(Rrofshi|Jetofshi) (të gjithë) sa malet!"'
+          - 'Gjyshi (e) ngriti filxhanin (e tij) (dhe|e) tha: "(Rrofshi|Jetofshi) (të gjithë) sa malet!"'
         gap: Rrofshi / Rrofshin / Rroftë
       - id: skzxt9ua
         sq: Larg qoftë, mos na ndodhtë kurrë një gjë e tillë!

@@ -229,6 +229,7 @@ lessons:
         en: You (plural) don't understand me, that's why I'm explaining it again.
         also:
           - (Ju) nuk (po) më kuptoni, (prandaj|ndaj|kështu që) (unë) (po) e shpjegoj (përsëri|prapë|sërish|edhe një herë).
+          - (Ju) nuk (po) më kuptoni, (prandaj|ndaj) (po) jua shpjegoj (përsëri|prapë|sërish|edhe një herë).
   - id: lj8faq2d
     title: A fair debate
     words:
@@ -415,7 +416,7 @@ forms:
   votoj: { votójmë: we vote, votói: he/she voted }
   përfundim: { përfundímin: the conclusion (object) }
   propozim: { propozímin: the proposal (object) }
-  debat: { debátit: "(of, to) the debate" }
+  debat: { debátit: "(of, to) the debate", debáti: "the debate; (of, to) a debate" }
   tenxhere: { tenxhéret: the pans }
   udhëtoj: { udhëtójnë: they travel }
   hardhi: { hardhítë: the vines }

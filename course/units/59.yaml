@@ -27,7 +27,7 @@ lessons:
         sq: Ku mund të{to} bëj një ankesë për shërbimin?
         en: Where can I make a complaint about the service?
         also:
-          - Ku mund (të|ta) bëj (një) ankesë (për|në lidhje me|lidhur me) shërbimin?
+          - Ku mund të bëj (një) ankesë (për|në lidhje me|lidhur me) shërbimin?
           - Ku mund të ankohem (për|në lidhje me) shërbimin?
       - id: sdhcxuo8
         sq: Nuk dua të{to} ankohem, por supa është e ftohtë.
@@ -65,6 +65,7 @@ lessons:
         also:
           - (Unë) do (të) (dëshiroja|doja) (ta|të) (bëja|bëj) (ankesën me shkrim|me shkrim ankesën).
           - (Unë) dëshiroj (ta|të) bëj ankesën me shkrim.
+          - Ankesën do (të) (dëshiroja|doja) ta (bëja|bëj) me shkrim.
   - id: lsme30ha
     title: Taking it back
     words:
@@ -179,11 +180,11 @@ lessons:
           - (Askush|Asnjeri) nuk më ka trajtuar (ndonjëherë|kurrë|asnjëherë) (kaq|aq) keq.
           - Nuk më ka trajtuar (ndonjëherë|kurrë|asnjëherë) (askush|njeri|asnjeri) (kaq|aq) keq.
       - id: szeyeuy6
-        sq: Vapa brenda kësaj dhome është e padurueshme.
-        en: The heat inside this room is unbearable.
+        sq: Gjendja e{of} kësaj dhome është e papranueshme.
+        en: The state of this room is unacceptable.
         also:
-          - (Vapa|Nxehtësia) (brenda kësaj dhome|(brenda) në këtë dhomë) është e padurueshme.
-          - (Brenda kësaj dhome|Në këtë dhomë) (vapa|nxehtësia) është e padurueshme.
+          - Kjo dhomë është në (një) gjendje të papranueshme.
+          - Është e papranueshme gjendja e kësaj dhome.
   - id: lnly5yni
     title: Still waiting
     words:
@@ -450,9 +451,14 @@ forms:
   ankesë: { ankésën: the complaint (object) }
   i dytë: { e dýta: the second one }
   i parë: { e pára: the first one; first (feminine plural) }
-  shkruaj: { shkrúaji: write to him/her! }
+  shkruaj: { shkrúaji: write to him/her!, shkrúan: you write; he/she writes; it says }
   prish: { u prish: it broke down }
   cilësi: { cilësínë: the quality (object) }
   dëshiroj: { dëshirója: I wished; (I would) like }
-  dhomë: { dhóme: room (after a preposition) }
+  dhomë: { dhóme: "(of, to) a room" }
   faturë: { fatúrës: "(of, to) the bill" }
+  dua: { dója: I wanted; (I would) like, dónim: we wanted; (we would) like }
+  ke të drejtë: { kéni të dréjtë: you have the right; you are right (polite or plural) }
+  brenda: { brénda: within }
+  kërkoj: { kërkójmë: we ask for; we look for }
+  produkt: { prodúkti: "the product; (of, to) a product" }

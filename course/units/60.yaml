@@ -287,7 +287,7 @@ lessons:
         sq: Jepi një përqafim dhe kërkoji falje.
         en: Give her a hug and apologise to her. (informal)
         also:
-          - (Jepi (asaj) një përqafim|I jep një përqafim|Përqafoje) (dhe|e) (kërkoji|i kërko) (falje|ndjesë).
+          - (Jepi (asaj) një përqafim|Përqafoje) (dhe|e) kërkoji (falje|ndjesë).
       - id: sl2epce5
         sq: Sinqerisht, nuk ke pse të{to} shqetësohesh.
         en: Honestly, you (informal) have no reason to worry.
@@ -315,7 +315,7 @@ lessons:
         sq: Bashkëjetuam tre vjet para se të{to} martoheshim.
         en: We lived together for three years before we got married.
         also:
-          - (Ne) (bashkëjetuam|jetuam bashkë|kemi bashkëjetuar) (për) (tre vjet|tri vjet|tri vite|tre vite) (para|përpara) se të martoheshim.
+          - (Ne) (bashkëjetuam|jetuam bashkë|kemi bashkëjetuar) (për) (tre vjet|tri vite|tre vite) (para|përpara) se të martoheshim.
           - (Para|Përpara) se të martoheshim, (bashkëjetuam|jetuam bashkë) (për) (tre vjet|tri vite|tre vite).
       - id: scovao2l
         sq: Ajo erdhi në festë me bashkëshortin e vet.
@@ -358,7 +358,7 @@ story:
   scene: After a row over the seating plan, Ema is in the kitchen and Arben is on the balcony. Era goes to and fro.
   lines:
     - who: ema
-      sq: Era{name}, unë me atë nuk flas. A ia çon dot një mesazh?
+      sq: Era{name}, unë me atë nuk flas. A i{him} çon dot një mesazh?
       en: Era, I'm not speaking to him. Can you take him a message?
     - who: era
       sq: Njëqind lekë mesazhi. Gabimet i{them} rregulloj vetë.
@@ -460,3 +460,5 @@ forms:
   kërkoj: { kërkóji: ask him or her for (command) }
   shqetësohem: { shqetësóhesh: you worry }
   lidhje: { lídhjet: the relationships; the connections }
+  do të: { do ta: will … it; would … it (do të + e) }
+  përkëdhel: { përkëdhél: you pamper; he/she pampers }

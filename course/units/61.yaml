@@ -160,10 +160,10 @@ lessons:
         also:
           - Shkruani pesë fjali (për veten (tuaj)|rreth vetes), (nga) një (në|për) (çdo|secilin) rresht.
       - id: s5fbbigr
-        sq: Shqiptimi yt është i mirë, por shqiptoje më{more} ngadalë.
-        en: Your (informal) pronunciation is good, but pronounce it more slowly.
+        sq: Shqiptimi yt është i mirë, por këtë fjalë shqiptoje më{more} ngadalë.
+        en: Your (informal) pronunciation is good, but pronounce this word more slowly.
         also:
-          - (Shqiptimi yt është i mirë|Shqiptimin e ke të mirë|Ke shqiptim të mirë), (por|po) shqiptoje më (ngadalë|avash).
+          - (Shqiptimi yt është i mirë|Shqiptimin e ke të mirë|Ke shqiptim të mirë), (por|po) ((këtë fjalë shqiptoje|(shqiptoje|shqipto) këtë fjalë) më (ngadalë|avash)|shqiptoje më (ngadalë|avash) këtë fjalë).
         gap: Shqiptimi / Shqiptuar / Shqiptoj
       - id: s5m22sie
         sq: Mos e{it} harro pikën në fund të{of} fjalisë.
@@ -441,7 +441,7 @@ forms:
   gramatikë: { gramatíkës: of grammar }
   pyetje: { pýetjet: the questions }
   tru: { trúrin: the brain (object) }
-  studim: { studímet: the studies }
+  studim: { studímet: the studies, studími: "the study; (of, to) a study" }
   qëndroj: { qëndrón: you stay; he/she/it stays }
   vend: { véndit: of the country; of the place }
   ujë: { újërat: the waters }
@@ -466,3 +466,6 @@ forms:
   filloj: { fillójë: (that he/she/it) start }
   veproj: { veprójnë: they act }
   ilaç: { iláçet: the medicines }
+  mësim: { mësími: the lesson; the learning }
+  problem: { problémi: "the problem; (of, to) a problem" }
+  kërkim: { kërkími: "the search; (of, to) a search" }

@@ -63,6 +63,7 @@ lessons:
         en: Forty per cent of the customers pay by card.
         also:
           - Dyzet (për qind|përqind) e klientëve paguajnë me kartë.
+          - Dyzet (për qind|përqind) e klientëve paguan me kartë.
   - id: lrnfs8g4
     title: The household budget
     words:
@@ -120,7 +121,7 @@ lessons:
         sq: Do të doja të{to} udhëtoja, por me këtë buxhet nuk mundem.
         en: I would like to travel, but on this budget I can't.
         also:
-          - (Unë) do (të) (doja|dëshiroja|më pëlqente) të (udhëtoja|udhëtoj), (por|po) (me këtë buxhet nuk (mundem|mund|kam mundësi)|nuk (mundem|kam mundësi) me këtë buxhet).
+          - ((Unë) do (të) (doja|dëshiroja)|(Mua) do (të) më pëlqente) të (udhëtoja|udhëtoj), (por|po) (me këtë buxhet nuk (mundem|mund|kam mundësi)|nuk (mundem|kam mundësi) me këtë buxhet).
   - id: lp5oedjy
     title: Borrowing and paying
     words:
@@ -172,10 +173,10 @@ lessons:
           - (Ne) (i) kemi (paguar|shlyer) (tashmë) dy të tretat e kredisë.
           - (Ne) tashmë (i) kemi (paguar|shlyer) dy të tretat e kredisë.
       - id: sadt6ljx
-        sq: E{it} pyeta bankën për një kredi me interes të ulët.
-        en: I asked the bank about a low-interest loan.
+        sq: Pyeta në bankë për një kredi me interes të ulët.
+        en: I asked at the bank about a low-interest loan.
         also:
-          - (Unë) ((e) pyeta bankën|pyeta në bankë) për (një) kredi me interes të ulët.
+          - (Unë) ((e) pyeta bankën|(pyeta|u interesova) (në bankë|te banka)) për (një) kredi me interes të ulët.
       - id: suxgkgft
         sq: Paratë që more hua duhet t'i kthesh.
         en: You (informal) must return the money that you borrowed.
@@ -295,10 +296,10 @@ lessons:
           - Bëj (pak|një çikë) pazar (para|përpara) se të (biesh dakord|pranosh).
           - (Para|Përpara) se të (biesh dakord|pranosh), bëj (pak|një çikë) pazar.
       - id: skry3sw7
-        sq: Fabrika e{it} blen lëkurën në Itali dhe prodhon çanta.
-        en: The factory buys the leather in Italy and produces bags.
+        sq: Fabrika prodhon çanta, por lëkurën e{it} blen në Itali.
+        en: The factory produces bags, but it buys the leather in Italy.
         also:
-          - Fabrika (e) blen lëkurën në Itali (dhe|e) (prodhon|bën) çanta.
+          - Fabrika (prodhon|bën) çanta, (por|po) (lëkurën e blen|(e) blen lëkurën) në Itali.
   - id: lrmkj9ga
     title: The economy
     words:
@@ -446,7 +447,7 @@ forms:
   kushtoj: { kushtói: it cost }
   çmim: { çmímeve: of the prices }
   dëmtoj: { dëmtón: you damage; he/she/it damages }
-  ekonomi: { ekonomínë: the economy (object) }
+  ekonomi: { ekonomínë: the economy (object), ekonomí: economics }
   fabrikë: { fabríkën: the factory (object) }
   djathë: { djáthit: of the cheese }
   duroj: { durón: you put up with; he/she puts up with }
@@ -463,3 +464,6 @@ forms:
   biznes: { biznéset: the businesses }
   bie dakord: { bíesh dakórd: (that you) agree }
   dua: { dója: I wanted; (I would) like }
+  prek: { prek: you touch; he/she/it touches; it affects }
+  heq: { heq: you take off; he/she takes off }
+  bëj: { bëj: do; make (command) }
