@@ -28,10 +28,10 @@ turns:
   - teacher:
       sq: Ja, provoni edhe rrushin!
       en: Here, try the grapes too!
-    cue: Say that it's very sweet.
+    cue: Say that they're very sweet. (Grapes are "it".)
     answer:
       sq: Është shumë i ëmbël!
-      en: It's very sweet!
+      en: They're very sweet!
   - teacher:
       sq: Është nga Berati. Sa doni?
       en: They're from Berat. How much do you want?

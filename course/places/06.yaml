@@ -91,3 +91,4 @@ quiz:
       - (Unë) dua (një) dhomë me ballkon.
 forms:
   ke të drejtë: { kéni të dréjtë: you are right (polite or plural) }
+  punoj: { punón: you work; he/she/it works }

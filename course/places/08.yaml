@@ -26,7 +26,7 @@ turns:
       sq: Dy ditë. Keni antibiotikë?
       en: Two days. Do you have antibiotics?
   - teacher:
-      sq: Jo pa{pa} recetë. Dhe nuk ju duhen! Keni ndonjë alergji?
+      sq: Pa{pa} recetë, jo. Dhe nuk ju duhen! Keni ndonjë alergji?
       en: Not without a prescription. And you don't need them! Do you have any allergies?
     cue: Say no, you have no allergies.
     answer:
@@ -92,6 +92,7 @@ glosses:
   - { id: wt0dbtzp, sq: shurúp, en: syrup, pos: noun, gender: m, def: shurúpi, pl: shurúpe }
 forms:
   di: { di: you know; he/she knows }
-  mal: { máli: (of the) mountain }
+  mal: { máli: the mountain; (of) a mountain }
   pi: { píni: drink!; you drink (polite or plural) }
   ushqim: { ushqímit: "the food (after para, pas); of the food" }
+  doktor: { doktóri: the doctor }

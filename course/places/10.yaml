@@ -95,3 +95,4 @@ glosses:
 forms:
   rri: { rri: stand!; stay! }
   mundohem: { u mundóve: you went to trouble; you tried }
+  mirë se vini: { mírë se érdhe: welcome (informal) }

@@ -97,3 +97,4 @@ forms:
   ndez: { ndízeni: switch it on! (polite or plural) }
   mjafton: { mjaftójnë: they are enough }
   mbaroj: { mbarójnë: they run out; they finish }
+  marr: { merr: he/she takes; he/she phones (with në telefon) }

@@ -26,11 +26,11 @@ turns:
       sq: Po{yes}, fejohem të shtunën.
       en: Yes, I'm getting engaged on Saturday.
   - teacher:
-      sq: Urime! Më{me} tregoni gjithçka! Ku jeni takuar{takohem}?
+      sq: Urime! Më{me} tregoni gjithçka! Ku jeni njohur?
       en: Congratulations! Tell me everything! Where did you meet?
     cue: Say that you met at work, two years ago.
     answer:
-      sq: Jemi takuar{takohem} në punë, dy vjet më parë.
+      sq: Jemi njohur në punë, dy vjet më parë.
       en: We met at work, two years ago.
   - teacher:
       sq: Sa bukur! Unë burrin e{it} njoha këtu. Unë flisja e{and} prisja, ai mbeti pa{pa} flokë!
@@ -95,3 +95,5 @@ forms:
   pres: { présim: we cut; we wait, prísja: I was cutting; I was waiting, prísni: cut!; wait! (polite or plural) }
   burrë: { búrrin: the husband; the man (object) }
   rritem: { rríten: they grow }
+  deri: { déri: by (a time) }
+  njoh: { njóha: I met; I got to know, njóhur: met; known (participle) }

@@ -102,3 +102,5 @@ forms:
   këmbej: { këmbéja: I was changing; (that) I changed }
   bankomat: { bankomátin: the cash machine (object) }
   vendos: { vendós: you decide; he/she decides }
+  mos: { mos: by any chance (in a question) }
+  dua: { dója: I wanted; (I would) like }

@@ -106,4 +106,8 @@ forms:
   ujis: { ujísni: you water (polite or plural) }
   lexoj: { lexónim: we were reading; (that) we read }
   vonohem: { u vonóni: "be late (after mos; polite or plural)" }
+  mos: { mos: by any chance (in a question) }
+  dua: { dónim: we wanted; (we would) like }
+  përpara: { përpára: in advance }
+  që: { që: as early as }
 names: [ Dájtin ]

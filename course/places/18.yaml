@@ -99,4 +99,7 @@ forms:
   mbaj: { mbájnë: they hold; they keep }
   nënë: { në́nës: to or of the mother }
   tregoj: { tregónit: you were telling; (that) you told (polite or plural) }
+  mos: { mos: by any chance (in a question) }
+  dua: { dója: I wanted; (I would) like }
+  bie: { rë́në: fallen; rung; played (participle) }
 names: [Petrít, Petríti]

@@ -100,3 +100,6 @@ forms:
   aplikoj: { aplikója: I was applying; (that) I applied }
   shtetësi: { shtetësínë: the citizenship (object) }
   gëzohem: { gëzóhet: he/she is glad }
+  deri: { déri: by (a time) }
+  dua: { dója: I wanted; (I would) like }
+  brenda: { brénda: within }

@@ -107,3 +107,4 @@ forms:
   krushk: { krúshqit: the in-laws }
   ngre: { ngríje: raise it! }
   çift: { çíftin: the couple (object) }
+  nga: { nga: than (before ç') }

@@ -58,7 +58,7 @@ lessons:
         sq: Miliona emigrantë kthehen në shtëpi për festa.
         en: Millions of emigrants return home for the holidays.
         also:
-          - (Me) miliona emigrantë (kthehen|rikthehen) në shtëpi (për festa|për festat|gjatë festave).
+          - (Me) miliona (emigrantë|mërgimtarë) (kthehen|rikthehen) në (shtëpi|atdhe) (për festa|për festat|gjatë festave|për pushime).
           - Për (festa|festat) miliona emigrantë (kthehen|rikthehen) në shtëpi.
       - id: sgtjwrdg
         sq: Gruas sime i{him} duhet vizë për Shtetet e Bashkuara.
@@ -181,7 +181,7 @@ lessons:
         sq: Përlotem kur shoh fotografitë, se më{me} mungojnë prindërit.
         en: I well up when I see the photographs, because I miss my parents.
         also:
-          - (Unë) përlotem kur (i) (shoh|shikoj) (fotografitë|fotot), (se|sepse) (më mungojnë|më merr malli për|kam mall për) prindërit (e mi).
+          - (Unë) përlotem kur (i) (shoh|shikoj) (fotografitë|fotot), (se|sepse) (më mungojnë|më merr malli për|më ka marrë malli për|kam mall për) prindërit (e mi).
   - id: l1gjgp7j
     title: A new country
     words:
@@ -295,12 +295,12 @@ lessons:
         sq: Djemve të mi u{them} flas vetëm në gjuhën amtare.
         en: I speak to my sons only in our mother tongue.
         also:
-          - (Djemve të mi u flas|(Unë) u flas djemve (të mi)|(Unë) flas me djemtë (e mi)|Me djemtë (e mi) flas) (vetëm|veç) në gjuhën (tonë) amtare.
+          - (Djemve (të mi) u flas|(Unë) u flas djemve (të mi)|(Unë) flas me djemtë (e mi)|Me djemtë (e mi) flas) (vetëm|veç) në gjuhën (tonë) amtare.
       - id: si8xif6q
         sq: Dëshira e vetme e{of} gjyshit tim ishte të{to} shihte atdheun.
         en: My grandfather's only wish was to see his homeland.
         also:
-          - (Dëshira e vetme|E vetmja dëshirë) e (gjyshit tim|gjyshit|tim gjyshi) ishte (që) (të|ta) (shihte|shikonte) atdheun (e tij|e vet|).
+          - (Dëshira e vetme|E vetmja dëshirë) e (gjyshit tim|gjyshit|tim gjyshi) ishte (që) (të|ta) (shihte|shikonte) (atdheun|vendlindjen) (e tij|e vet|).
   - id: lmr3mx6m
     title: Coming home
     words:
@@ -328,7 +328,7 @@ lessons:
         sq: Fqinjët na mirëpritën sikur të{to} ishim fëmijët e tyre.
         en: The neighbours welcomed us as if we were their children.
         also:
-          - (Fqinjët|Komshinjtë) na (mirëpritën|pritën) (sikur|si) të ishim fëmijët e (tyre|vet).
+          - (Fqinjët|Komshinjtë) na (mirëpritën|pritën) (sikur|si) të ishim fëmijët e tyre.
       - id: sk6o93l9
         sq: Kjo tokë ka qenë gjithmonë pronë e{of} familjes sime.
         en: This land has always been my family's property.
@@ -396,8 +396,8 @@ story:
       sq: Në pension? Sa vonesë mendon se do të ketë aeroplani?
       en: When I retire? How late do you think the plane is going to be?
     - who: vlora
-      sq: Mos bëj shaka. Ma jep bagazhin. Prit, kjo nuk paska peshë fare!
-      en: Don't joke. Give me the luggage. Wait, this weighs nothing at all!
+      sq: Mos bëj shaka. Ma jep bagazhin. Prit, kjo valixhe nuk paska peshë fare!
+      en: Don't joke. Give me the luggage. Wait, this suitcase weighs nothing at all!
     - who: leo
       sq: Janë bosh të gjitha. Po{ing} shkoj të{to} marr gjërat e mia. Kthehem të martën.
       en: They're all empty. I'm going to fetch my things. I'm back on Tuesday.
@@ -467,3 +467,5 @@ forms:
   im: { tim: 'my (masculine; object, or after "of" or "to")' }
   përdor: { përdór: you use; he/she uses; use! }
   hesht: { hesht: be quiet! }
+  mos: { mos: by any chance (in a question) }
+  prej: { prej: because of }

@@ -287,7 +287,7 @@ lessons:
         sq: Ndonëse pyetja ishte e lehtë, nuk e{it} gjeja dot përgjigjen.
         en: Though the question was easy, I couldn't find the answer.
         also:
-          - (Ndonëse|Megjithëse|Edhe pse) pyetja ishte e (lehtë|thjeshtë), nuk ((po) (e) gjeja dot|(e) gjeta dot|po e gjeja|(mund|munda) (ta|të) gjeja) përgjigjen.
+          - (Ndonëse|Megjithëse|Edhe pse) pyetja ishte e (lehtë|thjeshtë), nuk ((po) (e) gjeja dot|(e) gjeta dot|po e gjeja|(mund|munda) (ta|të) gjeja|munda (ta|të) gjej) përgjigjen.
   - id: lzh1gtjk
     title: Prevention and cure
     words:
@@ -458,3 +458,7 @@ forms:
   grip: { grípin: the flu (object) }
   fluturim: { fluturími: the flight; (of) a flight }
   peshk: { péshku: the fish; (of) fish }
+  bëj: { bë́ni: you do; you make; do!; make! (polite or plural) }
+  shëndet: { shëndéti: health (definite) }
+  dal: { dálin: they go out; they turn out to be }
+  drejt: { drejt: straight }

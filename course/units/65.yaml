@@ -61,7 +61,7 @@ lessons:
         sq: Meqë jemi të lodhur, le të ulemi pak mbi bar{grass}.
         en: Since we are tired, let's sit down on the grass for a bit.
         also:
-          - (Meqë|Meqenëse) (jemi të lodhur|jemi të lodhura|u lodhëm), (le të|hajde të|hajde|të) ulemi (pak (mbi|në) bar|(mbi|në) bar (për) pak).
+          - (Meqë|Meqenëse) (jemi të lodhur|jemi të lodhura|jemi lodhur|u lodhëm), (le të|hajde të|hajde|të) ulemi (pak (mbi|në) bar|(mbi|në) bar (për) pak).
   - id: lsk8dd89
     title: In the forest
     words:
@@ -166,7 +166,7 @@ lessons:
         sq: A e{it} pe dhelprën që kaloi rrugën?
         en: Did you (informal) see the fox that crossed the road?
         also:
-          - (A) (ti) (e) (pe|shikove) dhelprën (që|e cila) (e) (kaloi|kapërceu) rrugën?
+          - (Ti) (a) (e) (pe|shikove) dhelprën (që|e cila) (e) (kaloi|kapërceu) rrugën?
       - id: sp6pg9v9
         sq: Lepuri i egër nuk mbahet në kafaz.
         en: A wild rabbit isn't kept in a cage.
@@ -235,7 +235,7 @@ lessons:
         sq: Thatësira është një kërcënim serioz për zonën tonë.
         en: The drought is a serious threat to our area.
         also:
-          - Thatësira është (një) kërcënim serioz për (zonën|krahinën|rajonin) tonë.
+          - Thatësira është (një) kërcënim (serioz|i rëndë) për (zonën|krahinën|rajonin) tonë.
   - id: lyg0op9r
     title: Keeping it clean
     words:
@@ -476,9 +476,13 @@ forms:
   shoh: { shíhje: you were looking at; you were seeing }
   prish: { príshja: I was spoiling; (I would) spoil }
   lë: { lánë: they left }
-  ulem: { úlemi: we sit down }
+  ulem: { úlemi: we sit down, u ul: he/she sat down; it landed }
   bie: { bíen: they fall }
   mbaj: { mbáhet: it is kept; it is held }
   tokë: { tókës: of the earth; of the land, tóke: (of) land }
   zonë: { zónën: the area (object) }
   shkatërroj: { shkatërrón: you destroy; he/she/it destroys }
+  sa: { sa: that (after aq) }
+  arrë: { árrë: walnut tree }
+  shtyp: { shtyp: you press; press! }
+  dal: { del: you go out; he/she/it comes out; it comes up }

@@ -117,7 +117,7 @@ lessons:
         sq: Po të humbësh, mund ta rifillosh lojën.
         en: If you (informal) lose, you can start the game again.
         also:
-          - (Po të humbësh|Nëse humb|Nëse humbet|Po humbe), mund (ta|të) (rifillosh lojën|(fillosh|nisësh) (lojën (përsëri|sërish|prapë)|(përsëri|sërish|prapë) lojën)).
+          - (Po të humbësh|Nëse humb|Nëse humbet|Po humbe), mund (ta|të) (rifillosh lojën|(fillosh|nisësh) (lojën (përsëri|sërish|prapë|nga e para)|(përsëri|sërish|prapë) lojën)).
   - id: lbhsful9
     title: At the keyboard
     words:
@@ -291,9 +291,9 @@ lessons:
           - Askujt nuk i kujtohet (arsyeja e|shkaku i) mosmarrëveshjes.
       - id: s525eklo
         sq: Interneti është mundësia jonë e vetme për të komunikuar.
-        en: The internet is our only chance to communicate.
+        en: The internet is our only way to communicate.
         also:
-          - Interneti është (mundësia jonë e vetme|e vetmja mundësi që kemi|shansi ynë i vetëm) (për të komunikuar|që të komunikojmë).
+          - Interneti është ((mundësia|mënyra) jonë e vetme|e vetmja (mundësi|mënyrë) që kemi) (për të komunikuar|që të komunikojmë).
   - id: ldl136za
     title: Switching off
     words:
@@ -349,7 +349,7 @@ lessons:
         sq: Roboti vjen vërdallë nëpër shtëpi dhe e{it} frikëson macen.
         en: The robot wanders around the house and frightens the cat.
         also:
-          - Roboti (vjen vërdallë|vjen rrotull|sillet vërdallë|sillet|endet|vërtitet) nëpër shtëpi (dhe (e)|e) (frikëson|tremb) macen.
+          - Roboti (vjen vërdallë|vjen rrotull|sillet vërdallë|sillet|endet|vërtitet|bredh) nëpër shtëpi (dhe (e)|e) (frikëson|tremb) macen.
 story:
   title: Grandad goes viral
   scene: Leo asks Era why nobody watches his videos about the house. Grandad Sokol keeps interrupting.
@@ -358,7 +358,7 @@ story:
       sq: Kam postuar dyzet video për shtëpinë dhe kam vetëm njëmbëdhjetë ndjekës.
       en: I've posted forty videos about the house and I have only eleven followers.
     - who: era
-      sq: Dhjetë. Njëri është profil i rremë. E{it} hapa unë, se më{me} erdhi keq.
+      sq: Dhjetë. Njëri është profil i rremë. E{it} hapa unë, se më erdhi keq.
       en: Ten. One is a fake profile. I opened it, because I felt sorry for you.
     - who: sokol
       sq: Era{name}, ky telefoni thotë se fjalëkalimi im është i pavlefshëm.
@@ -411,6 +411,7 @@ glosses:
   - { id: wpm5qiqi, sq: çmendurí, en: madness, pos: noun, gender: f, def: çmenduría }
   - { id: ws0bvj20, sq: vërdállë, en: around; round and round, pos: adverb }
   - { id: w6dmma99, sq: frikësój, en: I frighten, pos: verb }
+  - { id: wvq5i85k, sq: më érdhi keq, en: I felt sorry, pos: phrase }
 forms:
   rrjet: { rrjétet: the networks }
   profil: { profílit: of the profile }
@@ -457,3 +458,8 @@ forms:
   frikësoj: { frikësón: you frighten; he/she/it frightens }
   aplikacion: { aplikacióni: the app; (of) an app }
   kaloj: { kalón: you spend (time); you pass; he/she/it passes }
+  dal: { del: you go out; he/she/it comes out; it comes up }
+  punoj: { punón: you work; he/she/it works }
+  them: { thóni: tell!; you say (polite or plural) }
+  dukem: { dúket: he/she/it looks; it seems; it can be seen }
+  që: { që: since (a time) }

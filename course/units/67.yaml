@@ -61,7 +61,7 @@ lessons:
         en: This Roman bridge has stayed standing for two thousand years.
         also:
           - Kjo urë romake (ka qëndruar|ka mbetur|ka ndenjur) në këmbë (për) dy mijë (vjet|vite).
-          - Kjo urë romake (qëndron|ka qëndruar) në këmbë prej dy mijë (vjetësh|vitesh).
+          - Kjo urë romake (qëndron|ka qëndruar|ka mbetur) në këmbë prej dy mijë (vjetësh|vitesh).
   - id: lg4qkyvd
     title: The siege
     words:
@@ -173,7 +173,7 @@ lessons:
         sq: Shqiptarët e{it} quajnë hero këtë princ trim.
         en: The Albanians call this brave prince a hero.
         also:
-          - Shqiptarët e quajnë (hero këtë princ (trim|të guximshëm)|këtë princ (trim|të guximshëm) (një) hero).
+          - Shqiptarët e quajnë (hero këtë princ (trim|të guximshëm)|këtë princ (trim|të guximshëm) hero).
           - Këtë princ (trim|të guximshëm) shqiptarët e quajnë hero.
       - id: sccjatjh
         sq: Ai nuk e{it} dorëzoi armën dhe luftoi deri në vdekje.
@@ -371,7 +371,7 @@ story:
       sq: Luftuan tri ditë e{and} tri net. Dielli digjte dhe buka kishte mbaruar.
       en: They fought for three days and three nights. The sun was burning and the bread had run out.
     - who: teacher
-      sq: Zotërinj, ku po{ing} shkoni? Rrënojat janë këtej!
+      sq: Zonja dhe zotërinj, ku po{ing} shkoni? Rrënojat janë këtej!
       en: Ladies and gentlemen, where are you going? The ruins are this way!
     - who: sokol
       sq: Trimat tanë ranë një nga një. Mbeti vetëm një luftëtar, i rrethuar nga të gjitha anët.
@@ -480,3 +480,5 @@ forms:
   dal: { dílje: you were going out; (you would) go out }
   mbi: { mbi: over }
   dorëzoj: { dorëzói: he/she handed over; he/she delivered }
+  punoj: { punón: you work; he/she/it works }
+  përplas: { përplási: he/she slammed; he/she crashed }

@@ -61,9 +61,10 @@ lessons:
           - (Dëgjoje|Dëgjo) këtë melodi, (se) (do (të) të pëlqejë|do ta pëlqesh|ka për të të pëlqyer).
       - id: st1taw7w
         sq: Vajza ime dëshiron të{to} luajë në violinë.
-        en: My daughter wishes to play the violin.
+        en: My daughter would like to play the violin.
         also:
           - (Vajza ime|Ime bijë) (dëshiron|do|ka dëshirë) (të luajë (në|me|) violinë|t'i bjerë violinës).
+          - (Vajza ime|Ime bijë) do të (donte|dëshironte) (të luante (në) violinë|t'i binte violinës).
   - id: l3w280ui
     title: On the screen
     words:
@@ -109,9 +110,9 @@ lessons:
         sq: Drita{name} flet me aktorët e{of} serialit sikur t'i kishte fqinj.
         en: Drita talks to the actors in the series as if they were her neighbours.
         also:
-          - Drita (flet me aktorët e|u flet aktorëve të) serialit (sikur|si) (t'i kishte (fqinj|komshinj)|të ishin (fqinjët|komshinjtë) e (saj|vet)).
+          - Drita (flet me aktorët e|u flet aktorëve të) serialit (sikur|si) (t'i kishte (fqinj|komshinj)|të ishin (fqinjët|komshinjtë) e saj).
       - id: swjgjjak
-        sq: Seriali është bazuar në një histori të vërtetë.
+        sq: Seriali është i bazuar në një histori të vërtetë.
         en: The series is based on a true story.
         also:
           - Seriali (është (i) bazuar|bazohet|mbështetet) në një (histori|ngjarje) (të vërtetë|reale).
@@ -284,10 +285,10 @@ lessons:
         also:
           - Ky poet francez (e) përshkruan (dhimbjen|dhembjen) e dashurisë.
       - id: sbhx8zyp
-        sq: Përkthimi e{it} ka kapur mirë shpirtin e{of} poezisë.
-        en: The translation has captured the spirit of the poem well.
+        sq: Përkthimi e{it} ka ruajtur shpirtin e{of} poezisë.
+        en: The translation has kept the spirit of the poem.
         also:
-          - Përkthimi (e) (ka kapur|kapi) (mirë (shpirtin|frymën) e (poezisë|vjershës)|(shpirtin|frymën) e (poezisë|vjershës) mirë).
+          - Përkthimi (e) (ka ruajtur|ruajti) (shpirtin|frymën) e (poezisë|vjershës).
   - id: l9g2z1ww
     title: The festival
     words:
@@ -337,13 +338,13 @@ lessons:
         sq: Mbrëmë pamë një shfaqje vërtet mbresëlënëse.
         en: Last night we saw a really impressive show.
         also:
-          - (Mbrëmë (ne) (pamë|shikuam)|(Ne) pamë mbrëmë) një shfaqje (vërtet|me të vërtetë) mbresëlënëse.
+          - ((Mbrëmë|Dje në mbrëmje) (ne) (pamë|shikuam)|(Ne) pamë mbrëmë) një shfaqje (vërtet|me të vërtetë) mbresëlënëse.
           - (Ne) (pamë|shikuam) një shfaqje (vërtet|me të vërtetë) mbresëlënëse mbrëmë.
       - id: sb5rdbu5
         sq: Publiku i{them} kishte zënë{catch} të gjitha vendet.
         en: The audience had taken all the seats.
         also:
-          - Publiku (i) kishte zënë (të gjitha|gjithë|tërë) (vendet|ndenjëset|karriget).
+          - (Publiku (i) kishte|Spektatorët (i) kishin) zënë (të gjitha|gjithë|tërë) (vendet|ndenjëset|karriget).
 story:
   title: The first dance
   scene: Goni's café. Ema has chosen the song for the first dance, and plays it on her phone.
@@ -427,7 +428,7 @@ forms:
   dëgjoj: { dëgjóje: listen to it!; you were listening }
   pëlqej: { pëlqéjë: (that it) please }
   luaj: { lúajë: (that he/she) play }
-  bazoj: { bazúar: based }
+  bazoj: { i bazúar: based }
   vdes: { vdésë: (that he/she) die }
   mbaroj: { mbarójë: (that he/she/it) end }
   shikoj: { shikója: I was looking at }
@@ -441,3 +442,4 @@ forms:
   ndjek: { ndjek: you follow; he/she follows }
   i parë: { e pára: first (feminine plural); the first one (feminine) }
   tërheq: { tërhéqur: attracted; pulled; withdrawn (participle) }
+  sa: { sa: that (after aq) }

@@ -173,7 +173,7 @@ lessons:
         sq: Ku ta vëmë koshin e ri?
         en: Where shall we put the new bin?
         also:
-          - Ku (do) (ta|të) (vëmë|vendosim) koshin e ri?
+          - Ku (do) (ta|të) (vëmë|vendosim) (koshin|kazanin) e ri?
           - Koshin e ri ku (do) ta (vëmë|vendosim)?
       - id: sqd46w0s
         sq: Trotuari para{before} ndërtesës sonë sapo është shtruar.
@@ -343,12 +343,12 @@ lessons:
         sq: A pranoni vullnetarë që nuk flasin mirë shqip?
         en: Do you (plural) accept volunteers who don't speak Albanian well?
         also:
-          - (A|Ju|) pranoni vullnetarë (që|të cilët) nuk (flasin (mirë shqip|shqip mirë)|(e) flasin mirë shqipen)?
+          - (Ju) (a) pranoni vullnetarë (që|të cilët) nuk (flasin (mirë shqip|shqip mirë)|(e) flasin mirë shqipen)?
       - id: srvfenom
         sq: Vullnetarët janë kujdesur gjithë dimrin për zonjën e moshuar.
         en: The volunteers have looked after the elderly lady all winter.
         also:
-          - Vullnetarët (janë kujdesur|u kujdesën) ((gjithë|tërë) dimrin për (zonjën|gruan) e moshuar|për (zonjën|gruan) e moshuar ((gjithë|tërë) dimrin|gjatë gjithë dimrit)).
+          - Vullnetarët (janë kujdesur|u kujdesën) ((gjithë|tërë) dimrin për ((zonjën|gruan) e moshuar|të moshuarën)|për ((zonjën|gruan) e moshuar|të moshuarën) ((gjithë|tërë) dimrin|gjatë gjithë dimrit)).
           - (Gjithë|Tërë) dimrin vullnetarët (janë kujdesur|u kujdesën) për (zonjën|gruan) e moshuar.
 story:
   title: One stamp
@@ -479,3 +479,5 @@ forms:
   shkel: { shkel: he/she breaks (a rule) }
   t'u: { t'u: to (before an -em verb) }
   shtroj: { shtrúar: laid; paved (participle) }
+  deri: { déri: by (a time) }
+  i ftuar: { i ftúar: guest }

@@ -113,7 +113,7 @@ lessons:
         sq: Vetura u prish bash kur u nisëm.
         en: The car broke down just when we set off. (as in Kosovo)
         also:
-          - ((Vetura|Makina|Kerri) u prish|U prish (vetura|makina|kerri)) (bash|pikërisht|tamam|mu) kur u nisëm.
+          - ((Vetura|Makina|Kerri) u prish|U prish (vetura|makina|kerri)) (bash|pikërisht|tamam|taman|mu) kur u nisëm.
       - id: sn29wfne
         sq: Ani, thirre nesër, nashta e{it} gjen në shtëpi.
         en: All right, call him tomorrow, maybe you'll find him at home. (informal, as in Kosovo)
@@ -160,7 +160,7 @@ lessons:
         also:
           - Prizreni është (ndër|një ndër|një nga|nga) qytetet më të bukura që kam parë (unë|ndonjëherë|).
       - id: sjmlce1g
-        sq: Gjuha e{of} çdo pakice është pasuri për të gjithë.
+        sq: Gjuha e{of} çdo pakice është pasuri për{për} të gjithë.
         en: The language of every minority is a treasure for everyone.
         also:
           - Gjuha e (çdo pakice|secilës pakicë) është (një) (pasuri|thesar) për të gjithë.
@@ -274,7 +274,7 @@ lessons:
           - (Unë) i thashë ("moj" (drejtoreshës|drejtores)|(drejtoreshës|drejtores) "moj") (dhe|e) (u ndjeva|u vura|rashë) në siklet.
           - (Drejtoreshës|Drejtores) i thashë "moj" (dhe|e) (u ndjeva|u vura|rashë) në siklet.
       - id: s4cwwds7
-        sq: Fol më{more} thjesht, që të jesh i kuptueshëm për të gjithë.
+        sq: Fol më{more} thjesht, që të jesh i kuptueshëm për{për} të gjithë.
         en: Speak more simply, so that you (informal) are understandable to everyone.
         also:
           - (Fol|Fol pak) më thjesht, (në mënyrë) që të jesh (i kuptueshëm|e kuptueshme) (për|nga) të gjithë.
@@ -457,3 +457,7 @@ forms:
   duhet: { dúhesh: you are needed }
   i vetëm: { i vétmi: the only one }
   kalë: { káli: the horse; (of) a horse }
+  sa: { sa: that (after aq) }
+  krejt: { krejt: all; everything (Kosovo) }
+  bie: { bíe: it falls; it lies (of a place) }
+  ha: { ha: you eat; he/she eats; eat! }

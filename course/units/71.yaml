@@ -117,10 +117,10 @@ lessons:
           - (Ata) (ia|i) lënë (gjithmonë|gjithnjë) (mikut|mysafirit) vendin (pranë|afër) vatrës.
           - Vendin (pranë vatrës|afër vatrës|te vatra) ((gjithmonë|gjithnjë) ia lënë|ia lënë (gjithmonë|gjithnjë)) (mikut|mysafirit).
       - id: sso1p12x
-        sq: Mikun i zoti i shtëpisë nuk e{it} lë të{to} ikë pa{pa} ngrënë.
+        sq: I zoti i shtëpisë nuk e{it} lë mikun të{to} ikë pa{pa} ngrënë.
         en: The host doesn't let a guest leave without eating.
         also:
-          - I zoti i shtëpisë nuk e (lë|lejon) (mikun|mysafirin|një mik|një mysafir) (që) të (ikë|largohet) pa ngrënë.
+          - (I zoti i shtëpisë|Mikpritësi) nuk (e (lë|lejon) (mikun|mysafirin)|(lë|lejon) një (mik|mysafir)) (që) të (ikë|largohet) pa ngrënë.
           - (Mikun|Mysafirin) i zoti i shtëpisë nuk e (lë|lejon) të (ikë|largohet) pa ngrënë.
       - id: slgtw0y8
         sq: '"Shtëpia është e{of} Zotit dhe e{of} mikut": kjo është mikpritja.'
@@ -299,17 +299,18 @@ lessons:
           - Syzet ku (djallin|dreqin) i (kam lënë|lashë)?
           - Ku në djall i (kam lënë|lashë) syzet (e mia)?
       - id: ss34upr4
-        sq: Njeriun e{it} bën të verbër lakmia.
-        en: It is greed that makes a person blind.
+        sq: Lakmia e{it} bën njeriun të verbër.
+        en: Greed makes a person blind.
         also:
-          - (Lakmia|Është lakmia (ajo) që) e (bën njeriun të verbër|bën të verbër njeriun|verbon njeriun).
+          - Lakmia e (bën njeriun të verbër|bën të verbër njeriun|verbon njeriun).
           - Njeriun e verbon lakmia.
       - id: sv9rzeg8
         sq: Nga ky kurth nuk ke si të{to} shpëtosh.
         en: There's no way you (informal) can escape from this trap.
         also:
           - (Nga ky kurth|Prej këtij kurthi|Nga kjo grackë) nuk ((ke si|ka si|mund) të shpëtosh|shpëton dot).
-          - Nuk ((ke si|ka si|ka mënyrë (që)|mund) të shpëtosh|shpëton dot) (nga ky kurth|prej këtij kurthi|nga kjo grackë).
+          - Nuk ((ke si|ka si|ka (mënyrë|mundësi) (që)|mund) të (shpëtosh|ikësh|dalësh)|shpëton dot) (nga ky kurth|prej këtij kurthi|nga kjo grackë).
+          - Nuk (ke si|ka si|mund) t'i shpëtosh (këtij kurthi|kësaj gracke).
   - id: ldtjwfel
     title: Grandfather's wisdom
     words:
@@ -324,8 +325,8 @@ lessons:
         sq: Urtësinë nuk ta jep shkolla, ta japin vitet.
         en: It isn't school that gives you wisdom, it's the years.
         also:
-          - (Urtësinë|Mençurinë) nuk ta jep shkolla, (por) (ta japin) vitet.
-          - Nuk (ta|të) jep shkolla (urtësinë|mençurinë), (por) (ta japin) vitet.
+          - (Urtësinë|Mençurinë) nuk ta jep shkolla, (por|(por) ta japin) vitet.
+          - Nuk (ta|të) jep shkolla (urtësinë|mençurinë), (por|(por) ta japin) vitet.
           - Nuk është shkolla (ajo) që të jep (urtësi|urtësinë), (janë|por) vitet.
           - Nuk është shkolla (ajo) që të jep (mençuri|mençurinë), (janë|por) vitet.
         gap: Urtësinë / Urtësia / Urtësisë
@@ -361,7 +362,7 @@ lessons:
         en: I want nothing but what is good for you (informal).
         also:
           - (Unë) (nuk dua (gjë tjetër|asgjë|tjetër|) veçse|dua (vetëm|veç)) (të mirën tënde|atë që është e mirë për ty).
-          - (Unë) nuk dua (asgjë|gjë tjetër) përveç së mirës sate.
+          - (Unë) nuk dua (asgjë|gjë tjetër) (përveç|veç) së mirës sate.
       - id: ssa7tdx7
         sq: Dalëngadalë, edhe këtë do ta harrosh.
         en: Little by little, you (informal) will forget this too.
@@ -446,7 +447,7 @@ forms:
   fjalë e urtë: { fjálë të úrtë: proverb (object) }
   njeri: { njeríut: to the person; of the person }
   kanun: { kanúnin: the Kanun (object) }
-  mësoj: { mësónin: they used to learn }
+  mësoj: { mësónin: they used to learn, mësúar: learnt; taught; learn (after për të) }
   ndërgjegje: { ndërgjégjen: the conscience (object) }
   di: { díjë: (that he/she) know }
   nderoj: { nderójmë: we honour }
@@ -486,3 +487,4 @@ forms:
   brez: { brézi: the generation; (of) a generation }
   leh: { leh: it barks }
   lë: { lë́në: they leave; left (participle), lë: you let; he/she lets }
+  i ftuar: { i ftúar: guest }

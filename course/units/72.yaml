@@ -128,7 +128,7 @@ lessons:
         sq: Kur nis daullja, të{you} vjen të{to} kërcesh.
         en: When the drum starts, you (informal) feel like dancing.
         also:
-          - Kur ((nis|fillon) daullja|daullja (nis|fillon)), ((të vjen|të vjen dëshira|ke qejf|ke dëshirë) të (kërcesh|vallëzosh)|të kërcehet).
+          - Kur ((nis|fillon) (të bjerë) (daullja|lodra|tupani)|daullja (nis|fillon)), ((të vjen|të vjen dëshira|ke qejf|ke dëshirë) të (kërcesh|vallëzosh)|të kërcehet).
   - id: lhq6f1rh
     title: Ladies and gentlemen
     words:
@@ -233,14 +233,16 @@ lessons:
         also:
           - (Ne) jemi jashtëzakonisht (të lumtur|të lumtura|të gëzuar) (që ju kemi|t'ju kemi|që jeni) (mes|midis|ndërmjet) nesh.
       - id: s11kna5b
-        sq: Jemi jashtëzakonisht të befasuar nga dhurata juaj.
-        en: We are extremely surprised by your (plural) present.
+        sq: Mbetëm jashtëzakonisht të befasuar nga dhurata juaj.
+        en: We were extremely surprised by your (plural) present.
         also:
-          - (Ne) jemi jashtëzakonisht të (befasuar|befasuara|habitur|habitura|surprizuar) nga dhurata juaj.
+          - (Ne) (mbetëm|ishim) (jashtëzakonisht|tepër|jashtë mase) të (befasuar|befasuara|habitur|habitura|surprizuar) nga dhurata juaj.
+          - (Ne) u (befasuam|habitëm) (jashtëzakonisht (shumë)|jashtë mase) nga dhurata juaj.
       - id: s2mie6be
-        sq: Tregoji nënës mirënjohjen tënde çdo ditë, jo vetëm sot.
-        en: Show your mother your gratitude every day, not only today. (informal)
+        sq: Tregoji nënës mirënjohje çdo ditë, jo vetëm sot.
+        en: Show your mother gratitude every day, not only today. (informal)
         also:
+          - (Tregoji|Shprehi) ((nënës|mamasë) (sate) mirënjohje|mirënjohje (nënës|mamasë) (sate)) (çdo ditë|përditë), (dhe) jo vetëm sot.
           - (Tregoji|Tregoja|Shprehi|Shprehja) (nënës|mamasë) (sate) (mirënjohjen (tënde) (çdo ditë|përditë)|çdo ditë mirënjohjen (tënde)), (dhe) jo vetëm sot.
   - id: l4cw5m2k
     title: Side by side
@@ -291,15 +293,15 @@ lessons:
         also:
           - (Fati ju shoqëroftë|Ju shoqëroftë fati|(Uroj që) fati t'ju shoqërojë) kudo (që të|që|ku të|të) shkoni!
       - id: skwe37r6
-        sq: Kalofsh një natë të paharrueshme!
-        en: May you (informal) have an unforgettable night!
+        sq: Kalofsh një mbrëmje të paharrueshme!
+        en: May you (informal) have an unforgettable evening!
         also:
-          - (Kalofsh|Paç|(Të) uroj të kalosh|Të uroj) një (natë|mbrëmje) të paharrueshme!
+          - (Kalofsh|Paç|(Të) uroj të kalosh|Të uroj) një mbrëmje të (paharrueshme|paharruar)!
       - id: sqre7twk
         sq: Do të jemi krah për krah derisa të{to} na ndajë vdekja.
         en: We will be side by side until death parts us.
         also:
-          - (Ne) do (të) jemi krah për krah (derisa|deri kur|gjersa) (të na ndajë vdekja|vdekja të na ndajë).
+          - (Ne) do (të) jemi (krah për krah|(pranë|përkrah) njëri-tjetrit) (derisa|deri kur|gjersa) (të na ndajë vdekja|vdekja të na ndajë).
   - id: ljzwatdg
     title: Only the beginning
     words:
@@ -463,10 +465,13 @@ forms:
   dëgjoj: { dëgjójë: (that he/she) hear }
   befasoj: { të befasúar: surprised (plural) }
   tregoj: { tregóji: show him/her!; tell him/her! }
-  kaloj: { kalófsh: may you spend (time) }
+  kaloj: { kalófsh: may you spend (time), kalóni: you spend (time); you cross (polite or plural) }
   ndaj: { ndájë: (that he/she/it) part; (that he/she) share }
   udhëtim: { udhëtímin: the journey (object) }
   nis: { nísim: we start; we send, nis: he/she/it starts }
   i mirë: { të mírat: the good things }
-  bie: { bjérë: (that) it falls; (that) it sounds }
+  bie: { bjérë: (that) it falls; (that) it sounds, bíe: it rings }
   i huaj: { të húaj: stranger }
+  ha: { ha: you eat; he/she eats; eat! }
+  mirë se vini: { mírë se érdhe: welcome (informal), mírë se kéni árdhur: welcome (polite or plural) }
+  që: { që: since (a time) }
