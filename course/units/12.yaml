@@ -12,8 +12,8 @@ lessons:
       - { id: w8c3enby, sq: i madh, en: big; elder, pos: adjective, fem: e mádhe, pic: elephant }
       - { id: wme6aq49, sq: i vógël, en: small; younger, pos: adjective, fem: e vógël, pic: pinching-hand }
       - { id: w3kj1lah, sq: i, sense: of, en: linking article (masculine); of, pos: article, note: Ties a describing word or an owner to a masculine noun. }
-      - { id: wn7tc9n9, sq: e, sense: of, en: linking article (feminine); of, pos: article, note: Also used straight after a definite object or a definite plural. }
-      - { id: wyat6tdk, sq: të, sense: of, en: linking article (plural); of, pos: article, note: "Also used after an indefinite object, and in the other cases." }
+      - { id: wn7tc9n9, sq: e, sense: of, en: linking article (often feminine); of, pos: article, note: "Used after a feminine noun, and straight after a definite object or a definite plural." }
+      - { id: wyat6tdk, sq: të, sense: of, en: linking article (often plural); of, pos: article, note: "Used after an indefinite plural or object, and in the other cases." }
     sentences:
       - id: strgd6ec
         sq: Goni është njeri i{of} mirë.

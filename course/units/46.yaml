@@ -112,7 +112,7 @@ lessons:
           - Çfarë (kuptimi ka|do të thotë) ajo (tabelë|shenjë)?
           - (Çfarë do|Ç'do) të thotë ajo (tabelë|shenjë) rrugore?
       - id: shetnjt4
-        sq: Rregullat janë njësoj për të gjithë.
+        sq: Rregullat janë njësoj për{për} të gjithë.
         en: The rules are the same for everyone.
         also:
           - Rregullat janë (të njëjta|njëlloj) për të gjithë.
