@@ -464,3 +464,4 @@ forms:
   vdes: { vdíqën: they died }
   unazë: { unázën: the ring (object) }
   luftë: { lúftën: the war (object) }
+  qen: { qéntë: the dogs, qénit: "(of, to) the dog" }

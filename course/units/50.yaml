@@ -419,7 +419,7 @@ story:
 forms:
   shkoj: { shkóje: you were going; you would go, shkónim: we were going; we would go, shkónit: you were going; you would go (polite or plural), shkónin: they were going; they would go, shkója: I was going; I would go, shkónte: he/she was going; he/she would go }
   fitoj: { fitója: I was winning or earning; (if) I won, fitóje: you were winning; (if) you won, fitónim: we were winning; (if) we won, fitúam: we won }
-  bëj: { bë́je: you were doing; you would do; do it, bë́nim: we were doing; we would do }
+  bëj: { bë́je: you were doing; you would do; do it, bë́nim: we were doing; we would do, bë́nin: they were doing; they would do }
   lotari: { lotarínë: the lottery (object), lotaríe: (of a) lottery }
   blej: { blíja: I used to buy; I would buy, blínim: we used to buy; we would buy }
   dal: { dílnin: they were going out; they would get out }
@@ -471,7 +471,7 @@ forms:
   zgjohem: { zgjóheshim: we used to wake up; we would wake up }
   vij: { víja: I was coming; I would come, vínte: he/she was coming; (if) he/she came }
   laj: { lája: I was washing; I would wash }
-  jetoj: { jetónte: he/she was living; he/she would live, jetónim: we were living; (if) we lived }
+  jetoj: { jetónte: he/she was living; he/she would live, jetónim: we were living; (if) we lived, jetója: I used to live; I would live }
   lexoj: { lexója: I was reading; I would read }
   ha: { hánim: we were eating; (if) we ate }
   jam: { íshte: he/she/it was; would be, íshim: we were; we would be }
@@ -489,3 +489,6 @@ forms:
   do të: { do të: would (before an imperfect), do ta: will … it; would … it (do të + e) }
   do/will: { do: would (before an imperfect) }
   ndryshe: { ndrýshe: different }
+  mundësi: { mundësínë: the chance (object) }
+  ato: { to: "them (feminine, after a preposition)" }
+  fluturoj: { fluturónim: we were flying; (if) we flew }

@@ -458,3 +458,7 @@ forms:
   dëm: { dë́min: the damage (object) }
   anije: { aníjen: the ship (object) }
   do të: { do ta: will … it; would … it (do të + e) }
+  film: { fílmin: the film (object) }
+  tren: { trénit: "(of, to) the train" }
+  mund: { múnda: I could; I managed to }
+  faj: { fájin: the blame (object) }

@@ -436,5 +436,8 @@ forms:
   pyes: { pýesësh: you ask (subjunctive) }
   takim: { takímin: the meeting; the appointment (object) }
   thërras: { thërrásin: they call }
-  përfundoj: { përfundójë: he/she/it finish (subjunctive) }
+  përfundoj: { përfundójë: he/she/it finish (subjunctive), përfundón: you complete; he/she completes; it ends }
+  njoh: { njíhte: he/she knew (a person or place) }
+  fle: { fléjë: (that he/she) sleep }
+  pi: { píjë: (that he/she) drink; smoke }
 names: [ Gónin ]

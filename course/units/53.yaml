@@ -438,3 +438,5 @@ forms:
   faturë: { fatúrat: the bills }
   porosi: { porosítë: the orders }
   mundësi: { mundësítë: the opportunities }
+  humb: { humbás: I lose; I miss }
+  pyetje: { pýetjen: the question (object) }

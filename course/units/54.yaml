@@ -408,6 +408,7 @@ glosses:
   - { id: wztlew2y, sq: filmój, en: I film, pos: verb }
   - { id: wl9zrie3, sq: lirój, en: I release; I set free, pos: verb, past: liróva, part: lirúar }
   - { id: wnz77zwx, sq: dëním, en: sentence; punishment, pos: noun, gender: m, def: dëními }
+  - { id: ww1b301t, sq: hetój, en: I investigate, pos: verb }
 forms:
   ndërtoj: { ndërtóhet: it is built, ndërtóhen: they are built, ndërtóhej: it was being built, ndërtóheshin: they were being built, u ndërtúa: it was built, u ndërtúan: they were built }
   hap: { hápet: it is opened; it opens, u hap: it was opened; it opened }
@@ -486,3 +487,5 @@ forms:
   marrëveshje: { marrëvéshjen: the agreement (object) }
   festival: { festiválit: "(of, to) the festival" }
   i njëjtë: { e një́jta: the same (feminine) }
+  botoj: { botóhet: it is published }
+  hetoj: { hetóhet: it is investigated }

@@ -456,3 +456,7 @@ forms:
   material: { materiálet: the materials }
   i lirë: { të líra: cheap; free (feminine plural) }
   zgjat: { zgjásin: they last }
+  heq: { hiq: take off!; take away! }
+  problem: { problémin: the problem (object) }
+  ngrihem: { ngríhu: get up! }
+  përfshij: { e përfshírë: included (feminine) }

@@ -447,3 +447,5 @@ forms:
   ha: { ha: I eat; eat! }
   biskotë: { biskótat: the biscuits }
   banoj: { banúakeni: you live (surprised; polite or plural) }
+  juaj: { júaja: yours (polite or plural; a feminine thing) }
+  treg: { trégun: the market (object) }

@@ -406,10 +406,11 @@ glosses:
   - { id: wl004jqo, sq: rroj, en: I live, pos: verb }
   - { id: wlt2kx7g, sq: bíjë, en: daughter; my girl, pos: noun, gender: f, def: bíja }
   - { id: wdc2g49m, sq: shëndóshë e mírë, en: safe and sound, pos: phrase }
+  - { id: wqbr8nff, sq: u préhtë në páqe, en: may he or she rest in peace, pos: phrase }
 forms:
   jam: { qófsha: may I be, qofsh: may you be, qófshim: may we be, qófshi: may you be (polite or plural), qófshin: may they be, qe: he/she/it was; you were (simple past) }
   kam: { páça: may I have, paç: may you have, pástë: may he/she/it have, páçim: may we have, páçi: may you have (polite or plural), páçin: may they have }
-  jetoj: { jetófsha: may I live, jetófsh: may you live, jetóftë: may he/she live, jetófshim: may we live, jetófshi: may you live (polite or plural), jetófshin: may they live }
+  jetoj: { jetófsha: may I live, jetófsh: may you live, jetóftë: may he/she live, jetófshim: may we live, jetófshi: may you live (polite or plural), jetófshin: may they live, jetójë: (that he/she) live }
   vij: { árdhtë: may he/she/it come, árdhshim: may we come, árdhshin: may they come }
   jap: { dhë́ntë: may he/she give }
   shërohem: { u shërófsh: may you get well }
@@ -459,3 +460,4 @@ forms:
   dua: { dójë: he/she love; he/she want (subjunctive) }
   vdes: { vdésin: they die }
   mirësi: { mirësínë: the kindness (object) }
+  largohem: { largóhesh: you leave }

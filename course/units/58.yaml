@@ -399,6 +399,7 @@ story:
 glosses:
   - { id: wflz6e8s, sq: hérë pas hére, en: from time to time, pos: phrase }
   - { id: w81abdvn, sq: i kótë, en: pointless, pos: adjective, fem: e kótë }
+  - { id: w5hcdnag, sq: vdes uríe, en: I starve; I die of hunger, pos: phrase }
 forms:
   diskutoj: { diskutónim: we were discussing, diskutójmë: we discuss }
   ftohem: { u ftoh: it went cold; he/she caught a cold }
@@ -439,4 +440,8 @@ forms:
   qëllim: { qëllímin: the purpose (object) }
   ke të drejtë: { kémi të dréjtë: we are right }
   respekt: { respéktin: the respect (object) }
+  kuptoj: { kuptói: he/she understood }
+  bie dakord: { bíem dakórd: we agree }
+  vdes urie: { vdésësh uríe: (that you) starve }
+  ha: { ha: you eat; he/she eats; eat! }
 names: [ Berátin, Léos ]

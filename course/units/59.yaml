@@ -422,9 +422,9 @@ forms:
   menaxher: { menaxhérin: the manager (object) }
   shërbim: { shërbímin: the service (object), shërbímit: "(of, to) the service" }
   shërbej: { shërbénit: you served; (you would) serve (polite or plural) }
-  kthej: { kthéja: I was returning; (I would) return, kthéjmë: we return (something) }
+  kthej: { kthéja: I was returning; (I would) return, kthéjmë: we return (something), kthéu: he/she gave back; he/she turned }
   blerje: { blérjes: (of) the purchase }
-  mund: { múndemi: we can }
+  mund: { múndemi: we can, múndeni: you can (polite or plural) }
   kupon: { kupónin: the receipt (object) }
   rimbursoj: { rimbursójmë: we refund }
   preferoj: { preferónit: you preferred; (you would) prefer (polite or plural) }
@@ -462,3 +462,5 @@ forms:
   brenda: { brénda: within }
   kërkoj: { kërkójmë: we ask for; we look for }
   produkt: { prodúkti: "the product; (of, to) a product" }
+  shikoj: { shikójë: (that he/she) look }
+  njoftoj: { njoftóni: you let know; let know! (polite or plural) }

@@ -415,7 +415,7 @@ forms:
   kujdesem: { kujdésu: take care! }
   adhuroj: { adhurójnë: they adore }
   kuptoj: { kuptójnë: they understand }
-  mendoj: { mendó: think! }
+  mendoj: { mendó: think!, mendójë: (that he/she) think }
   karakter: { karaktérin: the character (object) }
   grindem: { gríndemi: we bicker; we quarrel }
   mbaj: { mbájmë: we hold; we keep }
@@ -462,3 +462,5 @@ forms:
   lidhje: { lídhjet: the relationships; the connections }
   do të: { do ta: will … it; would … it (do të + e) }
   përkëdhel: { përkëdhél: you pamper; he/she pampers }
+  ndiej: { ndíen: you feel; he/she feels }
+  quaj: { qúaj: I consider }

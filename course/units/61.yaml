@@ -454,7 +454,7 @@ forms:
   humb: { húmbe: you lost }
   rresht: { rréshtin: the line (object) }
   ndryshoj: { ndryshói: he/she changed }
-  mësoj: { mësói: he/she taught; he/she learnt }
+  mësoj: { mësói: he/she taught; he/she learnt, mësójë: (that he/she) learn }
   pikë: { píkë: point; points, píkën: the full stop; the point; the drop (object) }
   shkollë: { shkólle: (of a) school }
   futem: { fúten: they get in }
@@ -469,3 +469,6 @@ forms:
   mësim: { mësími: the lesson; the learning }
   problem: { problémi: "the problem; (of, to) a problem" }
   kërkim: { kërkími: "the search; (of, to) a search" }
+  kuptoj: { kuptójë: (that he/she) understand }
+  hyj: { hysh: (that you) go in }
+  tregoj: { tregójë: (that he/she) tell; show }

@@ -416,7 +416,7 @@ glosses:
   - { id: wtyt9ym3, sq: rezérvë, en: reserve; spare, pos: noun, gender: f, def: rezérva }
   - { id: wvkmlh26, sq: bíe dakórd, en: I come to an agreement, pos: phrase }
 forms:
-  i tretë: { të trétat: thirds }
+  i tretë: { të trétat: thirds, të trétën: the third (feminine object) }
   i katërt: { e kátërta: the fourth; quarter, të kátërtën: the fourth; quarter (object) }
   rrogë: { rrógës: of the salary, rrógat: the wages }
   rritem: { u rrit: it rose; he/she grew up, rrítet: he/she/it grows; it rises }
@@ -467,3 +467,5 @@ forms:
   prek: { prek: you touch; he/she/it touches; it affects }
   heq: { heq: you take off; he/she takes off }
   bëj: { bëj: do; make (command) }
+  mendoj: { mendóve: you thought }
+  pagë: { págës: "(of, to) the wage" }
