@@ -25,7 +25,7 @@ export async function startFromZero(page) {
 
 /** Reads past any new words, and returns the id of the item then on screen. */
 export async function shownItemId(page) {
-  const newWords = page.getByRole('heading', { name: /^New (words|forms)$/ });
+  const newWords = page.getByRole('heading', { name: /^New (words|forms|phrases)$/ });
   await expect(checkButton(page).or(newWords)).toBeVisible();
   if (await newWords.isVisible()) await continueButton(page).click();
   return (await exercise(page).getAttribute('data-testid')).split(' ')[1];
