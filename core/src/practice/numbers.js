@@ -85,8 +85,12 @@ export function createNumbersRound(rangeName, clips, random) {
     const phrase = createPhrase(number);
     usedNumbers.add(number);
     if (prompt !== 'digits') {
-      const showText = prompt === 'text';
-      return makeItem('typeNumber', phrase, { answer: [String(number)], isPrice, showText });
+      return makeItem('typeNumber', phrase, {
+        answer: [String(number)],
+        answerLabel: phrase.english,
+        isPrice,
+        showText: prompt === 'text',
+      });
     }
     const options = shuffle([number, ...pickDistractors(number, band.max, random)], random);
     return makeItem('pickNumber', phrase, {

@@ -14,8 +14,12 @@ const REMARKS = { spelling: 'Mind the ë and ç:', slip: 'One small slip:' };
 const ASKED_IN_ALBANIAN = ['picture', 'listen'];
 const WRITTEN = ['type', 'build'];
 
-/** The verdict on an answer, with the right Albanian to read, tap and hear. */
-export function Feedback({ item: { type, phrase }, verdict: { right, remark, expected, marks } }) {
+/**
+ * The verdict on an answer, with the right Albanian to read, tap and hear. An item's `answerLabel`
+ * is an answer that is not text, such as a number, and replaces the translation.
+ */
+export function Feedback({ item, verdict: { right, remark, expected, marks } }) {
+  const { type, phrase, answerLabel } = item;
   const look = right ? RIGHT : WRONG;
   const isVariant = WRITTEN.includes(type) && foldText(expected) !== foldText(phrase.albanian);
   const lead = right
@@ -44,7 +48,10 @@ export function Feedback({ item: { type, phrase }, verdict: { right, remark, exp
         </Text>
       )}
       {isVariant && <Text variant="label">Another way to say it:</Text>}
-      {phrase && <SpokenLine phrase={phrase} marks={isVariant ? [] : marks} />}
+      {answerLabel && <Text variant="title">{answerLabel}</Text>}
+      {phrase && (
+        <SpokenLine phrase={phrase} showEnglish={!answerLabel} marks={isVariant ? [] : marks} />
+      )}
     </Stack>
   );
 }

@@ -5,6 +5,9 @@ import { makeStyles } from '../theme';
 import { MarkedText } from './MarkedText';
 import { useOpenWord } from './WordSheetContext';
 
+// Inside a paragraph, TalkBack can activate only a span with the link role.
+const WORD_ROLE = Platform.select({ android: 'link', default: 'button' });
+
 /**
  * Albanian whose words open the Word sheet, unless it is `plain`. `from` and `to` show a part of it,
  * and `marks` pick out ranges.
@@ -32,7 +35,7 @@ export function TappableText({
       {spans.map((span, at) => (
         <Fragment key={span.from}>
           {part(endOf(spans[at - 1]), span.from)}
-          <Text role="button" onPress={() => openWord(span)}>
+          <Text role={WORD_ROLE} onPress={() => openWord(span)}>
             <Text style={styles.word}>{part(span.from, span.to)}</Text>
             {text.slice(span.to, endOf(span))}
           </Text>

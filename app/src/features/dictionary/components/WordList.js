@@ -87,7 +87,7 @@ export function WordList({ lexicon }) {
             kind="empty"
             icon="search"
             title="No word found"
-            message="It is not in the units that are open to you. Try fewer letters, or the other language."
+            message={`It is not in ${fullAccess ? 'the course' : 'the free units'}. Try fewer letters, or the other language.`}
           />
         }
       />

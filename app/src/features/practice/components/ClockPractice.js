@@ -2,7 +2,6 @@ import { packPaths } from '@fole/core';
 import { createClockRound, createTimePhrase } from '@fole/core/src/practice/clock.js';
 import { useState } from 'react';
 import { ListGroup } from '../../../shared/components/ListGroup';
-import { Notice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { CourseFile } from '../../../shared/course/CourseFile';
@@ -13,6 +12,10 @@ import { SpokenLine } from '../../../shared/words/SpokenLine';
 import { ClockFace } from './ClockFace';
 import { CLOCK_QUESTIONS } from './ClockQuestions';
 import { ModeIntro } from './ModeIntro';
+import { RuleNotice } from './RuleNotice';
+
+const RULE =
+  'The hour comes first. Up to half past, add the minutes with *e*, “and”. After that, name the next hour and take them off with *pa*, “without”.';
 
 const EXAMPLES = [
   { hour: 1, minute: 0, english: "It is one o'clock." },
@@ -36,10 +39,7 @@ function Clock({ clips }) {
 
   return (
     <ModeIntro mode="clock" gap={12} onStart={() => setIsStarted(true)}>
-      <Notice icon="bulb">
-        The hour comes first. Up to half past, add the minutes with e, “and”. After that, name the
-        next hour and take them off with pa, “without”.
-      </Notice>
+      <RuleNotice rule={RULE} />
       <ListGroup>
         {EXAMPLES.map(({ english, ...time }) => (
           <Row key={english} gap={12} style={{ paddingVertical: space.sm }}>

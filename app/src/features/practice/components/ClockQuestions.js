@@ -4,8 +4,10 @@ import { ListenQuestion } from '../../../shared/exercise/questions/ListenQuestio
 import { TileBoard } from '../../../shared/exercise/tiles/TileBoard';
 import { ClockFace } from './ClockFace';
 
+const MIN_HEIGHT_FOR_LARGE_CLOCK = 700;
+
 function PromptClock({ time }) {
-  const size = Math.min(230, Math.max(140, Math.round(useWindowDimensions().height / 4)));
+  const size = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_CLOCK ? 120 : 200;
   return <ClockFace time={time} size={size} style={{ alignSelf: 'center' }} />;
 }
 

@@ -36,7 +36,7 @@ function describeDeck(dueCount, msUntilNextDue) {
   }
   return {
     title: 'No cards yet',
-    detail: 'Each word that you learn returns here just before you would forget it.',
+    detail: 'Words return here just before you would forget them.',
     action: 'Start with a few words',
   };
 }

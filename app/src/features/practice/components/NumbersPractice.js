@@ -6,7 +6,6 @@ import {
 } from '@fole/core/src/practice/numbers.js';
 import { useState } from 'react';
 import { Chip } from '../../../shared/components/Chip';
-import { Notice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
 import { CourseFile } from '../../../shared/course/CourseFile';
 import { useLeave } from '../../../shared/hooks/useLeave';
@@ -15,6 +14,7 @@ import { PhraseList } from '../../../shared/words/PhraseList';
 import { RANGE_NOTES } from '../numberRanges';
 import { ModeIntro } from './ModeIntro';
 import { NUMBER_QUESTIONS } from './NumberQuestions';
+import { RuleNotice } from './RuleNotice';
 
 function Numbers({ clips }) {
   const leave = useLeave('/practice');
@@ -43,7 +43,7 @@ function Numbers({ clips }) {
           />
         ))}
       </Row>
-      <Notice icon="bulb">{rule}</Notice>
+      <RuleNotice rule={rule} />
       <PhraseList phrases={examples.map((number) => createNumberPhrase(number, clips, isPrice))} />
     </ModeIntro>
   );

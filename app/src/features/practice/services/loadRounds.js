@@ -1,6 +1,6 @@
 // Each export creates a thunk that resolves to a round for `PracticeRound`.
 
-import { cardOf, dueWords, packPaths, sample } from '@fole/core';
+import { cardOf, dueWords, packPaths, shuffle } from '@fole/core';
 import { createFlashcardRound } from '@fole/core/src/practice/flashcards.js';
 import * as rounds from '@fole/core/src/practice/rounds.js';
 import { readCourse } from '../../../shared/course/reader';
@@ -30,7 +30,7 @@ const buildWeakestRound = (wordIds, pool) => ({
   items: rounds.createWordsRound(findWords(pool, wordIds), pool.words, Math.random),
 });
 
-/** The due cards, else the cards that are due soonest, else a sample of the pool's words. */
+/** The due cards, else the cards that are due soonest, else words from the pool. */
 export const loadFlashcardRound = () => async (dispatch, getState) => {
   const pool = await dispatch(loadPool());
   const dueIds = dispatch(drawDueWords());
@@ -42,8 +42,9 @@ export const loadFlashcardRound = () => async (dispatch, getState) => {
     return buildFlashcardRound('Ahead of time', words, pool);
   }
 
-  const words = sample(pool.words, CARD_COUNT_WHEN_NONE_DUE, Math.random);
-  return buildFlashcardRound('Your first cards', words, pool);
+  const isBeginner = pool.words.every((word) => word.isNew);
+  const words = isBeginner ? pool.words : shuffle(pool.words, Math.random);
+  return buildFlashcardRound('Your first cards', words.slice(0, CARD_COUNT_WHEN_NONE_DUE), pool);
 };
 
 /** The weakest words, or with no cards a round on the pool's words, whose misses create cards. */

@@ -1,5 +1,6 @@
 import { useSaidOnArrival } from '../../../shared/audio/useVoice';
 import { Notice } from '../../../shared/components/Notice';
+import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Choices } from '../../../shared/exercise/Choices';
 import { ListenButtons } from '../../../shared/exercise/ListenButtons';
@@ -20,7 +21,14 @@ export function ContrastQuestion(props) {
           <Text variant="strong">{`The one that means “${item.promptText}”`}</Text>
         )}
       </PromptBubble>
-      {verdict ? <WordPair pair={item.pair} /> : <Choices {...props} lang="sq" />}
+      {verdict ? (
+        <Stack>
+          <Text variant="caption">Tap to compare</Text>
+          <WordPair pair={item.pair} />
+        </Stack>
+      ) : (
+        <Choices {...props} lang="sq" />
+      )}
       {verdict && !verdict.right && <Notice icon="bulb">{item.tip}</Notice>}
     </>
   );

@@ -1,4 +1,6 @@
 import { Header } from '../../../shared/components/Header';
+import { Icon } from '../../../shared/components/Icon';
+import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/theme';
@@ -10,7 +12,12 @@ export function Scene({ place }) {
     <Stack gap="xs" style={{ marginBottom: space.sm }}>
       <Header caption={place.titleSq} title={place.title} right={<PlacePicture place={place} />} />
       <Text>{place.scene}</Text>
-      <Text variant="small">Recordings stay on this device, and are deleted as you go.</Text>
+      <Row gap="xs">
+        <Icon name="shield-checkmark-outline" size={16} color="quiet" />
+        <Text variant="small" style={{ flexShrink: 1 }}>
+          Your voice never leaves this device.
+        </Text>
+      </Row>
     </Stack>
   );
 }

@@ -41,12 +41,30 @@ function PlaceCard({ place, isToday }) {
   );
 }
 
+function LevelSection({ level, places, todayPlaceId }) {
+  const masteredCount = useSelector(
+    (state) => places.filter((place) => selectMastery(state, place.id) === 100).length,
+  );
+  return (
+    <Stack>
+      <Row justify="space-between" wrap>
+        <Text variant="caption" level={2}>{`${level} · ${LEVELS[level].title}`}</Text>
+        {masteredCount > 0 && (
+          <Text variant="small">{`${masteredCount} of ${places.length} mastered`}</Text>
+        )}
+      </Row>
+      <Grid>
+        {places.map((place) => (
+          <PlaceCard key={place.id} place={place} isToday={place.id === todayPlaceId} />
+        ))}
+      </Grid>
+    </Stack>
+  );
+}
+
 function Places({ catalogue }) {
   const { talk } = useTodayPlan(catalogue);
   const levels = [...new Set(catalogue.places.map((place) => place.level))];
-  const renderCard = (place) => (
-    <PlaceCard key={place.id} place={place} isToday={!talk.done && place.id === talk.place.id} />
-  );
 
   return (
     <Screen>
@@ -56,10 +74,12 @@ function Places({ catalogue }) {
         right={<CharacterFace id="teacher" size={56} />}
       />
       {levels.map((level) => (
-        <Stack key={level}>
-          <Text variant="caption" level={2}>{`${level} · ${LEVELS[level].title}`}</Text>
-          <Grid>{catalogue.places.filter((place) => place.level === level).map(renderCard)}</Grid>
-        </Stack>
+        <LevelSection
+          key={level}
+          level={level}
+          places={catalogue.places.filter((place) => place.level === level)}
+          todayPlaceId={talk.done ? null : talk.place.id}
+        />
       ))}
     </Screen>
   );
