@@ -242,7 +242,7 @@ lessons:
     words:
       - { id: wc1yn3x8, sq: cíli, en: which; which one, pos: pronoun, note: 'With a feminine noun it is "cila".', also: [ cila ] }
       - { id: w1zl4uwf, sq: másë, en: size; measure, pos: noun, gender: f, def: mása, pl: mása, pic: straight-ruler }
-      - { id: wtypwt77, sq: më, sense: more, en: more; any more, pos: particle }
+      - { id: wtypwt77, sq: më, sense: more, en: more; most; any more, pos: particle }
       - { id: wu0d8ske, sq: tépër, en: too; too much, pos: adverb }
       - { id: wb73cg6h, sq: tamám, en: just right; exactly, pos: adverb, pic: ok-hand }
       - { id: wus2cfr3, sq: zgjedh, en: I choose, pos: verb, past: zgjódha, part: zgjédhur }

@@ -7,7 +7,7 @@ lessons:
   - id: lpkwxncd
     title: Right now
     words:
-      - { id: wy0cwcc3, sq: po, sense: ing, en: "(right now: am, is, are …-ing)", pos: particle, note: 'It stands before the verb: "po ha" is "I am eating".' }
+      - { id: wy0cwcc3, sq: po, sense: ing, en: "(in progress: is …-ing, was …-ing)", pos: particle, note: 'It stands before the verb: "po ha" is "I am eating".' }
       - { id: w573la8v, sq: dal, en: I go out; I come out, pos: verb, past: dóla, part: dálë }
       - { id: w5sw8ddv, sq: shoh, en: I see, pos: verb, past: páshë, part: párë, pic: eyes }
       - { id: wqwcrhg1, sq: pres, en: I wait; I cut, pos: verb, past: príta, part: prítur, pic: hourglass-not-done }
