@@ -16,6 +16,7 @@ import { MODES } from '../modes';
 import { loadPool, loadUnitPool } from './loadPool';
 
 const CARD_COUNT_WHEN_NONE_DUE = 8;
+const MIN_WEAKEST_ROUND_SIZE = 5;
 
 const findWords = (pool, wordIds) => wordIds.map((id) => pool.words.find((word) => word.id === id));
 
@@ -25,10 +26,15 @@ const buildFlashcardRound = (title, words, pool) => ({
   Turn: Flashcard,
 });
 
-const buildWeakestRound = (wordIds, pool) => ({
-  title: MODES.weakest.title,
-  items: rounds.createWordsRound(findWords(pool, wordIds), pool.words, Math.random),
-});
+/** With too few `wordIds`, other words of `pool` are added. Missing one of those creates its card. */
+function buildWeakestRound(wordIds, pool) {
+  const items = rounds.createWordsRound(findWords(pool, wordIds), pool.words, Math.random);
+  if (items.length >= MIN_WEAKEST_ROUND_SIZE) return { title: MODES.weakest.title, items };
+
+  const words = pool.words.filter((word) => !wordIds.includes(word.id));
+  const extraItems = rounds.createFirstWordsRound({ ...pool, words }, Math.random);
+  return { title: 'Finding your weak words', items: [...items, ...extraItems] };
+}
 
 /** The due cards, else the cards that are due soonest, else words from the pool. */
 export const loadFlashcardRound = () => async (dispatch, getState) => {
@@ -47,15 +53,9 @@ export const loadFlashcardRound = () => async (dispatch, getState) => {
   return buildFlashcardRound('Your first cards', words.slice(0, CARD_COUNT_WHEN_NONE_DUE), pool);
 };
 
-/** The weakest words, or with no cards a round on the pool's words, whose misses create cards. */
 export const loadWeakestRound = () => async (dispatch) => {
   const pool = await dispatch(loadPool());
-  const wordIds = dispatch(drawWeakestWords());
-  if (wordIds.length > 0) return buildWeakestRound(wordIds, pool);
-  return {
-    title: 'Finding your weak words',
-    items: rounds.createFirstWordsRound(pool, Math.random),
-  };
+  return buildWeakestRound(dispatch(drawWeakestWords()), pool);
 };
 
 export const loadFirstPhrasesRound = () => async (_dispatch, getState) => {

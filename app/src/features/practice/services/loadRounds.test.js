@@ -88,6 +88,14 @@ test('a card from a locked unit can still be reviewed', async () => {
   expect(listWordIds(await store.dispatch(loaders.loadFlashcardRound()))).toEqual([id]);
 });
 
+test('a single weak word is padded to a round of nine different words', async () => {
+  const [{ id }] = await readCourse(packPaths.lexicon);
+  store.dispatch(app.addToReview(id));
+  const wordIds = listWordIds(await store.dispatch(loaders.loadWeakestRound()));
+  expect(wordIds).toContain(id);
+  expect(new Set(wordIds).size).toBe(9);
+});
+
 describe('a card whose word is missing from the lexicon', () => {
   let round;
 

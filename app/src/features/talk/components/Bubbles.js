@@ -9,10 +9,15 @@ import { space } from '../../../shared/theme';
 import { SpokenLine } from '../../../shared/words/SpokenLine';
 
 const MIN_WIDTH_FOR_LARGE_TEXT = 360;
+const MAX_LENGTH_FOR_LARGE_TEXT = 45;
+
+const getTextVariant = ({ albanian }) =>
+  albanian.length > MAX_LENGTH_FOR_LARGE_TEXT ? 'subheading' : 'phrase';
 
 /** The teacher's `phrase` beside her drawing, enlarged while `isCurrent`. */
 export function TeacherBubble({ phrase, isCurrent }) {
-  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_TEXT && isCurrent;
+  const { width } = useWindowDimensions();
+  const isLarge = isCurrent && width >= MIN_WIDTH_FOR_LARGE_TEXT;
   const speaking = useIsPlaying(phrase.audioFile);
   return (
     <Row align="flex-end">
@@ -23,7 +28,7 @@ export function TeacherBubble({ phrase, isCurrent }) {
             Mësuesja
           </Text>
         )}
-        <SpokenLine phrase={phrase} variant={isLarge ? 'phrase' : 'subheading'} />
+        <SpokenLine phrase={phrase} variant={isLarge ? getTextVariant(phrase) : 'subheading'} />
       </Card>
     </Row>
   );
@@ -49,7 +54,7 @@ export function CueBubble({ turn: { cue, answer }, isRevealed, onReveal }) {
         {cue}
       </Text>
       {isRevealed ? (
-        <SpokenLine phrase={answer} variant="phrase" />
+        <SpokenLine phrase={answer} variant={getTextVariant(answer)} />
       ) : (
         <Button
           compact

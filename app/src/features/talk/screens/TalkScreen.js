@@ -1,9 +1,12 @@
 import { canOpen } from '@fole/core';
+import { useRouter } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { CharacterFace } from '../../../shared/characters/CharacterFace';
 import { Grid } from '../../../shared/components/Grid';
 import { GridCard } from '../../../shared/components/GridCard';
 import { Header } from '../../../shared/components/Header';
+import { ListGroup } from '../../../shared/components/ListGroup';
+import { ListRow } from '../../../shared/components/ListRow';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
@@ -62,6 +65,21 @@ function LevelSection({ level, places, todayPlaceId }) {
   );
 }
 
+/** A shortcut to Today's `place`, for when its card is far down the grid. */
+function TodayShortcut({ place }) {
+  const router = useRouter();
+  return (
+    <ListGroup title="Today's talk">
+      <ListRow
+        left={<PlacePicture place={place} />}
+        title={place.title}
+        subtitle={place.titleSq}
+        onPress={() => router.push(`/place/${place.id}`)}
+      />
+    </ListGroup>
+  );
+}
+
 function Places({ catalogue }) {
   const { talk } = useTodayPlan(catalogue);
   const levels = [...new Set(catalogue.places.map((place) => place.level))];
@@ -73,6 +91,7 @@ function Places({ catalogue }) {
         title="Talk"
         right={<CharacterFace id="teacher" size={56} />}
       />
+      {!talk.done && talk.place.level !== levels[0] && <TodayShortcut place={talk.place} />}
       {levels.map((level) => (
         <LevelSection
           key={level}
