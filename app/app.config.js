@@ -1,3 +1,6 @@
+import { withAndroidBackup } from './plugins/withAndroidBackup.js';
+import { withLeftToRightLayout } from './plugins/withLeftToRightLayout.js';
+import { withOpaqueIosIcons } from './plugins/withOpaqueIosIcons.js';
 import { APP_ICONS, nativeIconName } from './src/shared/mascot/appIcons.js';
 import { darkColors, lightColors } from './src/shared/theme/colors.js';
 
@@ -19,7 +22,13 @@ export function describeApp(home) {
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: mainIcon.ios,
-    ios: { bundleIdentifier: 'app.fole', supportsTablet: true },
+    ios: {
+      bundleIdentifier: 'app.fole',
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      // Without this, a guest's progress would not be restored on a new iPhone.
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    },
     android: {
       package: 'app.fole',
       adaptiveIcon: { ...mainIcon.android, monochromeImage: asset('monochrome.png') },
@@ -29,6 +38,12 @@ export function describeApp(home) {
       ],
       // Where the phone grants it, a reminder comes on the minute.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Expo's template declares these, and the app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     web: { output: 'single', favicon: asset('favicon.png') },
     plugins: [
@@ -41,9 +56,12 @@ export function describeApp(home) {
           enableBackgroundPlayback: false,
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      withAndroidBackup,
+      withLeftToRightLayout,
       '@react-native-community/datetimepicker',
       ['expo-alternate-app-icons', otherIcons],
+      withOpaqueIosIcons,
       ['expo-notifications', { icon: asset('notification.png'), color: lightColors.action }],
       [
         'expo-splash-screen',
