@@ -14,11 +14,22 @@ const TONES = {
   danger: { icon: 'alert-circle', ink: 'danger', ground: 'dangerTint' },
 };
 
-/** A message within a screen, with an optional `action` of `{ title, onPress }`. */
-export function Notice({ tone = 'info', icon, title, action, style, children }) {
+/**
+ * A message within a screen, with an optional `action` of `{ title, onPress }`. With `announces`,
+ * a phone's screen reader says it when it appears.
+ */
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  action,
+  announces = tone !== 'info',
+  style,
+  children,
+}) {
   const { colors } = useTheme();
   const look = TONES[tone];
-  useAnnouncement(tone !== 'info' && children);
+  useAnnouncement(announces && children);
 
   return (
     <Row

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentStyle } from '../hooks/useContentStyle';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { column, makeStyles, radius, space, toPoints, useTheme } from '../theme';
 
 /**
@@ -24,7 +26,10 @@ export function Screen({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const defaultScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   const contentStyle = useContentStyle();
   const content = [
     !bare && [
@@ -43,14 +48,17 @@ export function Screen({
       <KeyboardAvoidingView
         role="main"
         behavior="padding"
+        // The keyboard covers the home bar, so the footer's inset may go behind it.
+        keyboardVerticalOffset={footer ? -bottom : 0}
         style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
         {header && <View style={styles.header}>{header}</View>}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             contentContainerStyle={content}
             keyboardShouldPersistTaps="handled"
+            {...inputScrollProps}
           >
             {children}
           </ScrollView>

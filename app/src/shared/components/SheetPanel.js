@@ -33,6 +33,8 @@ export function SheetPanel({ open, dismissible, duration, onDismiss, children })
       // Takes the first focus: a browser would scroll to a control that is still sliding in.
       tabIndex={-1}
       style={[styles.root, !open && styles.closing]}
+      // iOS would otherwise flatten this view away, and its escape handler with it.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
     >
       <Scrim shown={open} onPress={onDismiss} />

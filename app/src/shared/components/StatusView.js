@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { space, useTheme } from '../theme';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
@@ -22,11 +23,18 @@ const KINDS = {
 /** Stands where content would be while it is loading, empty, offline or has failed. */
 export function StatusView({ kind, title, message, icon, art, action, onRetry, style }) {
   const { colors } = useTheme();
+  const isFailure = kind === 'error' || kind === 'offline';
+  useAnnouncement(isFailure && (title ?? KINDS[kind].title));
 
   if (kind === 'loading') {
     return (
       <Stack gap="md" style={[styles.view, style]}>
-        <ActivityIndicator size="large" color={colors.progress} aria-label={title ?? 'Loading'} />
+        <ActivityIndicator
+          size="large"
+          color={colors.progress}
+          accessible
+          accessibilityLabel={title ?? 'Loading'}
+        />
         {message ? <Text variant="small">{message}</Text> : null}
       </Stack>
     );

@@ -20,7 +20,7 @@ function Toast({ message, tone }) {
   return (
     <View style={[styles.layer, { top }]}>
       <Animated.View style={[styles.toast, { transform: [{ translateY }] }]}>
-        <Notice tone={tone} style={styles.notice}>
+        <Notice announces tone={tone} style={styles.notice}>
           {message}
         </Notice>
       </Animated.View>

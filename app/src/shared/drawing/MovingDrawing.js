@@ -27,7 +27,8 @@ export function MovingDrawing({ drawing, motion, take, box, size, label, still =
         <Drawing drawing={pose} box={box} size={size} />
       </View>
       {!still && (
-        <View style={[StyleSheet.absoluteFill, !playing && styles.hidden]}>
+        // Flattening this view as it turns opaque would detach the native player in mid-animation.
+        <View collapsable={false} style={[StyleSheet.absoluteFill, !playing && styles.hidden]}>
           <PlayerWhileWatched
             key={take}
             drawing={drawing}

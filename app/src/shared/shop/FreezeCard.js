@@ -25,7 +25,7 @@ export function FreezeCard() {
             <Text variant="subheading" level={2}>
               Streak freeze
             </Text>
-            <Text variant="label" color="frost" aria-live="polite">
+            <Text variant="label" color="frost" accessibilityLiveRegion="polite">
               {freezesOwned} of {MAX_FREEZES} held
             </Text>
           </Row>

@@ -40,7 +40,6 @@ export function CodeBoxes({ value, invalid, onChange, ...props }) {
       </Row>
       <TextInput
         autoFocus
-        caretHidden
         aria-label="6-digit code"
         aria-invalid={invalid}
         autoComplete="one-time-code"
@@ -71,6 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
   filled: { borderColor: colors.action, backgroundColor: colors.tint },
   invalid: { borderColor: colors.danger },
   next: { borderWidth: 2, borderColor: colors.action },
-  // iOS sends no touches to a view that is wholly transparent.
+  // iOS sends no touches to a view that is wholly transparent. The opacity also hides the caret:
+  // `caretHidden` would disable Android's Paste menu.
   input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
 }));

@@ -6,6 +6,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { haptics } from '../../../shared/haptics';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { useSecondsUntil } from '../hooks/useSecondsUntil';
 import { CodeBoxes } from './CodeBoxes';
 
@@ -19,6 +20,7 @@ export function CodeStep({ email, resendAt, onVerify, onResend, onChangeEmail })
   const isInFlight = useRef(false);
   const wait = useSecondsUntil(resendAt);
   const needsNewCode = DEAD_CODE.includes(problem?.code);
+  useAndroidBack(onChangeEmail, true);
 
   async function check(digits) {
     if (isInFlight.current) return;

@@ -4,6 +4,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Intro } from '../../../shared/components/Intro';
 import { Screen } from '../../../shared/components/Screen';
 import { StatusView } from '../../../shared/components/StatusView';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { useCircle } from '../hooks/useCircle';
 import { AddFriendCard } from './AddFriendCard';
 import { BravoCard } from './BravoCard';
@@ -24,6 +25,7 @@ export function Circle({ userId }) {
   const { circle, problem, isRefreshing, refresh } = useCircle();
   const [isRenaming, setRenaming] = useState(false);
   const scroll = useRef(null);
+  useAndroidBack(() => setRenaming(false), isRenaming);
 
   if (!circle) {
     const failure = problem?.kind === 'offline' ? 'offline' : 'error';

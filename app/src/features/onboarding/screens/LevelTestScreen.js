@@ -8,6 +8,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { StatusView } from '../../../shared/components/StatusView';
 import { Catalogue, CourseFile } from '../../../shared/course/CourseFile';
 import { useCourse } from '../../../shared/course/useCourse';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import { finishPlacement, selectIsOnboarded } from '../../../shared/store';
 import { LevelTest } from '../components/LevelTest';
@@ -36,6 +37,8 @@ export function LevelTestScreen() {
     dispatch(finishPlacement({ score: 0 }));
     showPath();
   }
+
+  useAndroidBack(() => (score === null ? setTesting(false) : showPath()), testing);
 
   if (score !== null) {
     return (

@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { Stack } from 'expo-router';
+import { useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import { StatusView } from '../../../shared/components/StatusView';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { makeStyles, space } from '../../../shared/theme';
 
 const FAILURES = {
@@ -12,6 +14,10 @@ const FAILURES = {
 export function SchoolPage({ page }) {
   const styles = useStyles();
   const [failure, setFailure] = useState(null);
+  const webViewRef = useRef(null);
+  const [hasHistory, setHasHistory] = useState(false);
+  const canGoBack = hasHistory && !failure;
+  useAndroidBack(() => webViewRef.current.goBack(), canGoBack);
 
   if (failure) {
     return (
@@ -24,17 +30,23 @@ export function SchoolPage({ page }) {
     );
   }
   return (
-    <WebView
-      aria-label={page.title}
-      source={{ uri: page.url }}
-      allowsBackForwardNavigationGestures
-      thirdPartyCookiesEnabled={false}
-      startInLoadingState
-      renderLoading={() => <StatusView kind="loading" style={styles.cover} />}
-      onError={() => setFailure('offline')}
-      // Below 500 the site has a page of its own to show, such as a form with its errors.
-      onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && setFailure('error')}
-    />
+    <>
+      {/* On iOS, the edge swipe goes back through the site's history before it closes the screen. */}
+      <Stack.Screen options={{ gestureEnabled: !canGoBack }} />
+      <WebView
+        ref={webViewRef}
+        accessibilityLabel={page.title}
+        source={{ uri: page.url }}
+        allowsBackForwardNavigationGestures
+        thirdPartyCookiesEnabled={false}
+        startInLoadingState
+        renderLoading={() => <StatusView kind="loading" style={styles.cover} />}
+        onNavigationStateChange={(state) => setHasHistory(state.canGoBack)}
+        onError={() => setFailure('offline')}
+        // Below 500 the site has a page of its own to show, such as a form with its errors.
+        onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && setFailure('error')}
+      />
+    </>
   );
 }
 

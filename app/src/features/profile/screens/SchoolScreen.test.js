@@ -1,9 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { pressAndroidBack } from '../../../../testing/pressAndroidBack';
 import { renderApp } from '../../../../testing/renderApp';
 import { ProfileScreen } from './ProfileScreen';
 import { SchoolScreen } from './SchoolScreen';
 
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+const mockGoBack = jest.fn();
+
+jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ goBack: mockGoBack }));
+    return <View {...props} />;
+  }
+  return { WebView };
+});
 
 const services = { bookingUrl: 'https://school.example/book' };
 const webView = () => screen.queryByLabelText('Book a 1:1 lesson');
@@ -29,6 +41,19 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(webView().props.source).toEqual({ uri: services.bookingUrl });
 });
+
+if (Platform.OS === 'android') {
+  test('Back goes through the site’s history before it closes the screen', () => {
+    open('booking');
+    fireEvent(webView(), 'navigationStateChange', { canGoBack: true });
+    pressAndroidBack();
+    expect(mockGoBack).toHaveBeenCalledTimes(1);
+
+    fireEvent(webView(), 'navigationStateChange', { canGoBack: false });
+    pressAndroidBack();
+    expect(mockGoBack).toHaveBeenCalledTimes(1);
+  });
+}
 
 test('a link cannot put another site in the app', () => {
   open('https://elsewhere.example');

@@ -9,6 +9,7 @@ import { StoreProvider } from '../../../shared/store/StoreProvider';
 import { fontFiles } from '../../../shared/theme';
 import { ThemeProvider } from '../../../shared/theme/ThemeProvider';
 import { UnreadProgressScreen } from '../screens/UnreadProgressScreen';
+import { GestureRoot } from './GestureRoot';
 import { SaveFailureBanner } from './SaveFailureBanner';
 
 const FIRST_SCREEN_HEAD_START_MS = 2000;
@@ -21,14 +22,16 @@ function Ready({ children }) {
   }, []);
 
   return (
-    <ThemeProvider>
-      <ToastProvider>
-        <ConfirmProvider>
-          {children}
-          <SaveFailureBanner />
-        </ConfirmProvider>
-      </ToastProvider>
-    </ThemeProvider>
+    <GestureRoot>
+      <ThemeProvider>
+        <ToastProvider>
+          <ConfirmProvider>
+            {children}
+            <SaveFailureBanner />
+          </ConfirmProvider>
+        </ToastProvider>
+      </ThemeProvider>
+    </GestureRoot>
   );
 }
 

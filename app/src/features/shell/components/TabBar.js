@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../shared/components/Icon';
 import { Tappable } from '../../../shared/components/Tappable';
@@ -11,6 +11,13 @@ import { fonts, makeStyles, radius, space, useTheme } from '../../../shared/them
 export const TAB_BAR_HEIGHT = 65;
 const MAX_WIDTH = 520;
 const CORNER = 30;
+
+// iOS has no trait for the tab roles: VoiceOver expects buttons inside a tab bar.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
 
 const TABS = [
   { name: 'path', title: 'Path', icon: 'map' },
@@ -29,7 +36,7 @@ function Tab({ title, icon, active, onPress }) {
 
   return (
     <Tappable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={title}
       aria-selected={active}
       onPress={onPress}
@@ -80,7 +87,7 @@ export function TabBar({ state, navigation }) {
       <Animated.View style={[styles.slider, { width: tabWidth, transform: [{ translateX }] }]}>
         <View style={styles.underline} />
       </Animated.View>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {tabs.map(({ name, ...tab }, index) => (
           <Tab key={name} {...tab} active={index === activeIndex} onPress={() => open(name)} />
         ))}

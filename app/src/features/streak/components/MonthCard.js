@@ -20,7 +20,13 @@ export function MonthCard() {
           label="Previous month"
           onPress={() => setMonth(monthBefore(month))}
         />
-        <Text variant="subheading" level={2} align="center" aria-live="polite" style={{ flex: 1 }}>
+        <Text
+          variant="subheading"
+          level={2}
+          align="center"
+          accessibilityLiveRegion="polite"
+          style={{ flex: 1 }}
+        >
           {monthName(month)}
         </Text>
         <IconButton

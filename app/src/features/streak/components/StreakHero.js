@@ -26,10 +26,13 @@ export function StreakHero({ streak, mood }) {
           label={picture}
         />
       </Row>
-      <Text variant="heading" level={2} align="center">
-        <Text style={styles.count}>{streak}</Text>
-        {'\nday streak'}
-      </Text>
+      {/* Not nested: Android applies one line height to a paragraph, which would clip the count. */}
+      <Stack accessible role="heading" aria-level={2} align="center" gap={0}>
+        <Text variant="heading" style={styles.count}>
+          {streak}
+        </Text>
+        <Text variant="heading">day streak</Text>
+      </Stack>
       {albanian && (
         <Text variant="strong">
           <Text lang="sq">{albanian}</Text> · {english}
