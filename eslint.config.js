@@ -8,6 +8,24 @@ import globals from 'globals';
 const BUNDLED = ['app/**/*.js', 'dev/**/*.js'];
 const TESTS = ['**/*.test.js', '**/testing/**', 'test/**'];
 
+const INTL_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const GLOBALS_MISSING_IN_HERMES = [
+  'BroadcastChannel',
+  'Buffer',
+  'crypto',
+  'localStorage',
+  'sessionStorage',
+  'WebAssembly',
+];
+
 const features = readdirSync(new URL('app/src/features', import.meta.url));
 
 // Imports run one way: routes → features → shared → core.
@@ -67,6 +85,18 @@ export default [
       // Metro turns a misspelt import into undefined, without a word.
       'import/named': 'error',
       'import/default': 'error',
+    },
+  },
+  // Jest runs on Node, so no test fails on an API that only phones lack.
+  {
+    files: ['app/{src,device}/**/*.js', 'core/src/**/*.js'],
+    ignores: [...TESTS, '**/*.web.js', '**/loadWebPlayer.js'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': [
+        'error',
+        ...INTL_MISSING_IN_HERMES.map((property) => ({ object: 'Intl', property })),
+      ],
     },
   },
   {
