@@ -1,12 +1,31 @@
 import createEspeak from '@echogarden/espeak-ng-emscripten';
-import { toEspeakMarkup } from './markup.js';
+import { toEspeakPhrases } from './phrases.js';
 import { formatVariantFile, getWordsPerMinute, VOICES } from './voices.js';
 
 /** Where eSpeak looks up voice variants, in its in-memory file system. */
 const VARIANT_DIRECTORY = '/usr/share/espeak-ng-data/voices/!v';
-/** Percent. It leaves headroom, so that eSpeak's own limiter never distorts a peak. */
-const VOLUME = 45;
+/** Leaves headroom, so that eSpeak's own limiter never distorts a peak. */
+const VOLUME_PERCENT = 60;
 const INT16_FULL_SCALE = 32768;
+
+function synthesisePhrases(synthesiser, phrases) {
+  const sampleRate = synthesiser.get_samplerate();
+  const samplesPerMs = sampleRate / 1000;
+  const samples = [];
+  const trace = [];
+  for (const { text, pitchRange, pauseMs } of phrases) {
+    const phraseStartMs = samples.length / samplesPerMs;
+    synthesiser.set_range(pitchRange);
+    synthesiser.synthesize(text, (chunk, events) => {
+      for (const sample of chunk) samples.push(sample / INT16_FULL_SCALE);
+      for (const event of events.filter(({ type }) => type === 'phoneme')) {
+        trace.push({ symbol: event.id, startMs: phraseStartMs + event.audio_position });
+      }
+    });
+    for (let count = 0; count < pauseMs * samplesPerMs; count++) samples.push(0);
+  }
+  return { samples: new Float32Array(samples), sampleRate, trace };
+}
 
 /** Loads eSpeak NG and registers the course's voices with it. */
 export async function createEngine() {
@@ -18,8 +37,8 @@ export async function createEngine() {
 
   return {
     /**
-     * Synthesises the output of `toPhonemes` as mono audio. `trace` lists the `{symbol, startMs}`
-     * of each phoneme that eSpeak produced; a pause has an empty symbol.
+     * Synthesises the output of `toPhonemes` as mono `{samples, sampleRate, trace}`. `trace` lists
+     * the `{symbol, startMs}` of each phoneme that eSpeak produced; a pause has an empty symbol.
      */
     synthesisePhonemes(phonemes, voice) {
       if (!Object.hasOwn(VOICES, voice)) {
@@ -27,26 +46,8 @@ export async function createEngine() {
       }
       synthesiser.set_voice(`sq+${voice}`);
       synthesiser.set_rate(getWordsPerMinute(VOICES[voice], phonemes));
-      synthesiser.set_volume(VOLUME);
-
-      const chunks = [];
-      const events = [];
-      synthesiser.synthesize(toEspeakMarkup(phonemes), (chunk, chunkEvents) => {
-        chunks.push(Buffer.from(chunk.buffer));
-        events.push(...chunkEvents);
-      });
-      return {
-        samples: decodePcm(Buffer.concat(chunks)),
-        sampleRate: synthesiser.get_samplerate(),
-        trace: events
-          .filter((event) => event.type === 'phoneme')
-          .map((event) => ({ symbol: event.id, startMs: event.audio_position })),
-      };
+      synthesiser.set_volume(VOLUME_PERCENT);
+      return synthesisePhrases(synthesiser, toEspeakPhrases(phonemes));
     },
   };
-}
-
-function decodePcm(bytes) {
-  const integers = new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
-  return new Float32Array(integers).map((sample) => sample / INT16_FULL_SCALE);
 }

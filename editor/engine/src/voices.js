@@ -4,21 +4,21 @@
  * `flutter` adds pitch tremor and `roughness` (0 to 7) adds creak.
  */
 export const VOICES = {
-  teacher: { pitchHz: [145, 225], formantPercent: 110, wordsPerMinute: 135 },
-  ema: { pitchHz: [205, 295], formantPercent: 117, wordsPerMinute: 138 },
-  vlora: { pitchHz: [178, 250], formantPercent: 113, wordsPerMinute: 150, roughness: 1 },
+  teacher: { pitchHz: [145, 225], formantPercent: 110, wordsPerMinute: 155 },
+  ema: { pitchHz: [205, 295], formantPercent: 117, wordsPerMinute: 150 },
+  vlora: { pitchHz: [182, 256], formantPercent: 113, wordsPerMinute: 156, roughness: 1 },
   drita: {
-    pitchHz: [122, 205],
+    pitchHz: [118, 192],
     formantPercent: 107,
-    wordsPerMinute: 140,
+    wordsPerMinute: 152,
     flutter: 6,
     roughness: 2,
   },
-  era: { pitchHz: [250, 360], formantPercent: 126, wordsPerMinute: 148 },
-  leo: { pitchHz: [108, 165], formantPercent: 103, wordsPerMinute: 142 },
-  arben: { pitchHz: [92, 136], formantPercent: 99, wordsPerMinute: 148 },
-  goni: { pitchHz: [66, 108], formantPercent: 93, wordsPerMinute: 152, roughness: 1 },
-  sokol: { pitchHz: [80, 116], formantPercent: 96, wordsPerMinute: 124, flutter: 10, roughness: 3 },
+  era: { pitchHz: [250, 360], formantPercent: 126, wordsPerMinute: 156 },
+  leo: { pitchHz: [112, 172], formantPercent: 103, wordsPerMinute: 152 },
+  arben: { pitchHz: [96, 142], formantPercent: 99, wordsPerMinute: 156 },
+  goni: { pitchHz: [64, 102], formantPercent: 93, wordsPerMinute: 158, roughness: 1 },
+  sokol: { pitchHz: [82, 120], formantPercent: 96, wordsPerMinute: 140, flutter: 10, roughness: 3 },
 };
 
 const SHARED_ATTRIBUTES = [
@@ -57,10 +57,15 @@ export function formatVariantFile(name, { pitchHz, formantPercent, flutter = 1, 
   ].join('\n');
 }
 
-const SINGLE_WORD_RATE_FACTOR = 0.88;
+/** Words and short sentences, which beginners hear most, are spoken more slowly. */
+const RATE_FACTORS = [
+  { maxWordCount: 4, factor: 0.86 },
+  { maxWordCount: 6, factor: 0.93 },
+  { maxWordCount: Infinity, factor: 1 },
+];
 
-/** The speaking rate for `phonemes`. A word on its own is said more slowly than a sentence. */
 export function getWordsPerMinute({ wordsPerMinute }, phonemes) {
-  const isSingleWord = !phonemes.includes(' ');
-  return isSingleWord ? Math.round(wordsPerMinute * SINGLE_WORD_RATE_FACTOR) : wordsPerMinute;
+  const wordCount = phonemes.split(' ').length;
+  const { factor } = RATE_FACTORS.find(({ maxWordCount }) => wordCount <= maxWordCount);
+  return Math.round(wordsPerMinute * factor);
 }

@@ -1,5 +1,5 @@
 import { isClipped, isSilent } from './levels.js';
-import { decodeMp3 } from './mp3.js';
+import { decodeClip } from './mp3.js';
 import { toPhonemes } from './phonemes.js';
 
 const MIN_SECONDS = { perClip: 0.08, perPhoneme: 0.04 };
@@ -29,7 +29,6 @@ export function findAudioDefect(audio, speech) {
 
 /** As `findAudioDefect`, for the `bytes` of an encoded clip. */
 export async function findClipDefect(bytes, speech) {
-  const { channels, sampleRate } = await decodeMp3(bytes);
-  if (!channels[0]?.length) return 'is not a valid MP3 file';
-  return findAudioDefect({ samples: channels[0], sampleRate }, speech);
+  const audio = await decodeClip(bytes);
+  return audio ? findAudioDefect(audio, speech) : "is corrupt or not in the course's MP3 format";
 }

@@ -10,7 +10,7 @@ import { listUtterances } from '../course/utterances.js';
 
 const ENGINE_URL = new URL('../../engine/src/index.js', import.meta.url).href;
 const MAX_THREAD_COUNT = 16;
-const CLIPS_PER_PROGRESS_LINE = 250;
+const CLIPS_PER_PROGRESS_LINE = 100;
 
 function parseThreadCount(value) {
   const count = Number(value);

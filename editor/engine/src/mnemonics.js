@@ -9,28 +9,31 @@ const MNEMONICS = {
 };
 
 const STRESS_MARK = 'ˈ';
-const RISING_QUESTION = '↗?';
-const PHRASE = / ?([^,.!?↗]+)(↗\?|[,.!?])/g;
 const PHONEME = /ˈ?./g;
 const VOWEL = /[aɛəiɔuy]/;
+const PALATAL_STOP = /[cɟ]/;
+const STRESSED_NON_PALATAL_VOWEL = /ˈ[aɛəɔu]/;
 const INITIAL_NASAL_BEFORE_STOP = /^[mnN](?=\|[pbdg])/;
-/** eSpeak's default pitch range is 50, at which the final rise of a question is slight. */
-const QUESTION_PITCH_RANGE = 80;
 
-const isVowel = (phoneme = '') => VOWEL.test(phoneme);
+const isVowel = (phoneme) => VOWEL.test(phoneme);
 const isStressed = (phoneme) => phoneme.startsWith(STRESS_MARK);
 
 /** The mnemonic of the `phoneme` at `index` of `wordPhonemes`. */
 function selectAllophone(phoneme, index, wordPhonemes) {
-  const previous = wordPhonemes[index - 1];
-  const next = wordPhonemes[index + 1];
-  // The Albanian table's `@` is too short to carry stress, and `@/` is its light word-final ë.
+  const previous = wordPhonemes[index - 1] ?? '';
+  const next = wordPhonemes[index + 1] ?? '';
+  // In the Albanian table, `V` is the long stressed ë and `@/` the light word-final one.
   if (phoneme === 'ˈə') return "'V";
   if (phoneme === 'ə' && !next && wordPhonemes.some(isStressed)) return '@/';
   // `l` turns dark before a consonant or a pause, where it would merge with ll.
   if (phoneme === 'l' && !isVowel(next)) return 'l/4';
   // `**` has no release of its own, so it is barely audible unless a vowel follows.
   if (phoneme === 'ɾ' && !isVowel(next)) return '*';
+  // A palatal glide into the vowel separates q from ç and gj from xh.
+  if (PALATAL_STOP.test(phoneme) && STRESSED_NON_PALATAL_VOWEL.test(next)) {
+    return `${MNEMONICS[phoneme]}|;`;
+  }
+  // After a vowel, `R2` alone is little longer than the tap.
   if (phoneme === 'r' && isVowel(previous)) return 'R|R2';
   if (phoneme === 'n' && (next === 'k' || next === 'ɡ')) return 'N';
 
@@ -44,24 +47,9 @@ function convertWord(word) {
   return word.match(PHONEME).map(selectAllophone).join('|');
 }
 
-function convertWords(text) {
-  const mnemonics = text.split(' ').map(convertWord).join(' ');
+/** Converts the IPA words of one `phrase` to eSpeak input that bypasses its spelling rules. */
+export function toMnemonics(phrase) {
+  const mnemonics = phrase.split(' ').map(convertWord).join(' ');
   // After a pause, the nasal of mb, nd or ng lasts only 20 ms unless it is marked as syllabic.
   return `[[${mnemonics.replace(INITIAL_NASAL_BEFORE_STOP, '$&-')}]]`;
-}
-
-function convertPhrase(text, punctuation) {
-  const words = convertWords(text);
-  if (punctuation === RISING_QUESTION) {
-    return `<prosody range="${QUESTION_PITCH_RANGE}">${words}?</prosody>`;
-  }
-  // eSpeak rises at every question mark, but other questions fall like statements.
-  return words + (punctuation === '?' ? '.' : punctuation);
-}
-
-/** Converts the output of `toPhonemes` to eSpeak input that bypasses its spelling rules. */
-export function toEspeakMarkup(phonemes) {
-  return [...phonemes.matchAll(PHRASE)]
-    .map(([, text, punctuation]) => convertPhrase(text, punctuation))
-    .join(' ');
 }
