@@ -95,3 +95,5 @@ glosses:
   - { id: wi6t9avi, sq: dítën e mírë, en: have a good day, pos: phrase }
 forms:
   kam uri: { kéni urí: you are hungry (polite or plural) }
+  i zi: { të zézë: black (feminine); brown (of bread) }
+  lek: { lékë: lek (Albanian currency) (plural); money }

@@ -92,3 +92,4 @@ quiz:
 forms:
   ke të drejtë: { kéni të dréjtë: you are right (polite or plural) }
   punoj: { punón: you work; he/she/it works }
+  orë: { óra: hour; clock; watch (definite); o'clock }

@@ -96,3 +96,6 @@ forms:
   pi: { píni: drink!; you drink (polite or plural) }
   ushqim: { ushqímit: "the food (after para, pas); of the food" }
   doktor: { doktóri: the doctor }
+  kam: { kéni: you have (polite or plural); you have been (for a time) }
+  në: { në: in; to; at; on; per }
+  lugë: { lúgë: spoon; spoonful }

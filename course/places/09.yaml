@@ -101,3 +101,5 @@ forms:
   i verdhë: { të vérdhën: the yellow one (feminine object) }
   vjehërr/woman: { vjéhrrën: the mother-in-law (object) }
   këshillë: { këshíllën: the advice (object) }
+  punë: { púnë: work; job; matter }
+  bëj: { bë́ni: you do; you make (polite or plural); you give (a discount) }

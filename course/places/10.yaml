@@ -96,3 +96,7 @@ forms:
   rri: { rri: stand!; stay! }
   mundohem: { u mundóve: you went to trouble; you tried }
   mirë se vini: { mírë se érdhe: welcome (informal) }
+  bëj: { bë́jnë: they do; they make; they send (regards) }
+  edhe: { edhé: too; also; and; even; more (before një or pak) }
+  po/ing: { po: "(in progress: is …-ing, was …-ing); will (of something about to happen)" }
+  vend: { vend: place; seat; country; room }

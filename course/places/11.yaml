@@ -96,3 +96,5 @@ forms:
   krem: { krémin: the cream (object) }
   bëhem: { bë́heni: you become (polite or plural) }
   mbaj: { mbájë: (that) he/she keeps or holds }
+  vaj: { vaj: oil; dead calm (of the sea) }
+  se: { se: that; because; than; or else }

@@ -94,3 +94,7 @@ quiz:
 forms:
   shqetësoj: { shqetësón: he/she/it troubles; you trouble }
   shtrihem: { shtríhuni: lie down! (polite or plural) }
+  pi: { pírë: I drink (participle); taken (of medicine), pi: I drink; you drink; he/she drinks; I take (medicine) }
+  pak: { pak: a little; a few; less (after më); for a moment }
+  besoj: { besój: I believe; I think }
+  dëgjoj: { dëgjói: he/she heard; he/she listened }

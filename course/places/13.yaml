@@ -98,3 +98,5 @@ forms:
   mjafton: { mjaftójnë: they are enough }
   mbaroj: { mbarójnë: they run out; they finish }
   marr: { merr: he/she takes; he/she phones (with në telefon) }
+  pak: { pak: a little; a few; less (after më); for a moment }
+  mendoj: { mendón: you think; he/she thinks; it thinks }

@@ -95,4 +95,6 @@ forms:
   sjell: { sjéllim: we bring }
   lajmëroj: { lajmëróni: let (someone) know! (polite or plural) }
   arrij: { arríjë: (that) he/she/it arrives }
+  ajo: { ajó: she; that (feminine); it }
+  kam: { ka: 'he/she has; there is; there are; was (in "ka lindur")' }
 names: [Lóndra, Rómë, Kórçë, Kórça]

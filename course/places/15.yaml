@@ -97,3 +97,5 @@ forms:
   rritem: { rríten: they grow }
   deri: { déri: by (a time) }
   njoh: { njóha: I met; I got to know, njóhur: met; known (participle) }
+  jam: { jéni: you are (polite or plural); you have (with an -em verb's participle), jémi: we are; we have (with an -em verb's participle) }
+  shumë: { shúmë: very; a lot; many; too }

@@ -104,3 +104,5 @@ forms:
   vendos: { vendós: you decide; he/she decides }
   mos: { mos: by any chance (in a question) }
   dua: { dója: I wanted; (I would) like }
+  bëj: { bë́ni: you do; you make; you manage (polite or plural) }
+  flas: { flísja: I used to speak; I was speaking; (I would) speak }

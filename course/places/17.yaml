@@ -110,4 +110,8 @@ forms:
   dua: { dónim: we wanted; (we would) like }
   përpara: { përpára: in advance }
   që: { që: as early as }
+  sipër: { sípër: above; on top of; upstairs }
+  pak: { pak: a little; a few; less (after më); for a moment }
+  në: { në: in; to; at; on; per }
+  gjumë: { gjúmi: sleep; (of) sleep; bedroom (dhomë gjumi) }
 names: [ Dájtin ]

@@ -102,4 +102,7 @@ forms:
   mos: { mos: by any chance (in a question) }
   dua: { dója: I wanted; (I would) like }
   bie: { rë́në: fallen; rung; played (participle) }
+  njëherë: { njëhérë: once; for a moment; first }
+  kam: { ka: 'he/she has; there is; there are; was (in "ka lindur")' }
+  fjalë: { fjála: word (definite); the promise }
 names: [Petrít, Petríti]

@@ -40,7 +40,7 @@ turns:
       sq: Kam një prokurë, të cilën e{it} ka firmosur vetë.
       en: I have a power of attorney, which she has signed herself.
   - teacher:
-      sq: E{it} paskeni edhe të{of} përkthyer, edhe me vulë! Po{but} fotokopje keni?
+      sq: E{it} paskeni edhe të përkthyer, edhe me vulë! Po{but} fotokopje keni?
       en: Why, you have it both translated and stamped! But do you have a photocopy?
     cue: Say that you made three, as you had been warned.
     answer:
@@ -92,6 +92,7 @@ quiz:
       - (Unë) (dua|dëshiroj) të aplikoj për (nënshtetësinë|nënshtetësi) shqiptare.
 glosses:
   - { id: wbyy94fe, sq: prokúrë, en: power of attorney, pos: noun, gender: f, def: prokúra, pl: prokúra }
+  - { id: wvzmd8ao, sq: i përkthýer, en: translated, pos: adjective, fem: e përkthýer }
 forms:
   marr vesh: { márrë vesh: (that) he/she finds out }
   certifikatë: { certifikátat: the certificates }
@@ -103,3 +104,7 @@ forms:
   deri: { déri: by (a time) }
   dua: { dója: I wanted; (I would) like }
   brenda: { brénda: within }
+  tjetër: { tjétri: the other one; the next one }
+  jam: { ë́shtë: he/she/it is; has (with an -em verb's participle) }
+  edhe: { edhé: too; also; and; even; both (edhe … edhe) }
+  dal: { dílte: he/she was going out; it was coming out; it came up }

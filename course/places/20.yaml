@@ -108,3 +108,7 @@ forms:
   ngre: { ngríje: raise it! }
   çift: { çíftin: the couple (object) }
   nga: { nga: than (before ç') }
+  se: { se: that; because; than; or else }
+  prapa: { prápa: behind; back }
+  fund: { fund: end; bottom; skirt; back }
+  bëj: { bë́re: you did; you made; you travelled (with rrugë) }

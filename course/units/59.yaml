@@ -422,7 +422,7 @@ forms:
   menaxher: { menaxhérin: the manager (object) }
   shërbim: { shërbímin: the service (object), shërbímit: "(of, to) the service" }
   shërbej: { shërbénit: you served; (you would) serve (polite or plural) }
-  kthej: { kthéja: I was returning; (I would) return, kthéjmë: we return (something), kthéu: he/she gave back; he/she turned }
+  kthej: { kthéja: I was returning; (I would) return, kthéjmë: we return (something), kthéu: he/she gave back; he/she turned; he/she replied (with përgjigje) }
   blerje: { blérjes: (of) the purchase }
   mund: { múndemi: we can, múndeni: you can (polite or plural) }
   kupon: { kupónin: the receipt (object) }
@@ -443,7 +443,7 @@ forms:
   ditë: { dítësh: days (after a preposition) }
   mashtroj: { mashtrói: he/she cheated }
   këshilloj: { këshillója: I advised; (I would) advise }
-  flas: { flísnit: you were speaking; (you would) speak (polite or plural) }
+  flas: { flísnit: you were speaking; (you would) speak (polite or plural), flísja: I used to speak; I was speaking; (I would) speak }
   dhëndër: { dhë́ndrin: the groom (object) }
   bërtas: { bërtásim: we shout }
   zëvendësoj: { zëvendësónit: you replaced (polite or plural) }
@@ -464,3 +464,31 @@ forms:
   produkt: { prodúkti: "the product; (of, to) a product" }
   shikoj: { shikójë: (that he/she) look }
   njoftoj: { njoftóni: you let know; let know! (polite or plural) }
+  bëj: { bë́ja: I was doing; I used to do; I used to make; (I would) make, bën: you do; he/she/it does (also makes); it is all right }
+  kam: { kémi: we have; we have been (for a time), kam: I have }
+  lokal: { lokálit: "(of, to) the café; (of, to) the bar" }
+  jam: { ë́shtë: he/she/it is; has (with an -em verb's participle), jam: I am }
+  hap: { hápja: I used to open; I was opening; (if) I opened }
+  them: { thóni: you say; you tell (polite or plural) }
+  marr: { mérrnim: we were taking; get (after të in the past); (we would) receive }
+  duhet: { dúhej: had to; it was needed; should have }
+  # The first wording of a form is the course default: these keep later, narrower senses local.
+  te: { te: to; at (a person or spot) }
+  pse: { pse: why }
+  dot: { dot: (can't) manage to }
+  që: { që: that; who; which; since (a time) }
+  në: { në: in; to; at; on }
+  si: { si: "how; like, as" }
+  ta: { ta: to … it; it to you (të + e) }
+  a: { a: (opens a yes-or-no question); or }
+  ku: { ku: where }
+  se: { se: that; because; than }
+  i/him: { i: to him; to her }
+  aq: { aq: that much; so }
+  për të: { për të: in order to; for (doing) }
+  për: { për: for; about; in (a time from now) }
+  kush: { kush: who }
+  me: { me: with; by }
+  po/ing: { po: "(in progress: is …-ing, was …-ing)" }
+  ç': { ç': what (short form) }
+  shumë: { shúmë: very; a lot; many }

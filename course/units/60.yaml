@@ -464,3 +464,14 @@ forms:
   përkëdhel: { përkëdhél: you pamper; he/she pampers }
   ndiej: { ndíen: you feel; he/she feels }
   quaj: { qúaj: I consider }
+  te: { te: to; at (a person or spot); in (of belief or trust) }
+  i fortë: { i fórtë: strong; tough }
+  nga: { nga: from; by; towards; where from; out of; of (a cause) }
+  inat: { inát: anger; spite; grudge }
+  iki: { íkën: you leave; he/she leaves; they left; it goes away }
+  buzë: { búzë: lip; edge; at the edge of }
+  pse: { pse: why; reason to (after nuk kam) }
+  martohem: { martóheshim: we were getting married; we got married (after para se të) }
+  dot: { dot: (can't) manage to; can (in a question) }
+  ashtu: { ashtú: "like that; so; is that so?" }
+  bëj: { bën: you do; he/she/it does (also makes); it is (of weather) }

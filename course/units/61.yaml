@@ -449,7 +449,7 @@ forms:
   pulë: { púlës: of the hen }
   profesor: { profesóre: professor (female) }
   dal: { dóle: you came out }
-  besoj: { besóhet: it is believed; it can be believed }
+  besoj: { besóhet: it is believed; it can be believed; I can't believe it (nuk më besohet) }
   përgatitje: { përgatítjeje: (of) preparation }
   humb: { húmbe: you lost }
   rresht: { rréshtin: the line (object) }
@@ -472,3 +472,10 @@ forms:
   kuptoj: { kuptójë: (that he/she) understand }
   hyj: { hysh: (that you) go in }
   tregoj: { tregójë: (that he/she) tell; show }
+  hap: { hápur: opened; open; opening (after pa) }
+  marr: { móri: he/she took; it took, márrësh: you take (after të); you pass (an exam), mórët: you took (polite or plural); you passed (an exam), móra: I took; I got; I phoned; I passed (an exam) }
+  kurs: { kúrsi: exchange rate; course (definite); (of) a course }
+  nga: { nga: from; by; towards; where from; out of }
+  shkoj: { shkói: he/she went; it went }
+  dua: { do: you want; he/she wants (also loves); it takes (time) }
+  kërkoj: { kërkón: you look for; he/she looks for (also asks for); it requires }

@@ -469,3 +469,15 @@ forms:
   bëj: { bëj: do; make (command) }
   mendoj: { mendóve: you thought }
   pagë: { págës: "(of, to) the wage" }
+  mbaroj: { mbarói: he/she finished; it ran out }
+  që: { që: that; who; which; since (a time); as early as }
+  në: { në: in; to; at; on; per }
+  kam: { páti: he/she had; it had }
+  prej: { prej: from; made of; for; since (of time); of (an amount) }
+  borxh: { borxh: 'debt; owed (kam borxh is "I owe")' }
+  si: { si: "how; like, as; what?" }
+  shkoj: { shkói: he/she went; it went }
+  jap: { dháshë: I gave; I paid }
+  nga: { nga: from; by; towards; where from; of (after frikë) }
+  lë: { lë́më: we leave; we let; we put (aside) }
+  hua: { húa: on loan; lend (with jap); borrow (with marr) }

@@ -453,7 +453,7 @@ forms:
   i kuq: { e kúqja: the red one }
   shtëpi: { shtëpíve: (of) the homes }
   jap: { jépja: give it to him/her! }
-  dal: { dálësh: (that you) go out }
+  dal: { dálësh: (that you) go out; you retire (with në pension), dálim: we go out; we retire (with në pension) }
   kthej: { kthe: give back! }
   milion: { milióna: millions }
   grua: { grúas: to the wife; of the wife; of the woman }
@@ -462,10 +462,15 @@ forms:
   mungoj: { mungójnë: 'they are missing (më mungojnë is "I miss them")' }
   përpiqem: { përpíqet: he/she tries }
   komunitet: { komunitétin: the community (object) }
-  djalë: { djémve: to the sons; of the boys }
+  djalë: { djémve: to the sons; of the boys, djálit: "(of, to) the boy; (of, to) the son" }
   atdhe: { atdhéun: the homeland (object) }
   im: { tim: 'my (masculine; object, or after "of" or "to")' }
   përdor: { përdór: you use; he/she uses; use! }
   hesht: { hesht: be quiet! }
   mos: { mos: by any chance (in a question) }
   prej: { prej: because of }
+  takim: { takím: meeting; date; appointment }
+  përcjell: { përcjéll: I pass on; I see off; he/she sees off }
+  shoh: { shíhte: he/she could see; he/she was watching; see (after të in the past) }
+  marr: { móri: he/she took; he/she got }
+  jam: { ë́shtë: he/she/it is; has (with an -em verb's participle) }

@@ -458,7 +458,15 @@ forms:
   grip: { grípin: the flu (object) }
   fluturim: { fluturími: the flight; (of) a flight }
   peshk: { péshku: the fish; (of) fish }
-  bëj: { bë́ni: you do; you make; do!; make! (polite or plural) }
+  bëj: { bë́ni: you do; you make; do!; make! (polite or plural), bë́në: they did; they made; they had (an effect), bë́ra: I did; I made; I had (a vaccine) }
   shëndet: { shëndéti: health (definite) }
   dal: { dálin: they go out; they turn out to be }
   drejt: { drejt: straight }
+  iki: { íkën: you leave; he/she leaves; they left; it goes away }
+  nga: { nga: from; by; towards; where from; of (after frikë or pavarësisht) }
+  pushim: { pushím: break; day off; rest }
+  mendoj: { mendóni: you think; think! (polite or plural) }
+  shkoj: { shkói: he/she went; it went }
+  në: { në: in; to; at; on; per }
+  ilaç: { iláç: medicine; cure }
+  te: { te: to; at (a person or spot); on (after ndikoj) }

@@ -424,7 +424,7 @@ forms:
   borë: { bórës: of the snow }
   shi: { shíut: of the rain }
   shkak: { shkákun: the cause (object) }
-  kaloj: { kalójmë: we spend (time); we cross }
+  kaloj: { kalójmë: we spend (time); we cross, kalói: he/she spent (time); he/she crossed; it crossed }
   përrua: { përróit: (of) the stream }
   natyrë: { natýrën: nature (object) }
   fle: { fli: sleep! }
@@ -448,7 +448,7 @@ forms:
   di: { díhet: it is known }
   ndryshim: { ndryshímit: of the change }
   klimë: { klímës: of the climate }
-  marr: { mérrini: take them! (polite or plural) }
+  marr: { mérrini: take them! (polite or plural), márrin: they take; they catch (fire) }
   mbeturinë: { mbeturínat: the rubbish, mbeturínash: (of) rubbish }
   largohem: { largóheni: you leave (polite or plural) }
   qese: { qéset: the bags }
@@ -482,7 +482,17 @@ forms:
   tokë: { tókës: of the earth; of the land, tóke: (of) land }
   zonë: { zónën: the area (object) }
   shkatërroj: { shkatërrón: you destroy; he/she/it destroys }
-  sa: { sa: that (after aq) }
+  sa: { sa: how much; how many; how; that (after aq); what …! }
   arrë: { árrë: walnut tree }
   shtyp: { shtyp: you press; press! }
-  dal: { del: you go out; he/she/it comes out; it comes up }
+  dal: { del: you go out; he/she/it comes out; it comes up, dílja: I used to go out; I was going out; I was coming out (in a photo) }
+  ta: { ta: to … it; it to you (të + e); let's … it }
+  iki: { íku: he/she left; it ran off }
+  i gjallë: { e gjállë: alive; living }
+  jam: { íshte: he/she/it was; had (with an -em verb's participle) }
+  rrugë: { rrúgës: "(of, to) the street; (of, to) the road" }
+  bëj: { bësh: you do; you make (after të); you take (photos), bë́ra: I did; I made; I took (photos) }
+  mbaroj: { mbarói: he/she finished; it ran out }
+  buzë: { búzë: lip; edge; at the edge of }
+  pak: { pak: a little; a few; less (after më); for a moment }
+  nga: { nga: from; by; towards; where from; because of }

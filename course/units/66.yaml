@@ -458,8 +458,18 @@ forms:
   frikësoj: { frikësón: you frighten; he/she/it frightens }
   aplikacion: { aplikacióni: the app; (of) an app }
   kaloj: { kalón: you spend (time); you pass; he/she/it passes }
-  dal: { del: you go out; he/she/it comes out; it comes up }
+  dal: { del: you go out; he/she/it comes out; it comes up, dálë: he/she goes out (after të); gone out; appeared }
   punoj: { punón: you work; he/she/it works }
   them: { thóni: tell!; you say (polite or plural) }
   dukem: { dúket: he/she/it looks; it seems; it can be seen }
   që: { që: since (a time) }
+  në: { në: in; to; at; on; per }
+  vij: { érdhi: he/she came; it came }
+  kërkoj: { kërkón: you look for; he/she looks for (also asks for); it asks }
+  jam: { ë́shtë: he/she/it is; has (with an -em verb's participle) }
+  dua: { dúan: they want; they love; they need }
+  a: { a: (opens a yes-or-no question); or; whether }
+  pyes: { pýet: you ask; he/she asks; it asks }
+  ku: { ku: 'where; how (in "ku di unë?")' }
+  se: { se: that; because; than; or else }
+  mbush: { mbúshe: fill it; you filled; charge it }

@@ -420,7 +420,7 @@ forms:
   themeloj: { u themelúa: it was founded }
   fis: { físet: the tribes; the clans }
   jetoj: { jetónin: they were living }
-  vij: { vínin: they were coming; (they would) come }
+  vij: { vínin: they were coming; (they would) come; they came (after para se të), vínte: he/she used to come; he/she was coming; it came }
   romak: { romákët: the Romans }
   lidh: { lídhte: it linked; he/she was tying }
   pjesë: { pjésët: the parts }
@@ -428,12 +428,12 @@ forms:
   shëtit: { shëtísnim: we were strolling }
   rrënojë: { rrënójave: (of) the ruins, rrënójat: the ruins }
   rrethoj: { rrethúan: they surrounded, i rrethúar: surrounded }
-  kështjellë: { kështjéllën: the fortress (object), kështjéllës: of the fortress }
+  kështjellë: { kështjéllën: the fortress; the castle (object), kështjéllës: of the fortress }
   roje: { rójet: the guards }
   mbërrij: { mbërríti: he/she/it arrived }
   pushtoj: { pushtúan: they conquered, pushtójnë: they conquer }
   udhëheq: { udhëhóqi: he/she led }
-  atdhe: { atdhéut: (of) the homeland }
+  atdhe: { atdhéut: (of) the homeland; (from) the homeland }
   shpatë: { shpátën: the sword (object) }
   ngre: { ngrínte: he/she lifted; he/she was lifting }
   luftëtar: { luftëtárët: the warriors }
@@ -482,3 +482,8 @@ forms:
   dorëzoj: { dorëzói: he/she handed over; he/she delivered }
   punoj: { punón: you work; he/she/it works }
   përplas: { përplási: he/she slammed; he/she crashed }
+  nga: { nga: from; by; towards; where from; of (after frikë) }
+  jam: { íshte: he/she/it was; had (with an -em verb's participle) }
+  i/him: { i: to him; to her; from him or her (with marr) }
+  dëgjoj: { dëgjúar: heard; listening; listened (participle) }
+  bëhem: { u bë: he/she/it became; it was done; it took place }

@@ -442,4 +442,12 @@ forms:
   ndjek: { ndjek: you follow; he/she follows }
   i parë: { e pára: first (feminine plural); the first one (feminine) }
   tërheq: { tërhéqur: attracted; pulled; withdrawn (participle) }
-  sa: { sa: that (after aq) }
+  sa: { sa: "how much; how many; how; that (after aq); the (in sa më …, aq më …); as … as possible (sa më …); what …!" }
+  aq: { aq: "that much; so; the (in sa më …, aq më …)" }
+  ha: { hánim: we used to eat; we were eating; eat (after të in the past) }
+  edhe: { edhé: too; also; and; even; more (before një or pak) }
+  nga: { nga: from; by; towards; where from; about (after marr vesh) }
+  sikur: { sikúr: as if; if only; what if }
+  shoh: { shíhte: he/she could see; he/she was watching; (as if) he/she were seeing }
+  bëj: { bëj: I do; I make; do; make (command); I pretend (with sikur), bën: you do; he/she/it does (also makes); he/she pretends (with sikur), bë́ri: he/she did; made; he/she pretended (with sikur) }
+  pres: { príste: he/she used to wait; he/she was waiting; he/she was expecting }

@@ -410,7 +410,7 @@ glosses:
   - { id: wmso73u6, sq: ngjítur me, en: right next to, pos: preposition }
 forms:
   parkoj: { parkóhet: one parks, e parkúara: parked (feminine plural) }
-  shkoj: { shkóhet: one goes }
+  shkoj: { shkóhet: one goes, shku: gone (Kosovo); go (in "me shku") }
   kryetar: { kryetárin: the chairman (object) }
   paguaj: { pagúhet: it is paid for }
   fushatë: { fushátës: (of) the campaign }
@@ -443,7 +443,7 @@ forms:
   zbatoj: { zbatóhen: they are enforced }
   jetoj: { jetóhet: one lives }
   firmos: { firmósësh: (that you) sign, firmóset: one signs; it is signed }
-  kërkoj: { kërkóhen: they are wanted }
+  kërkoj: { kërkóhen: they are wanted, kërkón: you look for; he/she looks for (also asks for); it requires }
   plazh: { plázhin: the beach (object) }
   shoqatë: { shoqátës: of the association }
   ndihmoj: { ndihmójmë: we help }
@@ -481,3 +481,14 @@ forms:
   shtroj: { shtrúar: laid; paved (participle) }
   deri: { déri: by (a time) }
   i ftuar: { i ftúar: guest }
+  për të: { për të: "in order to; for (doing); to (after kam: have to, going to)" }
+  për: { për: "for; about; in (a time from now); to (after kam: have to, going to)" }
+  takim: { takím: meeting; date; appointment }
+  lë: { lë́në: "they leave; left (participle); making (an appointment, after pa)" }
+  nga: { nga: from; by; towards; where from; because of }
+  duhet: { dúhen: they are needed; they must be (before a participle) }
+  do të: { do të: will; would (before an imperfect); must (in a guess) }
+  kush: { kush: who; whoever }
+  jam: { jánë: they are; have (with an -em verb's participle) }
+  vend: { vend: place; seat; country; room }
+  me: { me: "with; by; to (before a verb, Gheg)" }

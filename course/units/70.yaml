@@ -431,7 +431,7 @@ forms:
   dallim: { dallímin: the difference (object), dallímet: the differences }
   dialekt: { dialékteve: (of) the dialects }
   krahinë: { krahínat: the regions, krahínën: the region (object) }
-  shkoj: { vájta: I went (southern) }
+  shkoj: { vájta: I went (southern), shku: gone (Kosovo); go (in "me shku") }
   kuptoj: { kuptójmë: we understand }
   veturë: { vetúrën: the car (object) }
   arbëresh: { arbëréshët: the Arbëresh, arbëréshë: Arbëresh (plural) }
@@ -461,3 +461,12 @@ forms:
   krejt: { krejt: all; everything (Kosovo) }
   bie: { bíe: it falls; it lies (of a place) }
   ha: { ha: you eat; he/she eats; eat! }
+  me: { me: "with; by; despite (with gjithë); to (before a verb, Gheg)" }
+  po/ing: { po: "(in progress: is …-ing, was …-ing); will (of something about to happen)" }
+  vij: { érdha: I came; I'll be right there }
+  bëhem: { u bë: he/she/it became; it was done; it has been (of time) }
+  pse: { pse: why; reason to (after nuk kam) }
+  ç': { ç': what (short form); what for }
+  edhe: { edhé: too; also; and; even; more (before një or pak) }
+  pasuri: { pasurí: wealth; fortune; treasure }
+  them: { thóni: you say (polite or plural); you call (a thing) }

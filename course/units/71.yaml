@@ -462,13 +462,13 @@ forms:
   ngjitem: { ngjítet: he/she climbs }
   lodh: { lódhin: they tire }
   hedh: { hédhësh: (that you) throw }
-  fut: { fúti: he/she/it put in }
+  fut: { fúti: he/she/it put in; it led (into) }
   gaboj: { gabósh: (that you) make a mistake }
   djall: { djállin: the devil (object) }
   urtësi: { urtësínë: wisdom (object) }
   vit: { vítet: the years }
   zemër: { zémrën: the heart (object) }
-  mbaj: { mbash: (that you) keep }
+  mbaj: { mbash: (that you) keep, mban: you hold; he/she holds; wears; he/she keeps }
   shqip: { shqípen: "Albanian (the language, object)" }
   yti: { të́nden: yours; your own (feminine object) }
   pres: { présë: (that he/she) wait }
@@ -488,3 +488,10 @@ forms:
   leh: { leh: it barks }
   lë: { lë́në: they leave; left (participle), lë: you let; he/she lets }
   i ftuar: { i ftúar: guest }
+  ha: { ngrë́në: eaten; eating (after pa) }
+  kam: { kam: I have; I have been (for a time) }
+  kush: { kush: who; whoever }
+  jam: { jam: I am; I have (with an -em verb's participle) }
+  pse: { pse: why; reason to (after nuk kam) }
+  si: { si: "how; like, as; way to (after nuk kam)" }
+  po/ing: { po: "(in progress: is …-ing, was …-ing); will (of something about to happen)" }

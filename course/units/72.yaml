@@ -470,8 +470,18 @@ forms:
   udhëtim: { udhëtímin: the journey (object) }
   nis: { nísim: we start; we send, nis: he/she/it starts }
   i mirë: { të mírat: the good things }
-  bie: { bjérë: (that) it falls; (that) it sounds, bíe: it rings }
+  bie: { bjérë: (that) it falls; (that) it sounds, bíe: it rings, ra: he/she/it fell; it rang; it struck; it sounded }
   i huaj: { të húaj: stranger }
   ha: { ha: you eat; he/she eats; eat! }
   mirë se vini: { mírë se érdhe: welcome (informal), mírë se kéni árdhur: welcome (polite or plural) }
-  që: { që: since (a time) }
+  që: { që: that; who; which; since (a time); from (a time) }
+  dal: { dílte: he/she was going out; it was coming out; he/she came out (after para se të), dálë: he/she goes out (after të); gone out; managed (with ia) }
+  jam: { jémi: we are; we have (with an -em verb's participle), je: you are (informal); you have (with an -em verb's participle), íshte: he/she/it was; had (with an -em verb's participle) }
+  sa: { sa: "how much; how many; how; as (in comparisons); the (in sa më …, aq më …)" }
+  aq: { aq: "that much; so; the (in sa më …, aq më …)" }
+  vij: { vjen: you come; he/she/it comes; you feel like (të vjen të …) }
+  se: { se: that; because; than; or else }
+  mbaj: { mbájtur: I hold; I keep; I wear (participle); given (a speech), mbaj: I hold; I keep; I wear; hold!; keep!; I give (a speech) }
+  orë: { óra: hour; clock; watch (definite); o'clock }
+  për të: { për të: "in order to; for (doing); to (after kam: have to, going to)" }
+  pres: { prítur: waited; waiting (participle); wait (after për të) }
