@@ -422,7 +422,7 @@ forms:
   dikush: { dikë́: someone (object), dikújt: to someone; someone's }
   askush: { askë́nd: nobody; anyone (object) }
   ndokush: { ndokë́nd: anybody (object) }
-  lot: { lótët: the tears }
+  lot: { lótët: the tears, lot: "tears" }
   ndjenjë: { ndjénjat: the feelings }
   buzëqesh: { buzëqésh: "you smile; he/she smiles", buzëqéshi: he/she smiled }
   mbështes: { mbështét: you support; he/she supports }
@@ -448,6 +448,12 @@ forms:
   besoj: { besójnë: they believe }
   dashuri: { dashurínë: love (object) }
   shkoj: { shkói: he/she/it went }
+  mendje: { méndja: "mind (definite); më shkon mendja: it crosses my mind" }
+  mall: { málli: "longing (definite); më ka marrë malli për: I miss" }
+  them: { thë́në: "said; told (participle); saying (after pa)" }
+  kam: { ka: "he/she has; there is; there are; it has been (a length of time)" }
+  sy: { sy: "eyes" }
+  falje: { fálje: "kërkoj falje: I apologise" }
 glosses:
   - { id: wak11y9v, sq: kurgjó, en: nothing (Kosovo), pos: pronoun }
   - { id: wncqzqbl, sq: kurrkúsh, en: nobody (Kosovo), pos: pronoun }

@@ -460,8 +460,13 @@ forms:
   fitoj: { fitósh: you win; you earn (after të) }
   filloj: { fillúan: they began }
   dal: { dálin: they come out; they go out }
+  fuqi: { fuqí: "strength" }
+  edhe: { edhé: "even; more (before an amount)" }
+  marr: { merr: "you take; he/she takes; take!; he/she gets" }
 glosses:
   - { id: wwv2z912, sq: léhtë, en: easily; lightly, pos: adverb }
   - { id: ww9u8tg1, sq: kuqezínj, en: red-and-blacks (Albania's team), pos: noun, gender: m, def: kuqezínjtë }
   - { id: wy3p4xcf, sq: godítje, en: shot; blow, pos: noun, gender: f, def: godítja, pl: godítje }
+  - { id: w4ms7wxp, sq: një me një, en: one all (a score), pos: phrase }
+  - { id: wicuo1kg, sq: dy me një, en: two-one (a score), pos: phrase }
 names: [ Italínë ]

@@ -423,15 +423,15 @@ forms:
   luftë: { lúftës: "the war (of, to, after)" }
   kthehem: { u kthýen: they returned }
   mbaj: { mbánte: he/she used to keep; was holding }
-  ftua: { ftóin: the quince (object) }
+  ftua: { ftóin: "the quince (object); the quince tree (object)", ftúa: "quince tree" }
   ujis: { ujíte: water it!; you watered }
   radhë: { rádhën: the turn; the queue (object) }
   lyp: { lýpni: you look for (polite or plural; Kosovo) }
   kovë: { kóvën: the bucket (object) }
-  gjuhë: { gjúhe: language (after çfarë; of or to a) }
+  gjuhë: { gjúhe: language (after çfarë; of or to a), gjúhë: "languages" }
   ruaj: { rúajti: he/she kept; he/she saved }
   lidh: { lidh: I tie; it links }
-  nxjerr: { nxjerr: I take out; it brings out }
+  nxjerr: { nxjerr: "it brings out; it leads (of a road)" }
   im: { tim: "my (masculine; object, to or of)" }
   tunel: { tunéli: the tunnel; a tunnel (after përmes një) }
   shkoj: { shku: gone; go (after me; Kosovo) }
@@ -440,6 +440,15 @@ forms:
   tërheq: { tërhíqe: pull it! }
   mendoj: { mendónte: he/she used to think; he/she was thinking }
   vendlindje: { vendlíndjen: the birthplace (object) }
+  them: { thë́në: "said; told (participle); saying (after pa)" }
+  ha: { hámë: "we eat; a po hamë: shall we eat (Kosovo)" }
+  rrotull: { rrótull: "vij rrotull: I go round and round" }
+  punoj: { punón: "you work; he/she works; it works" }
+  mbyll: { mbýllur: "I close (participle); locked" }
+  fjalë: { fjálë: "words" }
+  këpucë: { këpúcë: "shoes" }
+  familje: { famílje: "families" }
+  kush: { kush: "whoever" }
 glosses:
   - { id: w9sqa3o7, sq: lyp, en: I look for; I ask for (Kosovo), pos: verb }
   - { id: wv44t5wy, sq: kóvë, en: bucket, pos: noun, gender: f, def: kóva, pl: kóva }

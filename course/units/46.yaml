@@ -467,10 +467,14 @@ forms:
   kerr: { kérrin: the car (object; Kosovo) }
   i parë: { e pára: the first one (feminine) }
   mendoj: { mendósh: you think (after të) }
-  siguri: { sigurínë: safety (object) }
+  siguri: { sigurínë: safety (object), sigurí: "me siguri: surely" }
   thërras: { thërrásim: we call }
   rregulloj: { rregullósh: you fix (after të) }
   kamion: { kamióni: "the lorry; (of, to, behind) a lorry" }
+  marr: { móri: "he/she took; he/she got" }
+  qëllim: { qëllím: "me qëllim: on purpose" }
+  edhe: { edhé: "even; more (before an amount)" }
+  jap: { jápësh: "you give (after të); i jap makinës: I drive" }
 glosses:
   - { id: weukmca1, sq: tremb, en: I frighten, pos: verb }
   - { id: whvg5xeo, sq: kerr, en: car (Kosovo), pos: noun, gender: m, def: kérri }

@@ -441,7 +441,7 @@ forms:
   vij: { érdhët: you came (polite or plural) }
   agjëroj: { agjërón: you fast; he/she fasts, agjërósh: you fast (after të) }
   verë/summer: { vérës: of the summer }
-  ballokume: { ballokúmet: the Summer Day biscuits }
+  ballokume: { ballokúmet: the Summer Day biscuits, ballokúme: "Summer Day biscuits" }
   mesnatë: { mesnátës: "midnight (of, before, after)" }
   gjel deti: { gjélin e détit: the turkey (object) }
   prek: { préke: you touched; touch it!, prek: I touch; you touch; he/she touches }
@@ -458,6 +458,13 @@ forms:
   tërë: { të të́ra: all (feminine plural) }
   ditë: { dítëve: "the days (of, to, during)" }
   i nxehtë: { të nxéhta: hot (feminine plural) }
+  edhe: { edhé: "even; more (before an amount); edhe … edhe: both … and" }
+  kaloj: { kalóni: "you cross; cross!; pass! (polite or plural); you spend (time)" }
+  sa: { sa: "as (in comparisons); what (in an exclamation)" }
+  shoh: { párë: "seen; see (after për të)" }
+  tjetër: { tjétër: "next" }
+  vezë: { vézë: "eggs" }
+  fe: { fe: "religions" }
 glosses:
   - { id: wgqas05q, sq: zemërím, en: anger, pos: noun, gender: m, def: zemërími }
   - { id: wzbimnxz, sq: për hájër, en: may it be blessed (Kosovo), pos: phrase }

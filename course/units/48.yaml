@@ -464,6 +464,12 @@ forms:
   dashuri: { dashuríe: (of) love }
   lëshoj: { lëshóje: let it go! }
   sekret: { sekréte: secrets; secret (feminine) }
+  qëllim: { qëllím: "me qëllim: on purpose" }
+  të gjithë: { të gjíthëve: "(of, to) everyone; all (of us, of you)" }
+  sa: { sa: "as (in comparisons); what (in an exclamation); that (after aq)" }
+  kush: { kush: "whoever" }
+  edhe: { edhé: "even; more (before an amount)" }
+  që: { që: "since (a time); so that" }
 glosses:
   - { id: wqlnkj1x, sq: búkur, en: beautifully; lovely, pos: adverb }
   - { id: w9zbqu1n, sq: xháxhi, en: uncle (as a child says it), pos: noun, gender: m, def: xháxhi }

@@ -451,7 +451,7 @@ forms:
   shikoj: { shikónte: he/she was looking; look (after të in the past) }
   grua: { grátë: the women; the wives }
   burrë: { búrrat: the men; the husbands }
-  herë: { hérën: the time (object) }
+  herë: { hérën: the time (object), hérë: "times" }
   vajzë: { vájzën: the girl; the daughter (object), vájzave: "(of, to) the girls" }
   hap: { hápur: opened; open }
   shkruaj: { shkrúan: he/she writes; it says }
@@ -465,3 +465,10 @@ forms:
   unazë: { unázën: the ring (object) }
   luftë: { lúftën: the war (object) }
   qen: { qéntë: the dogs, qénit: "(of, to) the dog" }
+  jam: { íshin: "they were; they had (before a participle)", ísha: "I was; I had (before a participle)" }
+  mbetem: { mbéti: "he/she/it was left; he/she remained" }
+  orë: { óra: "hour; clock; watch (definite); o'clock; the time" }
+  dritare: { dritáre: "windows" }
+  lot: { lot: "tears" }
+  sy: { sy: "eyes" }
+  shoh: { párë: "seen; watched" }

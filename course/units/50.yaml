@@ -419,7 +419,7 @@ story:
 forms:
   shkoj: { shkóje: you were going; you would go, shkónim: we were going; we would go, shkónit: you were going; you would go (polite or plural), shkónin: they were going; they would go, shkója: I was going; I would go, shkónte: he/she was going; he/she would go }
   fitoj: { fitója: I was winning or earning; (if) I won, fitóje: you were winning; (if) you won, fitónim: we were winning; (if) we won, fitúam: we won }
-  bëj: { bë́je: you were doing; you would do; do it, bë́nim: we were doing; we would do, bë́nin: they were doing; they would do }
+  bëj: { bë́je: you were doing; you would do; do it, bë́nim: we were doing; we would do, bë́nin: they were doing; they would do, bë́jnë: "they do; they make; they come to (a price)" }
   lotari: { lotarínë: the lottery (object), lotaríe: (of a) lottery }
   blej: { blíja: I used to buy; I would buy, blínim: we used to buy; we would buy }
   dal: { dílnin: they were going out; they would get out }
@@ -438,7 +438,7 @@ forms:
   kasolle: { kasóllen: the hut (object) }
   rri: { rrínim: we used to stay; we would stay, rríja: I was staying; (that) I stay }
   oqean: { oqeánin: the ocean (object) }
-  shoh: { shíhnin: they used to see; (if) they saw, shíhja: I used to see; I would look at }
+  shoh: { shíhnin: they used to see; (if) they saw, shíhja: "I used to see; I would look at; I would see", párë: "seen; looking at (after duke)" }
   ndez: { ndíznin: they used to light; they would light }
   kërkoj: { kërkóje: you were looking for; you would ask for }
   zanë: { záne: "(of, to) a fairy" }
@@ -461,12 +461,12 @@ forms:
   punë: { púne: "(of, to) work" }
   vilë: { vílën: the villa (object) }
   di: { díje: you knew }
-  flas: { flísje: you were talking; you would talk }
+  flas: { flísje: you were talking; you would talk, flísja: "I used to speak; I was speaking; speak (after të in the past)" }
   botë: { bótës: "(of, to) the world" }
   i ftuar: { të ftúar: guests }
   zgjedh: { zgjídhnit: you were choosing; you would choose (polite or plural) }
   profesion: { profesióni: the profession; profession (after çfarë) }
-  bëhem: { bë́hesha: I was becoming; I would become }
+  bëhem: { bë́hesha: I was becoming; I would become, bë́hej: "he/she/it was becoming; it was getting; (that) it become" }
   tregoj: { tregónte: he/she was telling; he/she would tell }
   zgjohem: { zgjóheshim: we used to wake up; we would wake up }
   vij: { víja: I was coming; I would come, vínte: he/she was coming; (if) he/she came }
@@ -474,7 +474,7 @@ forms:
   jetoj: { jetónte: he/she was living; he/she would live, jetónim: we were living; (if) we lived, jetója: I used to live; I would live }
   lexoj: { lexója: I was reading; I would read }
   ha: { hánim: we were eating; (if) we ate }
-  jam: { íshte: he/she/it was; would be, íshim: we were; we would be }
+  jam: { íshte: he/she/it was; would be, íshim: we were; we would be, ísha: "I was; I would be (after do të)" }
   pishinë: { pishínës: "(of, to) the swimming pool" }
   jap: { jépte: he/she was giving; he/she would give }
   pasuri: { pasurínë: the wealth (object) }
@@ -488,7 +488,15 @@ forms:
   planet: { planétit: "(of, to) the planet" }
   do të: { do të: would (before an imperfect), do ta: will … it; would … it (do të + e) }
   do/will: { do: would (before an imperfect) }
-  ndryshe: { ndrýshe: different }
+  ndryshe: { ndrýshe: "different; otherwise" }
   mundësi: { mundësínë: the chance (object) }
   ato: { to: "them (feminine, after a preposition)" }
   fluturoj: { fluturónim: we were flying; (if) we flew }
+  sikur: { sikúr: "what if; if" }
+  kam: { kíshim: "we had; we would have (after do të)" }
+  punoj: { punóje: "you used to work; you were working; (that) you work" }
+  ynë: { tónë: "our (object); our (masculine; of, to)" }
+  herë: { hérë: "times; një herë: once, first" }
+  iki: { íku: "he/she left; it is gone" }
+  nga: { nga: "where from; of (after frikë)" }
+  pushim: { pushím: "rest; time off" }

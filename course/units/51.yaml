@@ -452,8 +452,8 @@ forms:
   i kaluar: { të kalúarën: the past (object) }
   paralajmëroj: { paralajmërója: I was warning; warn (after të in the past) }
   dua: { déshe: you wanted }
-  dëgjoj: { dëgjóje: you were listening; listen (after të in the past) }
-  pres: { préva: I cut (in the past) }
+  dëgjoj: { dëgjóje: you were listening; listen (after të in the past), dëgjúar: "heard; listening (participle); listened" }
+  pres: { préva: I cut (in the past), prítur: "waited; waiting (participle); expected" }
   gisht: { gíshtin: the finger (object) }
   dëm: { dë́min: the damage (object) }
   anije: { aníjen: the ship (object) }
@@ -462,3 +462,15 @@ forms:
   tren: { trénit: "(of, to) the train" }
   mund: { múnda: I could; I managed to }
   faj: { fájin: the blame (object) }
+  sikur: { sikúr: "what if; if" }
+  nga: { nga: "where from; because of" }
+  jam: { íshim: "we were; we had (before a participle)", íshte: "he/she/it was; he/she had (before a participle)", íshe: "you were; you had (before a participle)", ísha: "I was; I had (before a participle); I would be (after do të)" }
+  mbyll: { mbýllur: "I close (participle); turned off" }
+  shkallë: { shkállë: "stairs" }
+  humb: { húmbëm: "we lost; we missed" }
+  të gjithë: { të gjíthëve: "(of, to) everyone; all (of us, of you)" }
+  fjalë: { fjálë: "words" }
+  që: { që: "since (a time); so that" }
+  edhe: { edhé: "even; more (before an amount)" }
+  marr: { mérrte: "he/she used to take; he/she used to get; take (after të in the past)" }
+  turp: { turp: "më vjen turp: I am ashamed" }

@@ -400,7 +400,7 @@ forms:
   njoftoj: { njoftúan: they notified, njoftójë: he/she let know (subjunctive), njoftói: he/she/it notified }
   koncert: { koncértin: the concert (object) }
   konfirmoj: { konfirmói: he/she confirmed }
-  pres: { prísnim: we were waiting; we were expecting }
+  pres: { prísnim: "we were waiting; we were expecting; wait (after të in the past)", prísja: "I was waiting; I would wait; wait (after të in the past)" }
   shkruaj: { shkrúante: he/she was writing; it said }
   përcjell: { përcíllte: he/she was seeing off; he/she would see off }
   them: { thúaji: tell him; tell her (command), thúash: you say; you tell (subjunctive) }
@@ -412,7 +412,7 @@ forms:
   pranoj: { pranúan: they admitted; they accepted }
   histori: { historínë: the story; the history (object) }
   pëshpërit: { pëshpëríti: he/she whispered, pëshpërítni: you whisper (polite or plural) }
-  tregoj: { tregója: I was telling; tell (after të in the past), tregósh: you tell; you show (subjunctive) }
+  tregoj: { tregója: I was telling; tell (after të in the past), tregósh: you tell; you show (subjunctive), tregónte: "he/she used to tell; he/she was telling; he/she would tell" }
   ulem: { úleshim: we used to sit down; sit down (after të in the past) }
   lutem: { lúta: I begged (after u or iu) }
   ndërpres: { ndërpríste: he/she was interrupting; interrupt (after të in the past) }
@@ -428,7 +428,7 @@ forms:
   dëgjoj: { dëgjóve: you heard }
   kuptoj: { kuptóve: you understood }
   fjalë: { fjálët: the words }
-  jam: { jem: I be (subjunctive) }
+  jam: { jem: I be (subjunctive), jánë: "they are; they have (before a participle)", íshim: "we were; we would be (after do të)", íshte: "he/she/it was; would be (after do të)" }
   i ftuar: { të ftúar: guests }
   nga: { nga: from; where from; each (before a number) }
   gënjej: { gënjén: you lie; he/she lies }
@@ -440,4 +440,10 @@ forms:
   njoh: { njíhte: he/she knew (a person or place) }
   fle: { fléjë: (that he/she) sleep }
   pi: { píjë: (that he/she) drink; smoke }
+  vij: { vínte: "he/she used to come; he/she was coming; he/she would come" }
+  bëj: { bë́nim: "we were doing; we would do; make (after të in the past)", bë́ja: "I was doing; I used to do; I used to make; give (regards, after të in the past)" }
+  herë: { hérë: "times" }
+  shaka: { shaká: "jokes" }
+  a: { a: "whether" }
+  cigare: { cigáre: "cigarettes" }
 names: [ Gónin ]

@@ -407,8 +407,8 @@ forms:
   koleg: { kolégun: the colleague (object), kolége: colleague (a woman) }
   karrierë: { karriérën: the career (object), karriérës: "(of, to) the career" }
   shkruaj: { shkrúat: you wrote (polite or plural) }
-  përgjegjësi: { përgjegjësísh: responsibilities (after çfarë) }
-  kompani: { kompanítë: the companies }
+  përgjegjësi: { përgjegjësísh: responsibilities (after çfarë), përgjegjësí: "responsibilities" }
+  kompani: { kompanítë: the companies, kompaní: "companies" }
   bashkëpunoj: { bashkëpunójmë: we cooperate }
   shpërblim: { shpërblímin: the bonus; the reward (object) }
   ofroj: { ofrójmë: we offer }
@@ -420,16 +420,16 @@ forms:
   ngec: { ngéci: he/she/it got stuck }
   adresë: { adrésës: "(of, to) the address" }
   banoj: { banóni: you live (polite or plural) }
-  dua: { dónin: they wanted }
+  dua: { dónin: they wanted, dója: "I wanted; I would like" }
   ndërroj: { ndërrónin: they were changing; change (after të in the past), ndërrój: I change; I replace }
   mendoj: { mendóni: you think (polite or plural) }
   mënyrë: { mënýrën: the way (object) }
-  kam: { kénë: they have (subjunctive) }
-  jam: { jénë: they be (subjunctive) }
+  kam: { kénë: they have (subjunctive), kísha: "I had; I would have (after do të)" }
+  jam: { jénë: they be (subjunctive), íshit: "you were (polite or plural); you would be (after do të)", íshte: "he/she/it was; would be (after do të)", ísha: "I was; I would be (after do të)" }
   flas: { flísni: you speak; speak! (polite or plural) }
   rregulloj: { rregullój: I fix; I set (a clock) }
   pushim: { pushíme: holidays }
-  punoj: { punójë: he/she work (subjunctive) }
+  punoj: { punójë: he/she work (subjunctive), punónit: "you used to work; you were working (polite or plural); (that) you work" }
   gjendje: { gjéndje: able (në gjendje të + verb) }
   kohë: { kóhës: "(of, to) the time" }
   kontroll: { kontróllin: the control; the check-up (object) }
@@ -440,3 +440,13 @@ forms:
   mundësi: { mundësítë: the opportunities }
   humb: { humbás: I lose; I miss }
   pyetje: { pýetjen: the question (object) }
+  shkoj: { shkói: "he/she went; it went" }
+  person: { persón: "individual" }
+  bëj: { bë́ja: "I was doing; I used to do; I used to make; ask (with pyetje)" }
+  pres: { pret: "you wait; he/she waits; cuts; he/she receives (a visitor)" }
+  orë: { órën: "the hour; o'clock (object); the clock; the watch" }
+  pa: { pa: "to (in clock times)" }
+  gjuhë: { gjúhë: "languages" }
+  aftësi: { aftësí: "skills" }
+  javë: { jávë: "weeks" }
+  fitoj: { fitúar: "I win; I earn (participle); gained" }

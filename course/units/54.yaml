@@ -489,3 +489,13 @@ forms:
   i njëjtë: { e një́jta: the same (feminine) }
   botoj: { botóhet: it is published }
   hetoj: { hetóhet: it is investigated }
+  tjetër: { tjétër: "next" }
+  dukem: { dúket: "he/she/it looks; it seems; it can be seen" }
+  vij: { érdhi: "he/she came; it came" }
+  bukë: { búkë: "food; a meal" }
+  edhe: { edhé: "even; more (before an amount)" }
+  i fundit: { i fúndit: "latest" }
+  shtëpi: { shtëpí: "houses" }
+  batanije: { bataníje: "blankets" }
+  familje: { famílje: "families" }
+  jam: { ë́shtë: "he/she/it is; has, has been (before a participle)", jánë: "they are; they have been (before a participle)" }

@@ -460,3 +460,9 @@ forms:
   problem: { problémin: the problem (object) }
   ngrihem: { ngríhu: get up! }
   përfshij: { e përfshírë: included (feminine) }
+  herë: { hérë: "times; sa herë: every time" }
+  gozhdë: { gózhdë: "nails" }
+  kuti: { kutí: "boxes" }
+  minutë: { minútash: "minutes (after pas, para or prej); (of) minutes" }
+  jam: { ë́shtë: "he/she/it is; has, has been (before a participle)" }
+  shënim: { shëním: "mbaj shënim: I make a note" }

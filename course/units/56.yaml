@@ -418,7 +418,7 @@ glosses:
   - { id: wzpg8qtd, sq: këndéj, en: round here; this way, pos: adverb }
   - { id: wewzwlpx, sq: i guxímshëm, en: brave; daring, pos: adjective, fem: e guxímshme }
 forms:
-  jam: { qénkam: I am (surprised), qénke: you are (surprised), qénka: he/she/it is (surprised), qénkemi: we are (surprised), qénkeni: you are (surprised; polite or plural), qénkan: they are (surprised) }
+  jam: { qénkam: "I am (surprised); I have (before a participle)", qénke: "you are (surprised); you have (before a participle)", qénka: "he/she/it is (surprised); he/she/it has (before a participle)", qénkemi: we are (surprised), qénkeni: "you are (surprised; polite or plural); you have (before a participle)", qénkan: "they are (surprised); they have (before a participle)" }
   kam: { páskam: I have (surprised), páske: you have (surprised), páska: he/she/it has; there is (surprised), páskemi: we have (surprised), páskeni: you have (surprised; polite or plural), páskan: they have (surprised) }
   punoj: { punúakam: I work (surprised), punúake: you work (surprised), punúaka: he/she works (surprised), punúakemi: we work (surprised), punúakeni: you work (surprised; polite or plural), punúakan: they work (surprised) }
   flas: { fólke: you speak (surprised) }
@@ -449,3 +449,9 @@ forms:
   banoj: { banúakeni: you live (surprised; polite or plural) }
   juaj: { júaja: yours (polite or plural; a feminine thing) }
   treg: { trégun: the market (object) }
+  orë: { órën: "the hour; o'clock (object); the time; the clock" }
+  edhe: { edhé: "even; more (before an amount)" }
+  nga: { nga: "where from; of (with frikë)" }
+  vrapoj: { vrapúar: "I run (participle); running (after pa)" }
+  sa: { sa: "as (in comparisons); what (in an exclamation)" }
+  lule: { lúle: "flowers" }

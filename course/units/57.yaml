@@ -411,7 +411,7 @@ forms:
   jam: { qófsha: may I be, qofsh: may you be, qófshim: may we be, qófshi: may you be (polite or plural), qófshin: may they be, qe: he/she/it was; you were (simple past) }
   kam: { páça: may I have, paç: may you have, pástë: may he/she/it have, páçim: may we have, páçi: may you have (polite or plural), páçin: may they have }
   jetoj: { jetófsha: may I live, jetófsh: may you live, jetóftë: may he/she live, jetófshim: may we live, jetófshi: may you live (polite or plural), jetófshin: may they live, jetójë: (that he/she) live }
-  vij: { árdhtë: may he/she/it come, árdhshim: may we come, árdhshin: may they come }
+  vij: { árdhtë: may he/she/it come, árdhshim: may we come, árdhshin: may they come, vjen: "you come; he/she/it comes; më vjen keq: I am sorry" }
   jap: { dhë́ntë: may he/she give }
   shërohem: { u shërófsh: may you get well }
   mërzitem: { u mërzítsh: may you be sad }
@@ -421,7 +421,7 @@ forms:
   ruaj: { rúajttë: may he/she keep safe }
   rroj: { rróftë: may he/she live long, rrófshi: may you live long (polite or plural) }
   rritem: { u rríttë: may he/she grow up }
-  bëhem: { u bë́ftë: may he/she become }
+  bëhem: { u bë́ftë: may he/she become, bë́het: "he/she/it becomes; it gets; it is done; it is held" }
   zë/catch: { zë́ntë: may it catch }
   vizitë: { vizítën: the visit (object) }
   plakem: { u plákshi: may you grow old (polite or plural) }
@@ -461,3 +461,10 @@ forms:
   vdes: { vdésin: they die }
   mirësi: { mirësínë: the kindness (object) }
   largohem: { largóhesh: you leave }
+  qoftë: { qóftë: "may he/she be" }
+  shkoj: { shkói: "he/she went; it went" }
+  lule: { lúle: "flowers" }
+  mbarë: { mbárë: "good, lucky (after a linking article)" }
+  fjalë: { fjálë: "words" }
+  dorë: { dórën: "the hand (object); jap dorën: I shake hands" }
+  edhe: { edhé: "even; more (before an amount)" }

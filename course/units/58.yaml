@@ -405,7 +405,7 @@ forms:
   ftohem: { u ftoh: it went cold; he/she caught a cold }
   shpreh: { shpréhë: he/she express (subjunctive), shpréhin: they express }
   darkë: { dárke: dinner (after a preposition) }
-  pikëpamje: { pikëpámjen: the point of view (object) }
+  pikëpamje: { pikëpámjen: the point of view (object), pikëpámje: "points of view" }
   dal: { dílnim: we were going out; go out (after të in the past) }
   fakt: { fáktet: the facts }
   vërtetoj: { vërtetósh: you prove (subjunctive) }
@@ -444,4 +444,17 @@ forms:
   bie dakord: { bíem dakórd: we agree }
   vdes urie: { vdésësh uríe: (that you) starve }
   ha: { ha: you eat; he/she eats; eat! }
+  shumë: { shúmë: "too (much, many)" }
+  u/self: { u: "oneself (before a participle)" }
+  zihem: { zë́në: "I quarrel (participle); quarrelling (after pa u)" }
+  anë: { ánë: "sides" }
+  bie: { bínte: "it was falling; it was ringing; fall (after të in the past)" }
+  fjalë: { fjálë: "words" }
+  marr: { móri: "he/she took; he/she/it got" }
+  bëhem: { bë́het: "he/she/it becomes; it gets; it is done; it is held" }
+  kudo: { kudó: "anywhere" }
+  herë: { hérë: "times" }
+  qetësi: { qetësí: "silence" }
+  ndërsa: { ndërsá: "as for" }
+  vij: { vjen: "you come; he/she/it comes; më vjen keq: I am sorry" }
 names: [ Berátin, Léos ]
