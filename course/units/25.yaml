@@ -433,11 +433,11 @@ forms:
   kërcej: { kërcýem: we danced, kërcýen: they danced, kërcéva: I danced; I jumped }
   lyej: { lýem: we painted, léva: I painted }
   vizitoj: { vizitúam: we visited }
-  bëj: { bë́re: you did; you made, bë́ri: he/she did; he/she made, bë́më: we did; we made, bë́të: you did; you made (polite or plural) }
-  kaloj: { kalóve: you spent; you passed, kalúam: we spent; we passed, kalúat: you spent; you passed (polite or plural) }
+  bëj: { bë́re: you did; you made; you took (a photo), bë́ri: he/she did; he/she made; he/she took (a photo), bë́më: we did; we made, bë́të: you did; you made (polite or plural) }
+  kaloj: { kalóve: you spent; you passed, kalúam: we spent; we passed; we had (a good time), kalúat: you spent; you passed (polite or plural) }
   pres: { príti: he/she waited }
   luaj: { lúajtën: they played }
-  jam: { íshte: he/she/it was, íshin: they were }
+  jam: { íshte: he/she/it was, íshin: they were, jam: I am }
   hekuros: { hekuróse: you ironed; iron it }
   rregulloj: { rregullói: he/she tidied; he/she fixed }
   filloj: { fillúam: we started, fillósh: (that) you start, fillúan: they started }
@@ -497,4 +497,17 @@ forms:
   shfaqje: { shfáqjen: the show (object) }
   përfundoj: { përfundói: it ended; he/she finished }
   vazhdoj: { vazhdójnë: they continue }
+  vonesë: { vonésë: delay; late (me vonesë) }
+  tjetër: { tjétër: other; another; else; next }
+  ja: { ja: here is; here you are; look }
+  # The first wording of a form is the course default. These keep the senses of later units local.
+  zë/voice: { zë: voice }
+  qira: { qirá: rent }
+  në: { në: in; to; at; on }
+  të/to: { të: to (before a verb) }
+  te: { te: to; at (a person or spot) }
+  për: { për: for; about; in (a time from now) }
+  kam: { kam: I have }
+  atë: { atë́: that; him; her (object) }
+  ajo: { ajó: she; that (feminine); it }
 names: [ Arbénin, Berát ]

@@ -465,3 +465,6 @@ forms:
   kërkoj: { kërkósh: (that) you look for }
   shishe: { shíshen: the bottle (object) }
   gjë: { gjë́në: the thing (object) }
+  nga: { nga: from; by; towards; where from; through }
+  vonesë: { vonésë: delay; late (me vonesë) }
+  pak: { pak: a little; a few; less (after më); a moment }

@@ -403,11 +403,11 @@ forms:
   di: { di: you know; he/she knows }
   lloj: { llóji: the kind; kind (after çfarë) }
   pëlqej: { pëlqén: it pleases (someone likes it) }
-  zgjoj: { zgjon: you wake; he/she wakes (someone) }
+  zgjoj: { zgjon: you wake; he/she/it wakes (someone) }
   lexoj: { lexó: read (command) }
   vij: { vjen: you come; he/she comes }
   njoh: { njeh: you know; he/she knows }
-  ndryshoj: { ndryshón: you change; he/she changes }
+  ndryshoj: { ndryshón: you change; he/she/it changes }
   mungoj: { mungón: he/she/it is missing }
   shikoj: { shikó: look; watch (command) }
   makinë: { makínës: "(of, to) the car" }
@@ -466,4 +466,6 @@ forms:
   zë/voice: { zë́rat: the voices }
   grua: { gráve: "(of, to) the women" }
   mbaj: { mban: you keep; he/she keeps }
+  cili: { cíli: which; which one; what }
+  yt: { tënd: "your (masculine object); your (of, to)" }
 names: [ Arbénit, Émës, Gónit, Sokólit, Érës, Drítës, Sulltáni, Sulltánit, Hasán ]

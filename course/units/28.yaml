@@ -442,7 +442,7 @@ forms:
   fsheh: { fshéhe: you hid }
   zbuloj: { zbulói: he/she discovered }
   festoj: { festójmë: we celebrate, festósh: (that) you celebrate }
-  fryj: { frýu: he/she blew }
+  fryj: { frýu: he/she blew; he/she blew up }
   mendoj: { mendói: he/she thought }
   ofroj: { ofrói: he/she offered }
   ndaj: { ndáu: he/she shared out }
@@ -489,4 +489,6 @@ forms:
   premtoj: { premtó: promise (command) }
   dëshirë: { dëshírën: the wish (object) }
   paguaj: { pagúajë: (that) he/she pays }
+  zë/voice: { zë: voice; aloud (me zë) }
+  nga: { nga: from; by; towards; where from; each (before a number) }
 names: [ Drítën ]

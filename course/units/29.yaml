@@ -420,7 +420,7 @@ forms:
   zgjedh: { zgjódhi: he/she chose }
   përdor: { përdórni: you use; use! (polite or plural), përdórë: (that) he/she uses }
   përfshij: { përfshín: it includes; you include }
-  rri: { rríjë: (that) he/she stays, rri: you stay; he/she stays; stay! }
+  rri: { rríjë: "(that) he/she/it stays", rri: you stay; he/she stays; stay! }
   javë: { jávës: "(of, to) the week" }
   dhomë: { dhómës: "(of, to) the room" }
   pemë: { pémëve: "(of, to) the trees" }
@@ -466,3 +466,10 @@ forms:
   mbyll: { mbýlli: close them; he/she closed }
   mëngjes: { mëngjésit: "(of, to) the morning" }
   marrëveshje: { marrëvéshjes: "(of, to) the agreement" }
+  qira: { qirá: rent; to rent (me qira) }
+  në: { në: in; to; at; on; per }
+  poshtë: { póshtë: down; downstairs; under }
+  prej: { prej: from; made of; for; since (of time); of }
+  hap: { hápa: I opened; I turned on }
+  nga: { nga: from; by; towards; where from; on (after varet) }
+  marr: { márrim: we take; we get }

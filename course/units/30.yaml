@@ -419,7 +419,7 @@ glosses:
   - { id: w24v1s71, sq: diskutím, en: discussion, pos: noun, gender: m, def: diskutími, pl: diskutíme }
 forms:
   bie: { bíe: it falls; it rings }
-  orë: { óre: of an hour; time (after çfarë), órët: the hours }
+  orë: { óre: of an hour; time (after çfarë), órët: the hours, óra: hour; clock; watch (definite); o'clock; the time }
   zgjohem: { zgjóhesh: you wake up, zgjóhet: he/she wakes up, zgjóhemi: we wake up, zgjóheni: you wake up (polite or plural), zgjóhen: they wake up, zgjóhu: wake up (command) }
   vishem: { víshesh: you get dressed, víshet: he/she gets dressed, víshemi: we get dressed, vísheni: you get dressed (polite or plural), víshen: they get dressed }
   takohem: { takóhemi: we meet }
@@ -436,7 +436,7 @@ forms:
   futem: { fútesh: you go in }
   largohem: { u largó: go away (after mos), largóhen: they go away; they leave, largóhu: go away (command), largóhemi: we go away; we leave }
   nisem: { nísemi: we set off }
-  merrem: { mérresh: you deal (with); you do (for a living) }
+  merrem: { mérresh: you deal (with); you do (for a living), mérrem: I deal (with); I do (an activity) }
   kujdesem: { kujdéset: he/she takes care }
   mblidhem: { mblídhemi: we get together }
   kthehem: { kthéhet: he/she comes back }
@@ -460,3 +460,6 @@ forms:
   ndez: { ndez: you switch on; he/she switches on, ndíze: switch it on; light it }
   përpiqem: { përpíqu: try (command), përpíqen: they try }
   mundohem: { mundóhu: try (command), mundóhesh: you try hard }
+  pak: { pak: a little; a few; less (after më); a moment }
+  në: { në: in; to; at; on; per }
+  fare: { fáre: at all; completely; not at all }

@@ -420,12 +420,12 @@ forms:
   krahasoj: { krahasón: you compare; he/she compares }
   shpenzoj: { shpenzón: you spend; he/she spends, shpenzójmë: we spend }
   kursej: { kursén: you save; he/she saves, kurséjmë: we save }
-  ndërroj: { ndërrón: you exchange; he/she exchanges }
+  ndërroj: { ndërrón: you exchange; he/she exchanges, ndërróva: I swap; I exchange (simple past); I replaced }
   vlen: { iá vlen: it is worth it }
   i ngushtë: { të ngúshta: narrow; tight (feminine plural) }
   ata: { týre: them (after a preposition) }
   tjetër: { tjétri: the other one }
-  cili: { cíla: which (feminine) }
+  cili: { cíla: which (feminine), cíli: which; which one; what }
   i mirë: { i míri: the good one, e míra: the good one (feminine); good (feminine plural) }
   i keq: { i kéqi: the bad one }
   i madh: { i mádhi: the big one }
@@ -446,4 +446,8 @@ forms:
   besoj: { besómë: believe me }
   i tillë: { të tílla: such; like that (feminine plural) }
   kthej: { kthéje: take it back; turn it }
+  të gjithë: { të gjítha: all (feminine); everything }
+  nga: { nga: from; by; towards; where from; of (after a superlative) }
+  goxha: { goxhá: pretty; quite; quite a lot }
+  thyej: { théu: he/she/it broke }
 names: [ Beráti, Berátit ]

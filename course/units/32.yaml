@@ -436,7 +436,7 @@ forms:
   sjell: { sill: bring (command), sílleni: bring it (polite or plural) }
   fik: { fíke: switch it off; you switched off }
   shtoj: { shto: add (command), shtóni: you add; add (polite or plural) }
-  hedh: { hidh: throw; put in (command), hídhni: you throw; put in (polite or plural), hídhi: put into it; throw them, hídhe: throw it; pour it }
+  hedh: { hidh: throw; put in (command); throw away (command), hídhni: you throw; put in (polite or plural), hídhi: put into it; throw them, hídhe: throw it; pour it }
   pjek: { piq: bake (command), píqe: bake it }
   duhet: { dúhen: they are needed }
   ndihmoj: { ndihmó: help (command) }
@@ -471,7 +471,7 @@ forms:
   hudhër: { húdhrën: the garlic (object) }
   brumë: { brúmin: the dough (object) }
   lëng: { lë́ngun: the juice; the broth (object) }
-  zjarr: { zjárrin: the fire; the heat (object) }
+  zjarr: { zjárrin: the fire; the heat (object), zjarr: fire; heat }
   gjellë: { gjéllën: the stew (object) }
   pjatë: { pjátën: the plate (object) }
   recetë: { recétën: the recipe; the prescription (object) }
@@ -486,3 +486,9 @@ forms:
   pres: { príte: cut it; wait for him or her; you waited }
   them: { thúaje: say it; tell it }
   ndaloj: { ndalóje: stop it; stop him or her }
+  pak: { pak: a little; a few; less (after më); a moment; just (softens a request) }
+  i/him: { i: to him; to her; to it }
+  shikoj: { shikó: look!; watch! }
+  edhe: { edhé: too; also; and; even; more }
+  i ngadaltë: { i ngadáltë: slow; low (of heat) }
+  të/to: { të: to (before a verb); not translated after kur }

@@ -449,4 +449,5 @@ forms:
   fat: { fátin: the luck (object) }
   kalë: { kúajt: the horses }
   mollë: { móllët: the apples }
+  njoh: { njóhur: known; met (after jam); got to know }
 names: [ Fíer, Japonía ]

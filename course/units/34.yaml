@@ -417,11 +417,11 @@ forms:
   shkruaj: { shkrúanim: we used to write; we were writing }
   pi: { pínin: they used to drink; they were drinking }
   marr: { mérrja: I used to take; I used to get, mérrte: he/she used to take; he/she used to get }
-  dal: { dílni: you go out (polite or plural), dílja: I used to go out; I was going out, del: you go out; he/she goes out }
+  dal: { dílni: you go out (polite or plural), dílja: I used to go out; I was going out; (that) I went out, del: you go out; he/she goes out }
   flas: { flísja: I used to speak; I was speaking, flíste: he/she used to speak; he/she was speaking }
   vij: { vínte: he/she used to come; he/she was coming }
   shoh: { shíhte: he/she could see; he/she was watching }
-  fle: { flíja: I used to sleep; I was sleeping }
+  fle: { flíja: I used to sleep; I was sleeping; (that) I slept }
   mendoj: { mendója: I used to think; I was thinking }
   sjell: { síllte: he/she used to bring; he/she was bringing }
   rri: { rríja: I used to stay; I was staying, rrínin: they used to sit; they used to stay }
@@ -441,7 +441,7 @@ forms:
   lejoj: { lejónte: he/she allowed; he/she used to let, lejó: allow; let (command) }
   sillem: { síllesha: I used to behave; I was behaving, síllej: he/she used to behave; he/she was behaving }
   di: { díja: I knew, dínte: he/she knew }
-  mbledh: { mblídhnim: we used to pick; we were picking, mblídhte: he/she used to pick; he/she was picking }
+  mbledh: { mblídhnim: we used to pick; we were picking, mblídhte: he/she used to pick; he/she was picking; (that) he/she picked }
   dukem: { dúkej: he/she/it seemed; it could be seen }
   mbroj: { mbrónte: he/she used to protect; he/she was protecting }
   besoj: { besónim: we believed; we used to believe, besónte: he/she believed; he/she used to believe }
@@ -460,7 +460,7 @@ forms:
   moshë: { móshën: the age (object) }
   motër: { mótrën: the sister (object) }
   top: { tópin: the ball (object) }
-  klasë: { klásën: the class (object) }
+  klasë: { klásën: the class (object); the school year (object) }
   nxënës: { nxë́nësit: "the pupils; (of, to) the pupil" }
   përgjigje: { përgjígjen: the answer (object) }
   rrush: { rrúshin: the grapes (object) }
@@ -478,4 +478,7 @@ forms:
   ulli: { ullínjtë: the olives }
   njoh: { njíhja: I knew; I used to know }
   fytyrë: { fytýrat: the faces }
+  pak: { pak: a little; a few; less (after më); a moment }
+  nga: { nga: from; by; towards; where from; of (after frikë) }
+  te: { te: to; at (a person or spot); in }
 names: [ Dúrrës, Léon ]

@@ -408,14 +408,14 @@ glosses:
   - { id: wg0bpcm7, sq: tu, en: while doing (Kosovo), pos: particle }
 forms:
   laj: { lája: I used to wash; I was washing }
-  bëj: { bë́ja: I was doing; I used to do; I used to make, bë́nit: you used to do; you were doing (polite or plural) }
+  bëj: { bë́ja: I was doing; I used to do; I used to make; (that) I did, bë́nit: you used to do; you were doing (polite or plural) }
   kaloj: { kalónte: he/she was passing; he/she used to spend }
   pres: { príste: he/she used to wait; he/she was waiting }
   jam: { íshit: you were (polite or plural) }
   qesh: { qéshte: he/she used to laugh; he/she was laughing }
-  iki: { íku: he/she left }
+  iki: { íku: he/she left, íkën: you leave; he/she leaves; they left; they went off (of lights) }
   ha: { hë́ngrëm: we ate, hája: I used to eat; I was eating }
-  dal: { dílte: he/she was going out; it was coming out }
+  dal: { dílte: he/she was going out; it was coming out, dóli: he/she went out; it turned out; he/she/it came out }
   flas: { fólët: you spoke (polite or plural), flísnim: we used to speak; we were speaking }
   vij: { víja: I used to come; I was coming }
   gjej: { gjétën: they found }
@@ -463,5 +463,7 @@ forms:
   ndodh: { ndódhte: it was happening; it used to happen }
   kthehem: { kthéhej: he/she was returning; he/she used to return }
   sjell: { sóllën: they brought }
-  thyej: { thýen: they broke; you break; he/she breaks }
+  thyej: { thýen: they broke; you break; he/she breaks, théu: he/she/it broke }
   besoj: { besúat: you believed (polite or plural) }
+  ngre: { ngríta: I lift; I raise (simple past); I picked up }
+  mbyll: { mbýllur: I close (participle); locked; closed; shut }

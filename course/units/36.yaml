@@ -420,7 +420,7 @@ glosses:
 forms:
   lë: { la: he/she left; he/she gave up }
   luaj: { lúanit: you used to play; you were playing (polite or plural), lúanin: they used to play; they were playing }
-  shkoj: { shkói: he/she went }
+  shkoj: { shkói: he/she/it went }
   dal: { dólën: they went out; they came out }
   vë: { vër: put (command) }
   shoh: { pámë: we saw }
@@ -447,7 +447,7 @@ forms:
   shqetësohem: { u shqetësóni: worry (after mos; polite or plural), u shqetësúam: we got worried }
   shërohem: { u shëróve: you got well }
   duroj: { duró: bear it (command) }
-  javë: { jáve: "(of, to) a week" }
+  javë: { jáve: "(of, to) a week; a week (after a preposition)" }
   kokë: { kóke: (of the) head }
   gjak: { gjákut: "(of, to) the blood" }
   pacient: { paciéntit: "(of, to) the patient" }
@@ -467,4 +467,8 @@ forms:
   i rëndë: { të rë́nda: heavy; serious (feminine plural) }
   pi: { pish: you drink; you smoke (after të) }
   shumicë: { shumícën: most; the majority (object) }
+  jam: { jam: I am; I have (with -em verbs), je: you are (informal); you have (with -em verbs), ë́shtë: he/she/it is; he/she/it has (with -em verbs), jéni: you are (polite or plural); you have (with -em verbs), jánë: they are; they have (with -em verbs) }
+  edhe: { edhé: too; also; and; even; more }
+  lart: { lart: up; upstairs; high }
+  vij: { vínte: he/she/it used to come; he/she/it was coming }
 names: [ Italí ]

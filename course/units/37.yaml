@@ -425,7 +425,7 @@ forms:
   e tu: { e túa: your (feminine plural) }
   tanë: { tóna: our (feminine plural) }
   juaj: { túaj: "your (polite or plural; masculine plural)", túaja: your (polite or plural; feminine plural) }
-  të dy: { të dýja: both (feminine) }
+  të dy: { të dýja: both (feminine), të dy: both; the two }
   im: { tim: "my (masculine; object, to or of)" }
   prind: { príndërit: the parents }
   motër: { mótrat: the sisters }
@@ -436,7 +436,7 @@ forms:
   njoh: { njóhin: they know }
   kërcej: { kërcéjnë: they dance }
   kunatë: { kunátat: the sisters-in-law }
-  nuse: { núses: of or to the bride }
+  nuse: { núses: of or to the bride, núsja: bride; daughter-in-law (definite); the young wife }
   qaj: { qáu: he/she cried }
   martohem: { u martúan: they got married }
   fejohem: { u fejúa: he/she got engaged }
@@ -464,6 +464,9 @@ forms:
   quaj: { qúajnë: they call, qúan: you call; he/she calls }
   largohem: { u largúa: he/she/it left }
   i vetëm: { i vétmi: the only (masculine), e vétme: alone; only (feminine) }
+  edhe: { edhé: too; also; and; even; more }
+  djalë: { djálit: "(of, to) the boy; (of, to) the son" }
+  kam: { ka: he/she has; there is; there are; it has been (a length of time) }
 glosses:
   - { id: w2kai1b4, sq: véta, en: people (after a number), pos: noun, gender: m, def: vétat }
   - { id: wesikh5x, sq: áxhë, en: "uncle, father's brother (Kosovo)", pos: noun, gender: m, def: áxha }

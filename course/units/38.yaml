@@ -464,12 +464,19 @@ forms:
   martohem: { martóhesh: you get married }
   i humbur: { të húmbura: lost; missed (feminine plural) }
   thërras: { thirr: I call (Kosovo) }
-  t'i: { t'i: them to you; to … them (të + i) }
+  t'i: { t'i: them to you }
   sjell: { sólle: you brought }
   harroj: { harróve: you forgot }
   mjek: { mjékut: of or to the doctor }
   përsërit: { përsërís: I repeat }
   kthej: { kthéni: give back! (polite or plural); you give back }
+  marr: { merr: you take; he/she takes; take!; phone! (merr në telefon), móre: you took; you phoned; you got, marr: I take; I get; I phone }
+  mbaroj: { mbarón: you finish; he/she/it finishes; it runs out }
+  pak: { pak: a little; a few; less (after më); a moment }
+  të/to: { të: to (before a verb); not translated after kur }
+  te: { te: to; at (a person or spot); in }
+  hap: { hápe: you opened; open it; turn it on }
+  shumë: { shúmë: "very; a lot; many; too (much, many)" }
 glosses:
   - { id: wqdjmnfo, sq: i húmbur, en: lost; missed, pos: adjective, fem: e húmbur }
 names: [ Vlórës ]

@@ -416,7 +416,7 @@ forms:
   zhytem: { u zhyt: dive (after mos); he/she dived }
   gur: { gúrët: the stones }
   mbytem: { mbýtet: he/she drowns }
-  lagem: { u lágëm: we got wet }
+  lagem: { u lágëm: we got wet, lágur: I get wet (participle); getting (something) wet }
   ishull: { íshullit: "the island (of, to, around)" }
   peshkatar: { peshkatárët: the fishermen }
   zbres: { zbrítëm: we went down }
@@ -437,6 +437,14 @@ forms:
   largohem: { largóhet: he/she/it leaves }
   orë: { órësh: "hours (after pas, para or prej)" }
   guaskë: { guáskat: the shells }
+  duke: { dúke: while (doing); by (doing); …-ing (after jam) }
+  jam: { ë́shtë: he/she/it is; he/she/it has (with -em verbs) }
+  për: { për: for; about; in (a time from now); in order to }
+  zë/catch: { zúri: "he/she/it caught; na zuri gjumi: we fell asleep" }
+  kam: { kémi: we have; we have been (for a length of time) }
+  sa: { sa: how much; how many; how; as (in comparisons); what (in exclamations) }
+  u/self: { u: oneself (marks the past of -em verbs); oneself (before a participle) }
+  shkoj: { shku: gone (Kosovo); going (after tu) }
 glosses:
   - { id: weatez1y, sq: túe, en: while doing (Kosovo), pos: particle }
   - { id: w1nsnwsf, sq: not, en: swimming, pos: noun, gender: m, def: nóti }

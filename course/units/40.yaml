@@ -480,6 +480,12 @@ forms:
   ndihmoj: { ndihmóje: help him/her! }
   mbaj: { mban: you keep; he/she/it keeps }
   dëgjoj: { dëgjósh: you hear; you listen (after të) }
+  dukem: { dúket: he/she/it looks; it seems; it is visible }
+  flas: { flísni: you speak (polite or plural); speak! (polite or plural) }
+  them: { thótë: he/she/it says }
+  pak: { pak: a little; a few; less (after më); a moment }
+  kam: { kam: I have; I have been (for a length of time) }
+  bëj: { bën: you do; he/she/it does (also makes); it is (of weather) }
 glosses:
   - { id: wknqlu5s, sq: bjéshkë, en: high mountain pasture (Kosovo), pos: noun, gender: f, def: bjéshka }
 names: [ Korábi, Theth ]

@@ -449,5 +449,14 @@ forms:
   nevojitet: { nevojíten: they are needed }
   shërbim: { shërbímet: the services }
   shkoj: { shkói: he/she/it went }
+  marr: { márrim: we take; we get, marr: I take; I get; I phone }
+  në: { në: in; to; at; on; per }
+  pres: { pret: you wait; he/she/it waits; cuts }
+  person: { persón: person (when counting); individual }
+  atë: { atë́: that; him; her (object); what; the one (before që) }
+  ajo: { ajó: she; that (feminine); it; what (ajo që) }
+  tjetër: { tjétër: other; another; else; next; different }
+  shumë: { shúmë: "very; a lot; many; too (much, many)" }
+  flas: { flet: you speak; he/she/it speaks }
 glosses:
   - { id: wahv085o, sq: profesioníst, en: professional, pos: noun, gender: m, def: profesionísti, pl: profesionístë }

@@ -452,13 +452,20 @@ forms:
   ekzistoj: { ekzistón: you exist; he/she/it exists }
   hap: { hap: I open; you open; he/she/it opens }
   lëviz: { lëvíz: I move; you move; he/she/it moves }
-  borxh: { bórxhin: the debt (object) }
+  borxh: { bórxhin: the debt (object), borxh: 'debt; owed (kam borxh is "I owe")' }
   javë: { jávësh: "weeks (after pas, para or prej)" }
   gjë: { gjë́rave: of or to the things }
   njëri: { një́rin: one of them (masculine object) }
   leje: { léjen: the permit; the permission (object) }
   kthehem: { kthéheni: you come back (polite or plural) }
   jap: { jépini: give him/her! (polite or plural) }
+  ai: { atíj: "to him; of that; that (of, to, from)" }
+  ajo: { asáj: "to her; of that; that (of, to, from)" }
+  ata: { atýre: "to them; of those; those (of, to, from)" }
+  marr: { mórët: you took (polite or plural); you got }
+  veç: { veç: separately; only; apart from }
+  kjo: { kësáj: of this; to this (feminine); this (after a preposition) }
+  turp: { turp: "shame; embarrassment; më vjen turp: I am ashamed" }
 glosses:
   - { id: wlokfogw, sq: atësí, en: father's name (on a form), pos: noun, gender: f, def: atësía }
   - { id: wl6m7tv7, sq: me véte, en: with me; with you; with oneself, pos: phrase }
