@@ -1,34 +1,49 @@
-import { commonLines, linesOfPlace, linesOfUnit } from '../course/lines.js';
+import { allLines } from '../course/lines.js';
 import { formUtterance } from '../course/utterances.js';
 import { commonShard } from './media.js';
 
-const UNITS_IN_PICTURE_SHARD = 6;
+const UNITS_PER_PICTURE_SHARD = 6;
+const LAST_SPLIT_UNIT = 16;
+
+function placePictures({ units, places }, media) {
+  for (const { pic } of [...units, ...places]) media.picture(pic, commonShard('covers'));
+  for (const unit of units) {
+    const shard = commonShard(`words-${Math.ceil(unit.index / UNITS_PER_PICTURE_SHARD)}`);
+    const words = unit.lessons.flatMap((lesson) => lesson.words);
+    for (const { entry } of words) media.picture(entry.pic, shard);
+  }
+}
+
+/** Early units teach the words with the most forms, so each has two shards, by lesson parity. */
+function getFormsShardKind({ taught }) {
+  if (!taught || taught.unit.number > LAST_SPLIT_UNIT) return 'forms';
+  return `forms${(taught.unit.lessons.indexOf(taught.lesson) % 2) + 1}`;
+}
 
 /**
- * Puts each word's clip and picture in a free shard, as a lapsed subscriber still reviews them.
- * Shards follow the units, so that a lesson needs few of them.
+ * A clip's shard is that of the unit that defines its word, not of the unit that first uses it.
+ * Otherwise one edited sentence could move a common clip, and change every unit that refers to it.
  */
-export function placeWordMedia(course, media) {
-  const placeWords = (words, shard) =>
-    words.forEach(({ entry }) => media.clip(formUtterance(entry.sq), shard));
-  const placeForms = (lines, shard) =>
-    lines
-      .flatMap((line) => line.spans)
-      .forEach((span) => media.clip(formUtterance(span.stressed), shard));
+function placeClips(course, media) {
+  const { words } = course.dictionary;
+  const unitIdsByFile = new Map(course.units.map((unit) => [unit.at.file, unit.id]));
+  const getShard = (kind, { entry }) =>
+    commonShard(`${kind}-${unitIdsByFile.get(entry.at.file) ?? 'talk'}`);
 
-  for (const { pic } of [...course.units, ...course.places])
-    media.picture(pic, commonShard('covers'));
-  for (const unit of course.units) {
-    const shard = commonShard(`words-${unit.id}`);
-    const words = unit.lessons.flatMap((lesson) => lesson.words);
-    placeWords(words, shard);
-    placeForms(linesOfUnit(unit), shard);
-    const pictures = commonShard(`words-${Math.ceil(unit.index / UNITS_IN_PICTURE_SHARD)}`);
-    for (const { entry } of words) media.picture(entry.pic, pictures);
+  const formsByWord = new Map(words.map((word) => [word, new Set()]));
+  for (const { word, stressed } of allLines(course).flatMap((line) => line.spans)) {
+    formsByWord.get(word).add(stressed);
   }
-  placeForms(
-    [...commonLines(course), ...course.places.flatMap(linesOfPlace)],
-    commonShard('words-talk'),
-  );
-  placeWords(course.dictionary.words, commonShard('words-glossed'));
+
+  for (const word of words) media.clip(formUtterance(word.entry.sq), getShard('words', word));
+  for (const [word, forms] of formsByWord) {
+    for (const form of [...forms].sort())
+      media.clip(formUtterance(form), getShard(getFormsShardKind(word), word));
+  }
+}
+
+/** Puts each word's clips and picture in free shards, because cards outlast a subscription. */
+export function placeWordMedia(course, media) {
+  placePictures(course, media);
+  placeClips(course, media);
 }
