@@ -11,6 +11,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    // Builds the release website while the other worker runs the app's journeys.
+    { name: 'release', testDir: 'test/support', testMatch: 'release.setup.js' },
+    { name: 'app', testIgnore: '*website.test.js' },
+    { name: 'website', testMatch: '*website.test.js', dependencies: ['release'] },
+  ],
   use: {
     launchOptions,
     viewport: { width: 390, height: 844 },

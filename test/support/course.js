@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { packPaths } from '@fole/core';
 
+export const getPackFileUrl = (path) => new URL(`../../app/packs/${path}`, import.meta.url);
+
 /** A JSON file of the built course, from which a journey knows the right answers. */
-export const readPack = (path) =>
-  JSON.parse(readFileSync(new URL(`../../app/packs/${path}`, import.meta.url)));
+export const readPack = (path) => JSON.parse(readFileSync(getPackFileUrl(path)));
 
 export const catalogue = readPack(packPaths.catalogue);
 

@@ -3,10 +3,10 @@ import { runExpo } from '@fole/app/scripts/runExpo.js';
 
 const dev = path.resolve(import.meta.dirname, '../../dev');
 
-/** Where the web export of the dev entry lies. Runs that use different folders can go side by side. */
-export const siteFolder = path.resolve(process.env.JOURNEY_SITE ?? path.join(dev, 'dist'));
+/** The web export of the dev entry. Runs with different directories can run concurrently. */
+export const siteDirectory = path.resolve(process.env.JOURNEY_SITE ?? path.join(dev, 'dist'));
 
 export default async function exportSite() {
   if (process.env.JOURNEY_SKIP_EXPORT) return;
-  await runExpo(dev, ['export', '--platform', 'web', '--output-dir', siteFolder]);
+  await runExpo(dev, ['export', '--platform', 'web', '--output-dir', siteDirectory]);
 }

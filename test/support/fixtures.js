@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { siteFolder } from './exportSite.js';
+import { siteDirectory } from './exportSite.js';
 import { serveSite } from './serveSite.js';
 import { watchContext } from './watchContext.js';
 
@@ -9,7 +9,7 @@ export { expect };
 export const test = base.extend({
   site: [
     async ({}, use) => {
-      const site = await serveSite(siteFolder);
+      const site = await serveSite(siteDirectory);
       await use(site);
       site.close();
     },
