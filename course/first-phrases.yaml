@@ -302,3 +302,6 @@ forms:
   them: { thúhet: it is said }
   pëlqej: { pëlqén: it pleases; you like; he/she likes }
   biletë: { biléta: tickets; the ticket }
+  anë: { ánë: sides; parts (of a country) }
+  rrënjë: { rrë́një: roots }
+  fort: { fort: tightly }

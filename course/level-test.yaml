@@ -493,3 +493,6 @@ forms:
   libër: { líbrin: the book (object) }
   tregoj: { tregó: show!; tell! }
   shkoj: { shkójmë: we go }
+  këngë: { kë́ngë: songs }
+  them: { thë́në: said; told (participle); saying (after pa) }
+  e mi: { e mi: my (masculine plural) }

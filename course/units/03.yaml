@@ -277,5 +277,7 @@ story:
       en: Goni! One more, please.
 forms:
   dua: { do: you want; he/she wants (also loves), dúam: we want; we love, dóni: you want (polite or plural), dúan: they want; they love }
+  edhe: { edhé: even; more (before an amount) }
+  kafe/coffee: { káfe: coffees }
 glosses:
   - { id: weuh9r73, sq: makiáto, en: macchiato, pos: noun, gender: f, def: makiátoja, pl: makiáto }

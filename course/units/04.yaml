@@ -292,4 +292,6 @@ forms:
   quhem: { qúhet: he/she/it is called }
   im: { íme: my (feminine) }
   yt: { jóte: "your (informal, feminine)" }
+  fëmijë: { fëmíjë: children }
+  foto: { fóto: photos }
 names: [ Sokól, Sokóli, Prizrén, Prizréni, Búbi ]

@@ -283,3 +283,4 @@ story:
       en: Only a hundred?
 forms:
   minutë: { minúta: minutes; the minute }
+  edhe njëqind: { edhé njëqínd: a hundred more }

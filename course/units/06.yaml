@@ -281,3 +281,4 @@ forms:
   lexoj: { lexón: you read; he/she reads }
   dëgjoj: { dëgjójmë: we listen; we hear }
   mjek: { mjéke: doctor (woman) }
+  pyetje: { pýetje: questions }

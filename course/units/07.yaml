@@ -348,3 +348,5 @@ forms:
   lexoj: { lexóni: you read; read! (polite or plural) }
   kërkoj: { kërkó: look!; search!; ask for! }
   kuptoj: { kuptóni: you understand (polite or plural) }
+  qen: { qen: dogs }
+  nga: { nga: where from; through }

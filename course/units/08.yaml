@@ -347,6 +347,12 @@ forms:
   provoj: { provón: you try; he/she tries (also tastes), provójnë: they try; they taste }
   urdhëro: { urdhëróni: "here you are; come in; yes? (polite or plural)" }
   rrush: { rrúshi: the grapes; of grapes }
+  domate: { domáte: tomatoes }
+  mollë: { móllë: apples }
+  patate: { patáte: potatoes }
+  bukë: { búkë: food; a meal; loaves }
+  them: { thótë: he/she says; it says }
+  bëj: { bën: you do; he/she/it does (also makes); it costs }
 glosses:
   - { id: wxs83pk5, sq: treqínd, en: three hundred, pos: number }
   - { id: wtjudm2z, sq: katërqínd, en: four hundred, pos: number }

@@ -354,8 +354,8 @@ story:
       en: Yes, Leo. Here.
 forms:
   shihemi: { shíhemi: see you; we see each other }
-  orë: { órën: the hour; o'clock (object), óre: of an hour }
-  ditë: { díte: (of a) day }
+  orë: { órën: the hour; o'clock (object), óre: of an hour, órë: hours }
+  ditë: { díte: (of a) day, dítë: days }
   e hënë: { të hë́nën: on Monday }
   e martë: { të mártën: on Tuesday }
   e mërkurë: { të mërkúrën: on Wednesday }
@@ -369,3 +369,7 @@ forms:
   mësoj: { mësóni: you learn; you study (polite or plural), mësójnë: they learn; they study (also teach) }
   mendoj: { mendójmë: we think }
   jo: { jo: not }
+  natë: { náta: night (definite); per night }
+  kam: { kéni: you have (polite or plural); you have been (for a time) }
+  sa: { sa: as (in comparisons); what (in an exclamation) }
+  keq: { keq: a shame (after sa) }

@@ -353,7 +353,7 @@ story:
       en: I understand perfectly. Sometimes, in the evening, I drink a tea.
 forms:
   punoj: { punón: you work; he/she/it works }
-  ha: { hámë: we eat, háni: you eat (polite or plural), hánë: they eat }
+  ha: { hámë: we eat; let's eat, háni: you eat (polite or plural), hánë: they eat }
   pi: { pi: I drink; you drink; he/she drinks, pímë: we drink, píni: you drink (polite or plural), pínë: they drink }
   bëj: { bën: you do; he/she/it does (also makes), bë́jmë: we do; we make, bë́ni: you do; you make (polite or plural), bë́jnë: they do; they make }
   fle: { flémë: we sleep, flíni: you sleep (polite or plural), flénë: they sleep }

@@ -364,7 +364,7 @@ forms:
   kripë: { krípën: the salt (object) }
   gjysh: { gjýshin: the grandfather (object) }
   faturë: { fatúrën: the bill (object) }
-  llogari: { llogarínë: the account; the bill (object) }
+  llogari: { llogarínë: the account; the bill (object), llogaría: account (definite); the bill }
   kartë: { kártën: the card (object) }
   ujë: { újin: the water (object) }
   paguaj: { pagúan: you pay; he/she pays, pagúajmë: we pay, pagúani: you pay (polite or plural), pagúajnë: they pay }
@@ -375,4 +375,5 @@ forms:
   thikë: { thíka: the knife; knives, thíkën: the knife (object) }
   pirun: { pirúnin: the fork (object) }
   shok: { shókun: the friend (object) }
+  lugë: { lúgë: spoonful; spoons }
 names: [ Émën, Arbénin ]

@@ -347,6 +347,8 @@ forms:
   i sigurt: { të sígurta: sure; safe (feminine plural) }
   i vështirë: { të vështíra: difficult (feminine plural) }
   i keq: { të këqíja: bad (feminine plural) }
+  mace: { máce: cats }
+  bëj: { bën: you do; he/she/it does (also makes); it costs; he/she asks (a question) }
 glosses:
   - { id: wehzvdi5, sq: mashalláh, en: bless him; bless her (said with a compliment), pos: interjection }
 names: [ Prishtínë, Prishtína ]

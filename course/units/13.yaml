@@ -336,4 +336,4 @@ forms:
   shes: { shésin: they sell }
   i fortë: { të fórta: strong (feminine plural) }
   tjetër: { të tjérat: the others (feminine) }
-  zgjedh: { zgjídhni: you choose; choose! (polite or plural) }
+  zgjedh: { zgjídhni: you choose; choose! (polite or plural), zgjedh: you choose; he/she chooses }

@@ -340,6 +340,6 @@ forms:
   bankë: { bánkën: the bank (object) }
   qendër: { qéndrën: the centre (object) }
   park: { párkun: the park (object) }
-  vend: { véndet: the places; the seats }
+  vend: { véndet: the places; the seats, vend: room; space }
   i zënë: { të zë́na: busy; taken (feminine plural) }
 names: [ Léon ]

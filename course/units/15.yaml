@@ -340,3 +340,4 @@ forms:
   cili: { cílin: which (masculine object) }
   i dytë: { i dýti: the second one }
   shesh: { shéshin: the square (object) }
+  andej: { andéj: from there }

@@ -323,7 +323,7 @@ story:
 forms:
   ha: { ha: you eat; he/she eats }
   dal: { del: you go out; he/she goes out, dálim: we go out, dílni: you go out; go out! (polite or plural), dálin: they go out, dil: go out! }
-  shoh: { sheh: you see; he/she sees, shóhim: we see, shíhni: you see (polite or plural), shóhin: they see, shih: look!; see! }
+  shoh: { sheh: you see; he/she sees; he/she watches, shóhim: we see; we watch, shíhni: you see (polite or plural), shóhin: they see, shih: look!; see! }
   pres: { pret: you wait; he/she waits; cuts, présim: we wait, prísni: you wait; wait! (polite or plural), présin: they wait, prit: wait! }
   rri: { rri: you stay; he/she stays, rrímë: we stay, rríni: you stay; stay! (polite or plural), rrínë: they stay }
   nxitoj: { nxitó: hurry!, nxitóni: you hurry; hurry! (polite or plural) }
@@ -349,4 +349,5 @@ forms:
   zbres: { zbrit: come down!; get off! }
   ndodh: { ndódhin: they happen }
   besoj: { besóni: you believe; believe! (polite or plural) }
+  nga: { nga: where from; through }
 names: [ Drítën ]

@@ -336,8 +336,8 @@ forms:
   shqiptar: { shqiptáre: Albanian (feminine) }
   këngë: { kë́ngët: the songs }
   i vjetër: { të vjétra: old (feminine plural) }
-  këndoj: { këndón: you sing; he/she sings, këndó: sing!, këndójmë: we sing }
-  luaj: { lúan: you play; he/she plays, lúajmë: we play, lúani: you play (polite or plural), lúajnë: they play }
+  këndoj: { këndón: you sing; he/she sings, këndó: sing!, këndójmë: we sing; let's sing }
+  luaj: { lúan: you play; he/she plays, lúajmë: we play; let's play, lúani: you play (polite or plural), lúajnë: they play }
   fitoj: { fitón: you win; he/she wins; earns, fitójmë: we win }
   notoj: { notón: you swim; he/she swims, notóni: you swim; swim! (polite or plural) }
   kërcej: { kërcén: you dance; he/she dances }
@@ -353,3 +353,6 @@ forms:
   film: { fílmat: the films }
   vrapoj: { vrapóni: you run; run! (polite or plural) }
   urrej: { urrén: you hate; he/she hates }
+  hap: { hap: you open; he/she opens; open!; turn on! }
+  zero: { zéro: nil }
+  qejf: { qejf: liking (after kam) }

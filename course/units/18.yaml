@@ -336,8 +336,11 @@ forms:
   shi: { shíun: the rain (object) }
   ditë: { dítët: the days }
   i shkurtër: { të shkúrtra: short (feminine plural) }
-  muaj: { múajt: the months }
+  muaj: { múajt: the months, múaj: months }
   kaloj: { kalójnë: they pass; they cross }
   natë: { nétët: the nights }
   pushim: { pushímet: the holidays }
   mal: { málin: the mountain (object) }
+  shëtitje: { shëtítje: walks }
+  shkoj: { shkójmë: we go; let's go }
+  vapë: { vápë: hot (weather or feeling) }

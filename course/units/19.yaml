@@ -346,3 +346,4 @@ forms:
   shpresoj: { shpresójmë: we hope }
   shikoj: { shikósh: you look (after të) }
   mos: { mos: not (after të) }
+  nga: { nga: where from; of (after frikë) }

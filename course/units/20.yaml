@@ -321,6 +321,8 @@ forms:
   tren: { trénin: the train (object) }
   orar: { orárin: the timetable (object) }
   rri: { rrish: you stay (after të) }
+  rrugë: { rrúga: street; road; way (definite); the journey }
+  kam: { kémi: we have; we have been (for a time) }
 story:
   title: When it's full
   scene: Ema and Leo have found the minibus to Berat. The teacher plays the driver.

@@ -345,3 +345,5 @@ forms:
   njeri: { njérëzit: the people }
   tregoj: { tregósh: (that) you show; (that) you tell }
   mbaj: { mbáni: you keep; you hold (polite or plural) }
+  ta: { ta: to … him or her }
+  them: { thótë: he/she says; it says }

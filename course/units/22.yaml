@@ -322,7 +322,7 @@ glosses:
 forms:
   dua: { do: you want; he/she wants; it needs }
   dal: { del: you go out; he/she goes out; it comes out }
-  pi: { píni: you drink; drink! (polite or plural) }
+  pi: { píni: you drink; drink! (polite or plural), pi: you drink; he/she drinks; I take (medicine) }
   fle: { fle: you sleep; he/she sleeps }
   ha: { ha: you eat; he/she eats }
   dhemb: { dhémbin: they hurt }
@@ -348,3 +348,5 @@ forms:
   mbaj: { mbáji: keep them; hold them, mbáni: keep!; hold! (polite or plural) }
   jap: { jépi: give him; give her; give them, jápë: (that) he/she gives }
   drejt: { drejt: upright }
+  i fortë: { i fórtë: tough; severe }
+  nga: { nga: where from; to (after alergji) }

@@ -343,3 +343,4 @@ forms:
   amerikan: { amerikánë: American (masculine plural) }
   dëshiroj: { dëshirójnë: they would like }
   nder: { ndérin: the honour (object) }
+  njoh: { njoh: I get to know }

@@ -336,7 +336,7 @@ forms:
   jam: { ísha: I was, íshe: you were, íshte: he/she/it was, íshim: we were, íshit: you were (polite or plural), íshin: they were }
   kam: { kísha: I had, kíshe: you had, kíshte: he/she/it had; there was, kíshim: we had, kíshit: you had (polite or plural), kíshin: they had }
   shkoj: { shkóve: you went, shkói: he/she went, shkúam: we went, shkúat: you went (polite or plural), shkúan: they went, shkóva: I went }
-  bëj: { bë́re: you did; you made, bë́ri: he/she did; made, bë́më: we did; we made, bë́të: you did; you made (polite or plural), bë́në: they did; they made, bë́ra: I did; I made }
+  bëj: { bë́re: you did; you made, bë́ri: he/she did; made; he/she acted (with sikur), bë́më: we did; we made, bë́të: you did; you made (polite or plural), bë́në: they did; they made; they took (photos), bë́ra: I did; I made }
   ha: { hë́ngre: you ate, hë́ngri: he/she ate, hë́ngrëm: we ate, hë́ngrët: you ate (polite or plural), hë́ngrën: they ate, hë́ngra: I ate }
   javë: { jávën: the week (object) }
   telefonoj: { telefonói: he/she phoned, telefonúan: they phoned }
@@ -368,4 +368,5 @@ forms:
   ndryshoj: { ndryshúam: we changed }
   ëndërr: { ë́ndrrat: the dreams }
   problem: { problémet: the problems }
+  do të: { do ta: will … it (do të + e); would … it }
 names: [ Berátit ]
