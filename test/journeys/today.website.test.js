@@ -1,8 +1,10 @@
 import { unitAt } from '../support/course.js';
-import { expect, test } from '../support/fixtures.js';
 import { continueButton, playItems, startFromZero, today } from '../support/learner.js';
 import { firstPlace, getButton, playRound, takeQuiz, tapThroughTalk } from '../support/practice.js';
 import { arriveWith, earnedOn, NOON, TODAY } from '../support/progressFile.js';
+import { expect, test } from '../support/website.js';
+
+const PREFETCH_TIMEOUT_MS = 90_000;
 
 const getTicks = (page) => today(page).getByRole('img', { name: 'Done' });
 const openItem = (page, name) => getButton(today(page), new RegExp(`^${name}`)).click();
@@ -12,10 +14,22 @@ async function returnToToday(page, expectedTickCount) {
   await expect(getTicks(page)).toHaveCount(expectedTickCount);
 }
 
-test("finishing Today's three items pays the plan once", async ({ page }) => {
+test("finishing Today's three items offline pays the plan once", async ({
+  page,
+  context,
+  backend,
+}) => {
+  test.slow();
   const payment = page.getByText("Today's plan is done: +5 lekë");
   await page.clock.install({ time: NOON });
   await startFromZero(page);
+  await page.goto('/settings');
+  await expect(page.getByText('Saved on this device')).toBeVisible({
+    timeout: PREFETCH_TIMEOUT_MS,
+  });
+  await context.setOffline(true);
+  await backend.close();
+  await page.goto('/path');
 
   await openItem(page, 'Review');
   await playRound(page);
