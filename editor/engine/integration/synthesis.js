@@ -35,6 +35,12 @@ test('every phrase of a line is synthesised', () => {
   assert.equal(tracePhonemes('pˈɔ, kˈu? tˈi↗? jˈɔ!').join(''), 'pˈɔkˈutˈijˈɔ');
 });
 
+test('a voiced stop after a pause has voicing before its release', () => {
+  const { samples, sampleRate, trace } = engine.synthesisePhonemes('dˈy.', 'teacher');
+  const closure = samples.subarray(0, Math.round((trace[0].startMs / 1000) * sampleRate));
+  assert.ok(closure.some((sample) => sample > 0.01));
+});
+
 for (const voice of Object.keys(VOICES)) {
   test(`the voice "${voice}" is audible and has headroom`, () => {
     const { samples } = engine.synthesisePhonemes('sˈa ʃˈumə!', voice);

@@ -1,5 +1,6 @@
 import createEspeak from '@echogarden/espeak-ng-emscripten';
 import { toEspeakPhrases } from './phrases.js';
+import { addPrevoicing, PREVOICING_LEAD_MS } from './prevoicing.js';
 import { formatVariantFile, getWordsPerMinute, VOICES } from './voices.js';
 
 /** Where eSpeak looks up voice variants, in its in-memory file system. */
@@ -8,21 +9,27 @@ const VARIANT_DIRECTORY = '/usr/share/espeak-ng-data/voices/!v';
 const VOLUME_PERCENT = 60;
 const INT16_FULL_SCALE = 32768;
 
-function synthesisePhrases(synthesiser, phrases) {
+function synthesisePhrases(synthesiser, phrases, voiceSettings) {
   const sampleRate = synthesiser.get_samplerate();
   const samplesPerMs = sampleRate / 1000;
   const samples = [];
   const trace = [];
-  for (const { text, pitchRange, pauseMs } of phrases) {
-    const phraseStartMs = samples.length / samplesPerMs;
+  const appendSilence = (durationMs) =>
+    samples.push(...new Float32Array(Math.round(durationMs * samplesPerMs)));
+
+  for (const { text, isPrevoiced, pitchRange, pauseMs } of phrases) {
+    const startIndex = samples.length;
+    if (isPrevoiced) appendSilence(PREVOICING_LEAD_MS);
+    const offsetMs = samples.length / samplesPerMs;
     synthesiser.set_range(pitchRange);
     synthesiser.synthesize(text, (chunk, events) => {
       for (const sample of chunk) samples.push(sample / INT16_FULL_SCALE);
       for (const event of events.filter(({ type }) => type === 'phoneme')) {
-        trace.push({ symbol: event.id, startMs: phraseStartMs + event.audio_position });
+        trace.push({ symbol: event.id, startMs: offsetMs + event.audio_position });
       }
     });
-    for (let count = 0; count < pauseMs * samplesPerMs; count++) samples.push(0);
+    if (isPrevoiced) addPrevoicing({ samples, sampleRate }, startIndex, voiceSettings);
+    appendSilence(pauseMs);
   }
   return { samples: new Float32Array(samples), sampleRate, trace };
 }
@@ -47,7 +54,7 @@ export async function createEngine() {
       synthesiser.set_voice(`sq+${voice}`);
       synthesiser.set_rate(getWordsPerMinute(VOICES[voice], phonemes));
       synthesiser.set_volume(VOLUME_PERCENT);
-      return synthesisePhrases(synthesiser, toEspeakPhrases(phonemes));
+      return synthesisePhrases(synthesiser, toEspeakPhrases(phonemes), VOICES[voice]);
     },
   };
 }

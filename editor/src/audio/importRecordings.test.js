@@ -46,6 +46,7 @@ const UNUSABLE_FILES = {
   'another file type': [`${KEY}.m4a`, 'data', /not a WAV or MP3/],
   'a name without a key': ['take1.wav', createWav(), /not one from the script/],
   'an unknown key': ['ffffffffffff.wav', createWav(), /line has changed/],
+  'an M4A file renamed to MP3': [`${KEY}.mp3`, '\0\0\0 ftypM4A ', /cannot be read/],
   'an empty file': [WAV_NAME, '', /cannot be read/],
   'a truncated header': [WAV_NAME, createWav().subarray(0, 20), /cannot be read/],
   'too low a sample rate': [WAV_NAME, createWav({ sampleRate: 4000 }), /4000 Hz/],

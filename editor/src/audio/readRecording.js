@@ -1,35 +1,19 @@
 import fs from 'node:fs';
-import wavefile from 'wavefile';
 import { computeRms } from './levels.js';
 import { decodeMp3 } from './mp3.js';
+import { decodeWav } from './wav.js';
 
 const MAX_FILE_MEGABYTES = 50;
 const SAMPLE_RATE_LIMITS = { min: 8000, max: 192_000 };
-const WAV_FORMAT = { pcm: 1, float: 3, extensible: 0xfffe };
+/** An ID3 tag, or the sync word of an MPEG frame. */
+const MP3_SIGNATURE = /^(ID3|\xff[\xe0-\xff])/;
 const UNREADABLE = 'it cannot be read: save it again as an uncompressed WAV or an MP3 file';
-
-function decodeWav(bytes) {
-  const wav = new wavefile.WaveFile(bytes);
-  const { audioFormat, subformat, numChannels, sampleRate, bitsPerSample } = wav.fmt;
-  const format = audioFormat === WAV_FORMAT.extensible ? subformat[0] : audioFormat;
-  if (format !== WAV_FORMAT.pcm && format !== WAV_FORMAT.float) {
-    throw new Error(`unsupported WAV format ${format}`);
-  }
-  // wavefile mistakes extensible 32-bit floats for integers, so they must not be converted.
-  if (format === WAV_FORMAT.pcm || bitsPerSample !== 32) wav.toBitDepth('32f');
-  const { buffer, length } = new Uint8Array(wav.data.samples);
-  const interleaved = new Float32Array(buffer, 0, Math.floor(length / 4));
-  const channels = Array.from({ length: numChannels }, (_, channelIndex) =>
-    interleaved.filter((_sample, index) => index % numChannels === channelIndex),
-  );
-  return { channels, sampleRate };
-}
 
 /** The content decides the format, since recorders and people mislabel files. */
 async function decodeRecording(bytes) {
-  const isWav = bytes.toString('latin1', 8, 12) === 'WAVE';
+  const isMp3 = MP3_SIGNATURE.test(bytes.toString('latin1', 0, 3));
   try {
-    return isWav ? decodeWav(bytes) : await decodeMp3(bytes);
+    return isMp3 ? await decodeMp3(bytes) : decodeWav(bytes);
   } catch (cause) {
     throw new Error(UNREADABLE, { cause });
   }
