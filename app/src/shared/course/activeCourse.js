@@ -1,6 +1,6 @@
 import { hasSupportedFormat, listManifestFiles, supersedesBundled } from '@fole/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { bundledFiles, bundledManifest as requireManifestAsset } from '../../../packs';
+import { openStoredFile, storeFile } from './fileStore';
 import { ASSETS_ARE_LOCAL, openAsset } from './openAsset';
 
 /**
@@ -12,7 +12,8 @@ import { ASSETS_ARE_LOCAL, openAsset } from './openAsset';
  *   also in the app's bundle has `requireAsset`.
  */
 
-const INSTALLED_MANIFEST_KEY = 'course.manifest';
+// Stored with the files that it lists, so that a backup never restores one without the other.
+export const INSTALLED_MANIFEST_NAME = 'manifest';
 
 let activeCoursePromise;
 
@@ -30,13 +31,15 @@ export function createCourse(manifest, bundledManifest) {
 
 /** Installs every pack of `manifest` in one write, so that a crash cannot mix two versions. */
 export const writeInstalledManifest = (manifest) =>
-  AsyncStorage.setItem(INSTALLED_MANIFEST_KEY, JSON.stringify(manifest));
+  storeFile(INSTALLED_MANIFEST_NAME, JSON.stringify(manifest));
 
-/** Null if the record is missing, unreadable or in another format. The next update rewrites it. */
+/** Null if the manifest is missing, unreadable or in another format. The next update rewrites it. */
 async function readInstalledManifest() {
   try {
-    const manifest = JSON.parse(await AsyncStorage.getItem(INSTALLED_MANIFEST_KEY));
-    return manifest && hasSupportedFormat(manifest) ? manifest : null;
+    const file = await openStoredFile(INSTALLED_MANIFEST_NAME);
+    if (!file) return null;
+    const manifest = JSON.parse(await file.text());
+    return hasSupportedFormat(manifest) ? manifest : null;
   } catch {
     return null;
   }

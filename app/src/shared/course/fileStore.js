@@ -4,35 +4,35 @@ import { Directory, File, Paths } from 'expo-file-system';
 const getDirectory = () => new Directory(Paths.document, 'packs');
 const getFile = (name) => new File(getDirectory(), name);
 
-export async function listStoredChecksums() {
+export async function listStoredNames() {
   const directory = getDirectory();
   return directory.exists ? directory.list().map((file) => file.name) : [];
 }
 
-/** The downloaded file with this `checksum`, or undefined. */
-export async function openStoredFile(checksum) {
-  const file = getFile(checksum);
+/** The stored file with this `name`, or undefined. */
+export async function openStoredFile(name) {
+  const file = getFile(name);
   return file.exists ? file : undefined;
 }
 
 /** Writes a temporary file and renames it, so that an interrupted write never counts as stored. */
-export async function storeFile(checksum, bytes) {
+export async function storeFile(name, bytes) {
   getDirectory().create({ idempotent: true });
-  const temporaryFile = getFile(`${checksum}.tmp`);
+  const temporaryFile = getFile(`${name}.tmp`);
   try {
     temporaryFile.write(bytes);
   } catch (error) {
     if (temporaryFile.exists) temporaryFile.delete();
     throw error;
   }
-  temporaryFile.moveSync(getFile(checksum), { overwrite: true });
+  temporaryFile.moveSync(getFile(name), { overwrite: true });
 }
 
-export async function storeAndOpenFile(checksum, bytes) {
-  await storeFile(checksum, bytes);
-  return getFile(checksum);
+export async function storeAndOpenFile(name, bytes) {
+  await storeFile(name, bytes);
+  return getFile(name);
 }
 
-export async function deleteStoredFile(checksum) {
-  getFile(checksum).delete();
+export async function deleteStoredFile(name) {
+  getFile(name).delete();
 }

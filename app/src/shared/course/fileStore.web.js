@@ -1,31 +1,31 @@
 const openCache = () => caches.open('fole-course');
-const getCacheKey = (checksum) => `/course/${checksum}`;
+const getCacheKey = (name) => `/course/${name}`;
 
-export async function listStoredChecksums() {
+export async function listStoredNames() {
   const cache = await openCache();
   const requests = await cache.keys();
   return requests.map(({ url }) => url.split('/').at(-1));
 }
 
-/** The downloaded file with this `checksum` as a Blob, or undefined. */
-export async function openStoredFile(checksum) {
+/** The stored file with this `name` as a Blob, or undefined. */
+export async function openStoredFile(name) {
   const cache = await openCache();
-  const response = await cache.match(getCacheKey(checksum));
+  const response = await cache.match(getCacheKey(name));
   return response?.blob();
 }
 
-export async function storeFile(checksum, bytes) {
+export async function storeFile(name, bytes) {
   const cache = await openCache();
-  await cache.put(getCacheKey(checksum), new Response(bytes));
+  await cache.put(getCacheKey(name), new Response(bytes));
 }
 
 /** Succeeds even over the storage quota, so that a lesson still opens online. */
-export async function storeAndOpenFile(checksum, bytes) {
-  await Promise.allSettled([storeFile(checksum, bytes)]);
+export async function storeAndOpenFile(name, bytes) {
+  await Promise.allSettled([storeFile(name, bytes)]);
   return new Blob([bytes]);
 }
 
-export async function deleteStoredFile(checksum) {
+export async function deleteStoredFile(name) {
   const cache = await openCache();
-  await cache.delete(getCacheKey(checksum));
+  await cache.delete(getCacheKey(name));
 }

@@ -1,17 +1,17 @@
 // expo-file-system runs on the in-memory native module that it ships for jest-expo.
 import { MINUTE, PACK_FORMAT } from '@fole/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import * as fixtures from '../../../../testing/packFixtures';
 import { send } from '../../api/client';
 import { createStore, signIn } from '../../store';
-import { loadInstalledCourse, setActiveCourse } from '../activeCourse';
+import { INSTALLED_MANIFEST_NAME, loadInstalledCourse, setActiveCourse } from '../activeCourse';
 import { selectUpdateStatus } from '../courseSlice';
 import { createFileDownloader } from '../download';
-import { deleteStoredFile, listStoredChecksums, openStoredFile } from '../fileStore';
+import { deleteStoredFile, listStoredNames, openStoredFile, storeFile } from '../fileStore';
 import { setFileDownloader } from '../packFiles';
 import { invalidateCourseFiles, readCourse } from '../reader';
 import { startUpdater } from './startUpdater';
+import { listStoredChecksums } from './storedFiles';
 
 jest.mock('../../../../packs', () => require('../../../../testing/packFixtures').packsModule);
 jest.mock('../../api/client', () => ({ send: jest.fn() }));
@@ -58,8 +58,7 @@ function interruptFreeFile(body) {
 }
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
-  for (const checksum of await listStoredChecksums()) await deleteStoredFile(checksum);
+  for (const name of await listStoredNames()) await deleteStoredFile(name);
   bundleVersion(createVersion(), '2027-01-01');
 });
 
@@ -187,7 +186,7 @@ test('a file that was corrupted on disk is downloaded again', async () => {
 });
 
 test('an unreadable installed manifest falls back to the bundled packs', async () => {
-  await AsyncStorage.setItem('course.manifest', '{"packs":');
+  await storeFile(INSTALLED_MANIFEST_NAME, '{"packs":');
   publishVersion(createVersion());
   await launchApp();
   expect(await readTexts()).toEqual(BUNDLED_TEXTS);

@@ -1,5 +1,6 @@
 import pMap from 'p-map';
-import { deleteStoredFile, listStoredChecksums, storeFile } from '../fileStore';
+import { INSTALLED_MANIFEST_NAME } from '../activeCourse';
+import { deleteStoredFile, listStoredNames, storeFile } from '../fileStore';
 import { ASSETS_ARE_LOCAL } from '../openAsset';
 import { PackError } from '../PackError';
 
@@ -7,6 +8,12 @@ import { PackError } from '../PackError';
 const DOWNLOAD_CONCURRENCY = 2;
 
 const isLocalAsset = (file) => ASSETS_ARE_LOCAL && Boolean(file.requireAsset);
+
+/** A downloaded file is stored under its checksum. */
+export async function listStoredChecksums() {
+  const names = await listStoredNames();
+  return names.filter((name) => name !== INSTALLED_MANIFEST_NAME);
+}
 
 export function throwStorageError(cause) {
   throw new PackError('storage', `Pack storage failed: ${cause.message}`, { cause });
