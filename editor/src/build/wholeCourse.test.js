@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { foldText, gradeAnswer, packPaths } from '@fole/core';
+import {
+  findNewFiles,
+  foldText,
+  getContentType,
+  gradeAnswer,
+  listManifestFiles,
+  packPaths,
+} from '@fole/core';
+import { estimateDownloadSize } from '../publish/downloadSize.js';
 import { buildCourse } from './buildCourse.js';
 import { exportCourse } from './exportCourse.js';
 import { openCourse } from './openCourse.js';
@@ -107,4 +115,19 @@ test('a free unit or place needs no paid file', () => {
 
 test('a second build gives the same packs', () => {
   assert.deepEqual(packCourse(buildCourse(course, clipStore), clipStore).manifest, manifest);
+});
+
+test('adding the words of a late sentence to an early one costs under 2 MB', (t) => {
+  const [firstLine] = course.units[0].story.lines;
+  const originalSpans = firstLine.spans;
+  firstLine.spans = [...originalSpans, ...course.units.at(-1).story.lines[0].spans];
+  t.after(() => (firstLine.spans = originalSpans));
+
+  const edited = packCourse(buildCourse(course, clipStore), clipStore);
+  const newFiles = findNewFiles(listManifestFiles(edited.manifest), manifest).map(({ path }) => ({
+    contentType: getContentType(path),
+    bytes: edited.contents.get(path),
+  }));
+  const downloadSize = estimateDownloadSize(newFiles);
+  assert.ok(downloadSize > 0 && downloadSize < 2e6, `${downloadSize} bytes`);
 });
