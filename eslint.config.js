@@ -53,7 +53,7 @@ const restrict = (zones) => ({
 });
 
 export default [
-  { ignores: ['**/dist*/', '**/.expo/', '**/.venv/', 'app/packs/', 'test-results/'] },
+  { ignores: ['**/dist*/', '**/.expo/', '**/.venv/', 'app/{packs,android,ios}/', 'test-results/'] },
   js.configs.recommended,
   {
     plugins: { import: imports },
