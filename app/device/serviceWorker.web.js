@@ -10,6 +10,15 @@ function waitForInstallation(worker) {
   });
 }
 
+function skipWaitingWhenAllTabsIdle(registration, locks) {
+  locks.request(BUSY_LOCK, async () => {
+    // A tab that became busy meanwhile is queued behind this request. It retries once it is idle.
+    const { pending } = await locks.query();
+    if (pending.some(({ name, mode }) => name === BUSY_LOCK && mode === 'shared')) return;
+    registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
+  });
+}
+
 function createServiceWorkerClient({ serviceWorker: container, locks, storage }) {
   let isIdle;
   let needsReload = false;
@@ -19,13 +28,8 @@ function createServiceWorkerClient({ serviceWorker: container, locks, storage })
   async function activateUpdateIfIdle() {
     const registration = await container.getRegistration();
     if (!isIdle) return;
-    if (needsReload) {
-      location.reload();
-    } else if (registration?.waiting) {
-      await locks.request(BUSY_LOCK, { ifAvailable: true }, (lock) => {
-        if (lock) registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-      });
-    }
+    if (needsReload) location.reload();
+    else if (registration?.waiting) skipWaitingWhenAllTabsIdle(registration, locks);
   }
 
   function acquireBusyLock() {
