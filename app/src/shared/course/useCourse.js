@@ -7,13 +7,13 @@ export function useCourse(path) {
   const [loaded, setLoaded] = useState(() => ({ path, data: peekCourse(path) }));
 
   useEffect(() => {
-    let wanted = true;
+    let isCurrent = true;
     readCourse(path).then(
-      (data) => wanted && setLoaded((last) => (last.data === data ? last : { path, data })),
-      (error) => wanted && setLoaded({ path, error }),
+      (data) => isCurrent && setLoaded((last) => (last.data === data ? last : { path, data })),
+      (error) => isCurrent && setLoaded({ path, error }),
     );
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
   }, [path, attempt]);
 
