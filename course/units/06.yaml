@@ -181,8 +181,8 @@ lessons:
         en: I say yes, he says no.
         gap: thotë / them / thua
       - id: s4mro37u
-        sq: Çfarë thua, një kafe{coffee}?
-        en: What do you say, a coffee? (informal)
+        sq: Çfarë thua? Një kafe{coffee}?
+        en: What do you say? A coffee? (informal)
         also:
           - (Çfarë|Si) thua (ti), një kafe?
           - Ç'thua, një kafe?

@@ -186,7 +186,7 @@ lessons:
       - { id: wvpr42rd, sq: farmací, en: chemist's; pharmacy, pos: noun, gender: f, def: farmacía, pl: farmací, pic: medical-symbol }
       - { id: wp1orkkx, sq: iláç, en: medicine, pos: noun, gender: m, def: iláçi, pl: iláçe, pic: pill }
       - { id: wmffcic9, sq: kam nevójë për, en: I need, pos: phrase, note: 'Literally "I have need for".' }
-      - { id: wyeplele, sq: doktór, en: doctor (as you address one), pos: noun, gender: m, def: doktóri, pl: doktórë, pic: health-worker }
+      - { id: wyeplele, sq: doktór, en: doctor (the everyday word), pos: noun, gender: m, def: doktóri, pl: doktórë, pic: health-worker }
       - { id: w48v05du, sq: recétë, en: prescription; recipe, pos: noun, gender: f, def: recéta, pl: recéta }
       - { id: w3xic0do, sq: alergjí, en: allergy, pos: noun, gender: f, def: alergjía, pl: alergjí }
     sentences:

@@ -84,8 +84,8 @@ lessons:
           - (Unë) (u rrëzova|rashë) (në shkallë|te shkallët|nga shkallët) (dhe|e) u (vrava|lëndova).
         gap: rrëzova / rrëzove / rrëzua
       - id: s9h2dg6a
-        sq: Ku u vrave, në gju?
-        en: Where did you hurt yourself, on the knee?
+        sq: Ku u vrave? Në gju?
+        en: Where did you hurt yourself? On the knee?
         also:
           - Ku u (vrave|vratë|lëndove|lënduat), (në gju|te gjuri)?
         gap: vrave / vrava / vranë

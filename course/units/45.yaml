@@ -128,7 +128,7 @@ lessons:
       - { id: wdxm6q7e, sq: dialékt, en: dialect, pos: noun, gender: m, def: dialékti, pl: dialékte }
       - { id: wjgubsth, sq: theks, en: accent; stress, pos: noun, gender: m, def: théksi, pl: théksa }
       - { id: w9d3gvqm, sq: dallój, en: I tell apart; I make out, pos: verb, past: dallóva, part: dallúar }
-      - { id: wn876b1p, sq: domethë́në, en: that is; I mean, pos: particle }
+      - { id: wn876b1p, sq: domethë́në, en: that is; I mean; so, pos: particle }
       - { id: wu1mmlci, sq: mbáse, en: maybe, pos: adverb, also: [ ndoshta ] }
       - { id: wvimnfoz, sq: bre, en: mate; come on (for emphasis), pos: interjection }
     sentences:
