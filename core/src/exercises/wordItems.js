@@ -1,7 +1,9 @@
 import { locateWords } from '../answers/difference.js';
+import { foldText, hasCapital } from '../answers/spelling.js';
+import { sortedBy } from '../lists.js';
 import { shuffle } from '../random.js';
 import { makeItem } from './item.js';
-import { takeDistinct, wordsClash } from './meanings.js';
+import { meaningsOf, takeDistinct, wordsClash } from './meanings.js';
 
 const OPTIONS = 4;
 const PAIRS = 5;
@@ -16,11 +18,17 @@ export function wordPhrase({ id, albanian, english, stressed, audioFile }) {
   return { id, albanian, english, audioFile, spans: [span], wordIds: [id] };
 }
 
-/** The word among rivals from `pool`, of its own part of speech where there are enough. */
-function withRivals(word, pool, random) {
-  const mixed = shuffle(pool, random);
-  const alike = mixed.filter((other) => other.partOfSpeech === word.partOfSpeech);
-  return shuffle(takeDistinct([word], [...alike, ...mixed], OPTIONS, wordsClash), random);
+/**
+ * `word` among distractors from `pool`, preferring its part of speech, and names only for a name.
+ * `prefersSameUnit` suits pictured nouns only: a unit's other words are often near-synonyms.
+ */
+function selectChoices(word, pool, random, { prefersSameUnit = false } = {}) {
+  const candidates = sortedBy(shuffle(pool, random), (other) => [
+    other.partOfSpeech !== word.partOfSpeech,
+    hasCapital(other.albanian) !== hasCapital(word.albanian),
+    prefersSameUnit && other.unitId !== word.unitId,
+  ]);
+  return shuffle(takeDistinct([word], candidates, OPTIONS, wordsClash), random);
 }
 
 const meaningChoice = (word, choices) => ({
@@ -33,7 +41,9 @@ const meaningChoice = (word, choices) => ({
 export function pictureItem(word, pool, random) {
   if (!word.imageFile) return null;
   const pictured = pool.filter((other) => other.imageFile);
-  const choices = withRivals(word, pictured, random);
+  const choices = selectChoices(word, pictured, random, {
+    prefersSameUnit: word.partOfSpeech === 'noun',
+  });
   if (choices.length < OPTIONS) return null;
   return makeItem('picture', wordPhrase(word), {
     ...meaningChoice(word, choices),
@@ -42,11 +52,14 @@ export function pictureItem(word, pool, random) {
   });
 }
 
-/** Hear the word and pick its meaning. With `showText`, its spelling is shown as well. */
+const isSpeltAsInEnglish = ({ albanian, english }) =>
+  meaningsOf(english).includes(foldText(albanian));
+
+/** Hear the word and pick its meaning. `showText` adds its spelling, unless that is the answer. */
 export const listenWordItem = (word, pool, random, { showText = false } = {}) =>
   makeItem('listen', wordPhrase(word), {
-    ...meaningChoice(word, withRivals(word, pool, random)),
-    showText,
+    ...meaningChoice(word, selectChoices(word, pool, random)),
+    showText: showText && !isSpeltAsInEnglish(word),
   });
 
 /** The gentlest question on a word: its picture, or else its sound with its spelling. */
@@ -59,9 +72,9 @@ export function typeWordItem(word, pool, random) {
     locateWords(albanian)
       .map((located) => located.word)
       .join(' ');
-  const rivals = pool.filter((other) => !word.answers.includes(other.albanian));
+  const distractors = pool.filter((other) => !word.answers.includes(other.albanian));
   return makeItem('type', wordPhrase(word), {
-    options: withRivals(word, rivals, random).map(asTile),
+    options: selectChoices(word, distractors, random).map(asTile),
     answer: word.answers,
   });
 }

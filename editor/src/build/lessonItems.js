@@ -15,6 +15,7 @@ const MOST_ITEMS = 16;
 const FEWEST_RIVALS = 12;
 const NEW_WORDS_IN_PAIRS = 3;
 const NEW_FORM_EFFORT = 2;
+const MAX_FORMS_PER_SCREEN = 6;
 
 const overlap = (one, other) =>
   one.promptText === other.promptText || one.wordIds.some((id) => other.wordIds.includes(id));
@@ -62,13 +63,32 @@ function castSentences(sentences, newFormsIn) {
   return { completed, typed, built: left.slice(0, 2), heard: [first, ...left.slice(2)] };
 }
 
+/** Sets `introducesForms` on `items`, in batches, each just before the first item that needs it. */
+function addFormIntroductions(items, newFormsIn) {
+  const phrases = items.map((item) => item.phrase);
+  let shownCount = 0;
+  let batch = null;
+  for (const [index, item] of items.entries()) {
+    const forms = newFormsIn(phrases.slice(0, index + 1)).slice(shownCount);
+    if (forms.length === 0) continue;
+    shownCount += forms.length;
+    if (!batch || batch.length + forms.length > MAX_FORMS_PER_SCREEN) {
+      batch = [];
+      item.introducesForms = batch;
+    }
+    batch.push(...forms);
+  }
+}
+
 /**
  * A lesson's exercises, climbing from recognising its words, through understanding and arranging
  * its sentences, to writing them. The pairs and one sentence come from earlier lessons.
- * @param {{words, sentences, earlierWords, laterWords, earlierSentences, newFormsIn}} material
+ * @param {{words, sentences, earlierWords, laterWords, earlierSentences, newFormsIn,
+ *   findRelatedSentences}} material
  */
 export function lessonItems(material, random) {
-  const { words, sentences, earlierWords, earlierSentences, newFormsIn } = material;
+  const { words, sentences, earlierWords, earlierSentences, newFormsIn, findRelatedSentences } =
+    material;
   const recycled = shuffle(earlierSentences, random).slice(0, 1);
   const pool = [...sentences, ...earlierSentences];
   const { completed, typed, built, heard } = castSentences(sentences, newFormsIn);
@@ -87,14 +107,16 @@ export function lessonItems(material, random) {
   items.push(pairsItem([...paired, ...shuffle(earlierWords, random), ...words], random));
   const firstOnSentences = items.length;
   appendVaried(items, [
-    ...heard.map((sentence) => listenSentenceItem(sentence, pool, random)),
+    ...heard.map((sentence) =>
+      listenSentenceItem(sentence, [...pool, ...findRelatedSentences(sentence)], random),
+    ),
     ...completed.map((sentence) => completeItem(sentence, random)),
   ]);
   appendVaried(items, [
     ...[...built, ...recycled].map((sentence) => buildItem(sentence, pool, random)),
     typeWordItem(typedWord, [...words, ...earlierWords], random),
   ]);
-  const newForms = newFormsIn(sentences);
-  if (newForms.length) items[firstOnSentences].introducesForms = newForms;
-  return [...items, typeSentenceItem(typed, pool, random)];
+  items.push(typeSentenceItem(typed, pool, random));
+  addFormIntroductions(items.slice(firstOnSentences), newFormsIn);
+  return items;
 }

@@ -2,6 +2,7 @@ import { foldText, seededRandom } from '@fole/core';
 import { lessonItems } from './lessonItems.js';
 import { shardOf } from './media.js';
 import { createPhraseBuilder } from './phrases.js';
+import { createRelatedSentenceFinder } from './relatedSentences.js';
 
 const LESSONS_RECYCLED = 8;
 const LESSONS_PER_SHARD = 3;
@@ -22,6 +23,7 @@ function addExamples(words, sentences) {
 export function buildUnits(course, lexicon, media) {
   const headwords = new Map([...lexicon.values()].map((word) => [word.id, word.albanian]));
   const taughtWords = [...lexicon.values()].filter((word) => word.lessonId);
+  const findRelatedSentences = createRelatedSentenceFinder(course.units);
   const history = [];
   const formsMet = new Set();
   const formKey = ({ wordId, stressed }) => `${wordId} ${foldText(stressed)}`;
@@ -44,6 +46,7 @@ export function buildUnits(course, lexicon, media) {
       words,
       sentences,
       newFormsIn,
+      findRelatedSentences,
       earlierWords: recent.flatMap((earlier) => earlier.words),
       earlierSentences: recent.flatMap((earlier) => earlier.sentences),
       laterWords: taughtWords.slice(taughtWords.indexOf(words.at(-1)) + 1),

@@ -97,6 +97,23 @@ test('a lesson shows each word before asking it, recycles, and climbs to writing
   }
 });
 
+test('every word form is shown before a sentence uses it', () => {
+  const getFormKey = (wordId, stressed) => `${wordId} ${foldText(stressed)}`;
+  const shownKeys = new Set();
+  for (const item of lessons.flatMap((lesson) => lesson.items)) {
+    for (const word of item.introduces ?? []) shownKeys.add(getFormKey(word.id, word.stressed));
+    for (const { wordId, stressed } of item.introducesForms ?? [])
+      shownKeys.add(getFormKey(wordId, stressed));
+    for (const { wordId, stressed } of item.phrase?.spans ?? []) {
+      assert.ok(shownKeys.has(getFormKey(wordId, stressed)), `${item.id} uses ${stressed}`);
+    }
+  }
+});
+
+test('no screen introduces more than 8 forms', () => {
+  for (const { id, introducesForms = [] } of everyItem) assert.ok(introducesForms.length <= 8, id);
+});
+
 test('no two items share an id', () => {
   assert.equal(new Set(everyItem.map((item) => item.id)).size, everyItem.length);
 });
