@@ -16,7 +16,8 @@ export function useVoice() {
 
   async function say(sound, { rate = speed } = {}) {
     const outcome = await playSound(sound, { rate, owner });
-    if (outcome === 'failed') toast('That sound could not be played. Check your connection.');
+    if (outcome === 'failed')
+      toast('That sound could not be played. Check your connection.', { tone: 'warning' });
     return outcome;
   }
 

@@ -1,8 +1,8 @@
 import { gradeAnswer } from '@fole/core';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Header } from '../components/Header';
+import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
 import { haptics } from '../haptics';
@@ -10,7 +10,9 @@ import { useKeys } from '../hooks/useKeys';
 import { selectSettings } from '../store';
 import { AlbanianButton } from './AlbanianButton';
 import { Feedback } from './Feedback';
+import { QuestionHeading } from './QuestionHeading';
 import { QUESTIONS } from './questions';
+import { useCompactLayout } from './useCompactLayout';
 import { useKnownForms } from './useKnownForms';
 
 const isBlank = (response) => response === null || response.trim?.() === '';
@@ -32,6 +34,8 @@ export function Exercise({
   onGiveUp,
 }) {
   const { voiceOn } = useSelector(selectSettings);
+  const isCompact = useCompactLayout();
+  const gap = isCompact ? 'sm' : 'md';
   const knownForms = useKnownForms();
   const [response, setResponse] = useState(null);
   const [verdict, setVerdict] = useState(null);
@@ -54,28 +58,37 @@ export function Exercise({
   const mood = verdict ? (verdict.right ? praise : 'wrong') : 'rest';
   const footer = (
     <>
-      {verdict && <Feedback item={item} verdict={verdict} />}
-      {!verdict && onGiveUp && (
-        <AlbanianButton says="I don't know" variant="quiet" compact onPress={onGiveUp} />
-      )}
-      <AlbanianButton
-        says={verdict ? 'Continue' : 'Check'}
-        variant={mood === 'wrong' ? 'danger' : 'main'}
-        disabled={!verdict && isBlank(response)}
-        onPress={advance}
-      />
+      {verdict && <Feedback item={item} verdict={verdict} isCompact={isCompact} />}
+      <Row wrap align="stretch">
+        {!verdict && onGiveUp && (
+          <AlbanianButton
+            says="I don't know"
+            variant="outline"
+            style={styles.button}
+            onPress={onGiveUp}
+          />
+        )}
+        <AlbanianButton
+          says={verdict ? 'Continue' : 'Check'}
+          variant={mood === 'wrong' ? 'danger' : 'main'}
+          disabled={!verdict && isBlank(response)}
+          style={styles.button}
+          onPress={advance}
+        />
+      </Row>
     </>
   );
 
   return (
     <Screen
+      gap={gap}
       header={header}
       footer={footer}
       footerTone={verdict && (verdict.right ? 'tint' : 'dangerTint')}
       overlay={overlay}
     >
-      <Header caption={caption} title={title(item, voiceOn)} />
-      <Stack gap="md" testID={`exercise ${item.id}`}>
+      <QuestionHeading caption={caption} title={title(item, voiceOn)} />
+      <Stack gap={gap} testID={`exercise ${item.id}`}>
         <Question
           item={item}
           response={response}
@@ -90,3 +103,7 @@ export function Exercise({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

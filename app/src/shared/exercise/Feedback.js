@@ -1,4 +1,5 @@
 import { foldText } from '@fole/core';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSaidOnArrival } from '../audio/useVoice';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Row';
@@ -13,12 +14,23 @@ const WRONG = { word: 'Jo tamam', english: 'Not quite', icon: 'close-circle', co
 const REMARKS = { spelling: 'Mind the ë and ç:', slip: 'One small slip:' };
 const ASKED_IN_ALBANIAN = ['picture', 'listen'];
 const WRITTEN = ['type', 'build'];
+const MAX_HEIGHT_RATIO = 0.5;
+
+/** Keeps long feedback from pushing the Continue button off the screen. */
+function HeightLimit({ children }) {
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  return (
+    <ScrollView testID="feedback scroll" style={{ maxHeight }}>
+      {children}
+    </ScrollView>
+  );
+}
 
 /**
  * The verdict on an answer, with the right Albanian to read, tap and hear. An item's `answerLabel`
  * is an answer that is not text, such as a number, and replaces the translation.
  */
-export function Feedback({ item, verdict: { right, remark, expected, marks } }) {
+export function Feedback({ item, verdict: { right, remark, expected, marks }, isCompact }) {
   const { type, phrase, answerLabel } = item;
   const look = right ? RIGHT : WRONG;
   const isVariant = WRITTEN.includes(type) && foldText(expected) !== foldText(phrase.albanian);
@@ -30,7 +42,7 @@ export function Feedback({ item, verdict: { right, remark, expected, marks } }) 
   useSaidOnArrival(right && ASKED_IN_ALBANIAN.includes(type) ? null : phrase?.audioFile);
   useAnnouncement(right || !phrase ? look.english : `${look.english}. ${lead} ${expected}`);
 
-  return (
+  const content = (
     <Stack role="alert" gap="xs">
       <Row wrap>
         <Icon name={look.icon} color={look.color} size={28} />
@@ -54,4 +66,5 @@ export function Feedback({ item, verdict: { right, remark, expected, marks } }) 
       )}
     </Stack>
   );
+  return isCompact ? <HeightLimit>{content}</HeightLimit> : content;
 }

@@ -17,7 +17,7 @@ function NewForm({ form }) {
   const spelt = withoutStress(form.stressed);
   return (
     <Row>
-      <Tappable onPress={() => openWord(form)} style={{ flex: 1, paddingVertical: space.sm }}>
+      <Tappable once onPress={() => openWord(form)} style={{ flex: 1, paddingVertical: space.sm }}>
         <Text>
           <StressedText stressed={form.stressed} variant="subheading" />
           {foldText(spelt) !== foldText(form.headword) && (

@@ -11,22 +11,33 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { Picture } from '../course/Picture';
 import { useKeys } from '../hooks/useKeys';
+import { useLargeText } from '../hooks/useLargeText';
 import { Mascot } from '../mascot/Mascot';
 import { StressedText } from '../words/StressedText';
+import { useFittedVariant } from '../words/useFittedVariant';
 import { WordGrammar } from '../words/WordGrammar';
 import { useOpenWord } from '../words/WordSheetContext';
 import { AlbanianButton, LevelContext } from './AlbanianButton';
+import { useCompactLayout } from './useCompactLayout';
+
+const WORD_INSET = { withPicture: 182, withoutPicture: 122 };
 
 function NewWord({ word }) {
   const openWord = useOpenWord();
   // A beginner meets a verb by its first person alone; the Word sheet has the rest.
   const showsForms = useContext(LevelContext) !== 'A1' || word.partOfSpeech !== 'verb';
+  const isCompact = useCompactLayout();
+  const isLargeText = useLargeText();
+  const picture = word.imageFile && <Picture imageFile={word.imageFile} size={48} />;
+  const inset = picture && !isLargeText ? WORD_INSET.withPicture : WORD_INSET.withoutPicture;
+  const variant = useFittedVariant(word.albanian, inset, 'phrase');
   return (
-    <Card selected={useIsPlaying(word.audioFile)}>
+    <Card selected={useIsPlaying(word.audioFile)} padding={isCompact ? 12 : 'md'} gap="xs">
+      {isLargeText && picture}
       <Row gap={12}>
-        {word.imageFile && <Picture imageFile={word.imageFile} size={48} />}
-        <Tappable onPress={() => openWord(wordPhrase(word).spans[0])} style={{ flex: 1 }}>
-          <StressedText stressed={word.stressed} variant="phrase" />
+        {!isLargeText && picture}
+        <Tappable once onPress={() => openWord(wordPhrase(word).spans[0])} style={{ flex: 1 }}>
+          <StressedText stressed={word.stressed} variant={variant} />
           <Text>{word.english}</Text>
         </Tappable>
         <PlayButton sound={word.audioFile} label={`Listen to ${word.albanian}`} />

@@ -1,12 +1,18 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useVoice } from '../audio/useVoice';
 import { Row } from '../components/Row';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { haptics } from '../haptics';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLargeText } from '../hooks/useLargeText';
 import { ChoiceCard } from './ChoiceCard';
+import { useCompactLayout } from './useCompactLayout';
 import { useNumberKeys } from './useNumberKeys';
+
+// On a compact layout, a longer label sets every card in smaller type.
+const MAX_LABEL_LENGTH = 12;
 
 const isSame = (one, other) => one?.side === other.side && one.pair === other.pair;
 
@@ -16,6 +22,8 @@ const isSame = (one, other) => one?.side === other.side && one.pair === other.pa
  */
 export function PairBoard({ item, onAttempt, onDone }) {
   const { sayUnasked } = useVoice();
+  const isCompact = useCompactLayout();
+  const isLargeText = useLargeText();
   const [picked, setPicked] = useState(null);
   const [matched, setMatched] = useState([]);
   const [clash, setClash] = useState([]);
@@ -54,20 +62,39 @@ export function PairBoard({ item, onAttempt, onDone }) {
 
   const warning = clash.length > 0 && 'Those two do not match. Try another.';
   useAnnouncement(warning);
-  useNumberKeys([...albanian, ...english], pick);
+  const allCards = [...albanian, ...english];
+  useNumberKeys(allCards, pick);
 
-  const renderColumn = (cards, name) => (
-    <Stack role="radiogroup" aria-label={name} gap={12} style={{ flex: 1 }}>
+  const isDense = isCompact && allCards.some(({ label }) => label.length > MAX_LABEL_LENGTH);
+  const gap = isCompact ? 'sm' : 12;
+  // Half the width would break words of large text, so each side becomes a block of wrapping cards.
+  const Sides = isLargeText ? Stack : Row;
+
+  const renderSide = (cards, name) => (
+    <Stack
+      role="radiogroup"
+      aria-label={name}
+      gap={gap}
+      style={isLargeText ? styles.block : styles.column}
+    >
+      {isLargeText && (
+        <Text aria-hidden variant="caption" style={styles.blockTitle}>
+          {name}
+        </Text>
+      )}
       {cards.map((card) => (
         <ChoiceCard
           key={card.pair}
+          index={allCards.indexOf(card)}
+          isCompact={isCompact}
+          isDense={isDense}
           label={card.label}
           lang={card.side}
           selected={isSame(picked, card)}
           outcome={outcomeOf(card)}
           disabled={matched.includes(card.pair)}
           onPress={() => pick(card)}
-          padding="sm"
+          padding={isCompact ? 'xs' : 'sm'}
         />
       ))}
     </Stack>
@@ -75,13 +102,19 @@ export function PairBoard({ item, onAttempt, onDone }) {
 
   return (
     <>
-      <Row gap={12} align="stretch">
-        {renderColumn(albanian, 'Albanian')}
-        {renderColumn(english, 'English')}
-      </Row>
+      <Sides gap={isLargeText ? 'md' : gap} align="stretch">
+        {renderSide(albanian, 'Albanian')}
+        {renderSide(english, 'English')}
+      </Sides>
       <Text role="status" variant="small" color="danger" align="center">
         {warning || ' '}
       </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  block: { flexDirection: 'row', flexWrap: 'wrap' },
+  blockTitle: { width: '100%' },
+});

@@ -1,5 +1,6 @@
 import { listenSentenceItem, seededRandom, startRound, typeSentenceItem } from '@fole/core';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { playSound } from '../audio/speaker';
 import { loadMotion } from '../motion/lazyMotion';
@@ -63,4 +64,12 @@ test('a wrong answer is marked and played, and after two the item comes as tiles
   }
   for (const name of ['Dua', 'çaj', 'Kontrollo, Check']) await press(name);
   expect(onFinish).toHaveBeenCalledWith(expect.objectContaining({ misses: [2] }));
+});
+
+test('with large text the feedback scrolls within half of the window', async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 2 } });
+  await play(typeSentenceItem);
+  await press('ë');
+  await press('Kontrollo, Check');
+  expect(screen.getByTestId('feedback scroll')).toHaveStyle({ maxHeight: 422 });
 });

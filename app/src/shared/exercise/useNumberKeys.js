@@ -1,11 +1,11 @@
 import { useKeys } from '../hooks/useKeys';
 
-const KEYS = [...'1234567890'];
+export const OPTION_KEYS = [...'1234567890qwertyuiop'];
 
-/** Lets the number keys pick among the first ten `options`. */
+/** Lets the number keys pick among `options`, and the letter row below them from the eleventh on. */
 export function useNumberKeys(options, pick, enabled) {
   const bindings = options
-    .slice(0, KEYS.length)
-    .map((option, at) => [KEYS[at], () => pick(option)]);
+    .slice(0, OPTION_KEYS.length)
+    .map((option, index) => [OPTION_KEYS[index], () => pick(option)]);
   useKeys(Object.fromEntries(bindings), enabled);
 }

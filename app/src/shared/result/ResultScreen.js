@@ -12,7 +12,8 @@ import { useKeys } from '../hooks/useKeys';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { Mascot } from '../mascot/Mascot';
 import { QuestList } from '../quests/QuestList';
-import { useTheme } from '../theme';
+import { space, useTheme } from '../theme';
+import { useFittedVariant } from '../words/useFittedVariant';
 import { FigureTile } from './FigureTile';
 
 function Confetti() {
@@ -46,6 +47,7 @@ export function ResultScreen({
 }) {
   const router = useRouter();
   const mascotSize = Math.min(180, Math.round(useWindowDimensions().height / 5));
+  const praiseVariant = useFittedVariant(praise, 2 * space.md);
   const { stars, xp, leke, planLeke, questLeke, streak } = result;
   const goOn = () => (streak.grew ? router.replace('/streak?grew=1') : onDone());
   useKeys({ Enter: goOn });
@@ -62,12 +64,12 @@ export function ResultScreen({
       <Stack align="center" gap="xs">
         {stars > 0 && <Stars count={stars} size={48} />}
         <Mascot mood="right" size={mascotSize} />
-        <Text variant="display" level={1} lang="sq" align="center">
+        <Text variant={praiseVariant} level={1} lang="sq" align="center">
           {praise}
         </Text>
         <Text align="center">{message}</Text>
       </Stack>
-      <Row gap={12} align="stretch">
+      <Row wrap gap={12} align="stretch">
         <FigureTile icon="flash" value={xp} label="XP" />
         {leke > 0 && <FigureTile icon="ellipse" value={leke} label={leke === 1 ? 'lek' : 'lekë'} />}
         {figures.map((figure) => (

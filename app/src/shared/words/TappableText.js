@@ -35,7 +35,7 @@ export function TappableText({
       {spans.map((span, at) => (
         <Fragment key={span.from}>
           {part(endOf(spans[at - 1]), span.from)}
-          <Text role={WORD_ROLE} onPress={() => openWord(span)}>
+          <Text role={WORD_ROLE} tabIndex={0} onPress={() => openWord(span)}>
             <Text style={styles.word}>{part(span.from, span.to)}</Text>
             {text.slice(span.to, endOf(span))}
           </Text>

@@ -9,15 +9,21 @@ import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Picture } from '../course/Picture';
 import { useCourse } from '../course/useCourse';
+import { useLargeText } from '../hooks/useLargeText';
 import { addToReview, selectCard } from '../store';
 import { StressedText } from './StressedText';
+import { useFittedVariant } from './useFittedVariant';
 import { WordGrammar } from './WordGrammar';
 
+const HEADWORD_INSET = 100;
+
 function DictionaryEntry({ word, isInflected }) {
+  const isLargeText = useLargeText();
+  if (!isInflected && !word.imageFile && !word.note) return <WordGrammar word={word} />;
   return (
     <Card tone="tint">
       <Row gap={12}>
-        {word.imageFile && <Picture imageFile={word.imageFile} size={44} />}
+        {word.imageFile && !isLargeText && <Picture imageFile={word.imageFile} size={44} />}
         <Stack grow gap={2}>
           {isInflected && <Text variant="caption">Dictionary form</Text>}
           {isInflected && (
@@ -55,17 +61,14 @@ export function WordDetails({ span }) {
   const word = useCourse(packPaths.lexicon).data?.find(({ id }) => id === span.wordId);
   const inReview = useSelector((state) => Boolean(selectCard(state, span.wordId)));
   const form = withoutStress(span.stressed);
+  const variant = useFittedVariant(form, HEADWORD_INSET);
   useSaidOnArrival(span.audioFile);
 
   return (
     <>
       <Row align="flex-start">
         <Stack grow gap="xs">
-          <StressedText
-            stressed={span.stressed}
-            variant={form.length > 11 ? 'title' : 'display'}
-            level={2}
-          />
+          <StressedText stressed={span.stressed} variant={variant} level={2} />
           <Text variant="phrase" color="text">
             {span.meaning}
           </Text>

@@ -48,7 +48,7 @@ export function WordList({ lexicon }) {
       <TextField
         role="searchbox"
         aria-label="Search in Albanian or English"
-        placeholder="Search Albanian or English"
+        placeholder="Albanian or English"
         value={searchText}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"

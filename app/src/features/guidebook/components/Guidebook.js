@@ -8,9 +8,8 @@ export function Guidebook({ unit: { id, index, title, guidebook } }) {
   const rules = useMemo(() => guidebookRules(guidebook.phrases), [guidebook]);
   const caption = `Guidebook · Unit ${index}`;
   return (
-    <Screen
-      header={<Header leave="back" fallback={`/unit/${id}`} caption={caption} title={title} />}
-    >
+    <Screen gap="sm" header={<Header leave="back" fallback={`/unit/${id}`} caption={caption} />}>
+      <Header title={title} />
       <Markdown rules={rules}>{guidebook.markdown}</Markdown>
     </Screen>
   );

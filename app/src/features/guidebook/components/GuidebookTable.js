@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { makeStyles, radius } from '../../../shared/theme';
 
 const POINTS_PER_LETTER = 8.8;
@@ -14,16 +14,23 @@ const longestWord = (cell) =>
   );
 
 /** How wide a column must be for none of its words to break. */
-function columnWidth(table, column) {
+function getColumnWidth(table, column, fontScale) {
   const cells = table.children.flatMap((part) => part.children).map((row) => row.children[column]);
-  return Math.ceil(Math.max(...cells.map(longestWord)) * POINTS_PER_LETTER) + 2 * CELL_PADDING;
+  return (
+    Math.ceil(Math.max(...cells.map(longestWord)) * POINTS_PER_LETTER * fontScale) +
+    2 * CELL_PADDING
+  );
 }
 
 /** A Markdown table that scrolls sideways when its words do not fit the phone. */
 export function GuidebookTable({ table, children }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const headings = table.children[0].children[0].children;
-  const minWidth = headings.reduce((sum, _, column) => sum + columnWidth(table, column), 0);
+  const minWidth = headings.reduce(
+    (sum, _, column) => sum + getColumnWidth(table, column, fontScale),
+    0,
+  );
   return (
     <ScrollView
       horizontal
@@ -48,7 +55,7 @@ export function GuidebookRow({ isHead, children }) {
 }
 
 export function GuidebookCell({ table, column, role, children }) {
-  const width = columnWidth(table, column);
+  const width = getColumnWidth(table, column, useWindowDimensions().fontScale);
   return (
     <View role={role} style={{ flexGrow: width, flexBasis: width, padding: CELL_PADDING }}>
       {children}

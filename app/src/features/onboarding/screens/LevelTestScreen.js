@@ -9,6 +9,8 @@ import { StatusView } from '../../../shared/components/StatusView';
 import { Catalogue, CourseFile } from '../../../shared/course/CourseFile';
 import { useCourse } from '../../../shared/course/useCourse';
 import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
+import { useKeys } from '../../../shared/hooks/useKeys';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import { finishPlacement, selectIsOnboarded } from '../../../shared/store';
 import { LevelTest } from '../components/LevelTest';
@@ -18,6 +20,7 @@ export function LevelTestScreen() {
   const dispatch = useDispatch();
   const router = useRouter();
   const caption = useSelector(selectIsOnboarded) ? 'Find your level again' : 'Step 2 of 2';
+  const isLargeText = useLargeText();
   const [testing, setTesting] = useState(false);
   const [score, setScore] = useState(null);
   // Read ahead, so that the path opens at once.
@@ -38,6 +41,7 @@ export function LevelTestScreen() {
     showPath();
   }
 
+  useKeys({ Enter: () => setTesting(true) }, !testing);
   useAndroidBack(() => (score === null ? setTesting(false) : showPath()), testing);
 
   if (score !== null) {
@@ -68,7 +72,7 @@ export function LevelTestScreen() {
     >
       <StatusView
         kind="empty"
-        art={<Mascot size={160} />}
+        art={<Mascot size={isLargeText ? 72 : 160} />}
         title="Know some Albanian already?"
         message={`${LEVEL_TEST_LENGTH} short questions find your level in about three minutes. New to it? Start from zero.`}
       />

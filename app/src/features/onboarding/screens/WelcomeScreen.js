@@ -13,8 +13,8 @@ import { selectIsOnboarded } from '../../../shared/store';
 export function WelcomeScreen() {
   const router = useRouter();
   const onboarded = useSelector(selectIsOnboarded);
-  const { width, height } = useWindowDimensions();
-  const halo = Math.round(Math.min(300, width * 0.74, height * 0.36));
+  const { width, height, fontScale } = useWindowDimensions();
+  const halo = Math.round(Math.min(300, width * 0.74, (height * 0.36) / fontScale));
   const begin = () => router.push('/reason');
   useKeys({ Enter: begin });
 

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Row';
@@ -6,6 +7,9 @@ import { useToast } from '../../../shared/components/Toast';
 import { describeRefill } from '../../../shared/hearts';
 import { selectBalance, selectHearts, selectStreak, useNow } from '../../../shared/store';
 import { QuestsChip } from './QuestsChip';
+
+// On a narrower window the units would wrap the last counter onto a row of its own.
+const MIN_WIDTH_FOR_UNITS = 380;
 
 export function Counters() {
   const router = useRouter();
@@ -15,6 +19,8 @@ export function Counters() {
   const hearts = useSelector(selectHearts);
   const balance = useSelector(selectBalance);
   const streak = `${days} ${days === 1 ? 'day' : 'days'}`;
+  const leke = `${balance} ${balance === 1 ? 'lek' : 'lekë'}`;
+  const showsUnits = useWindowDimensions().width >= MIN_WIDTH_FOR_UNITS;
 
   return (
     <Row wrap gap={6}>
@@ -22,7 +28,7 @@ export function Counters() {
         once
         icon="flame"
         iconColor={days ? 'flame' : 'outline'}
-        label={streak}
+        label={showsUnits ? streak : String(days)}
         aria-label={`Streak: ${streak}`}
         onPress={() => router.push('/streak')}
       />
@@ -39,7 +45,8 @@ export function Counters() {
         once
         icon="ellipse"
         iconColor="gold"
-        label={`${balance} ${balance === 1 ? 'lek' : 'lekë'}`}
+        label={showsUnits ? leke : String(balance)}
+        aria-label={leke}
         onPress={() => router.push('/shop')}
       />
       <QuestsChip />

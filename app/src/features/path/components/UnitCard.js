@@ -21,6 +21,8 @@ export const UnitCard = memo(function UnitCard({
   done,
   stars,
   nextLessonId,
+  isLargeText,
+  buttonRef,
   onLayout,
 }) {
   const total = unit.lessons.length;
@@ -41,7 +43,7 @@ export const UnitCard = memo(function UnitCard({
       selected={Boolean(nextLessonId)}
       padding={0}
       gap={0}
-      style={styles.card}
+      style={!isLargeText && styles.card}
       onLayout={onLayout}
     >
       <Tappable
@@ -49,26 +51,29 @@ export const UnitCard = memo(function UnitCard({
         style={styles.opener}
         onPress={() => router.push(locked ? '/paywall' : `/unit/${unit.id}`)}
       >
-        <IconDisc size={50} tone={nextLessonId ? 'card' : 'tint'}>
-          <Picture imageFile={unit.imageFile} size={30} />
-        </IconDisc>
+        {!isLargeText && (
+          <IconDisc size={50} tone={nextLessonId ? 'card' : 'tint'}>
+            <Picture imageFile={unit.imageFile} size={30} />
+          </IconDisc>
+        )}
         <Stack grow gap={0} align="flex-start">
           <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
           <Text variant="subheading">{unit.title}</Text>
           <Text variant="small" lang="sq">
             {unit.titleSq}
           </Text>
-          {nextLessonId && done > 0 && standing}
+          {(nextLessonId ? done > 0 : isLargeText) && standing}
         </Stack>
-        {!nextLessonId && standing}
+        {!nextLessonId && !isLargeText && standing}
       </Tappable>
       {nextLessonId && (
         <Button
+          ref={buttonRef}
           compact
           lang="sq"
           title={done ? 'Vazhdo' : 'Fillo'}
           aria-label={`${done ? 'Vazhdo' : 'Fillo'}: next lesson`}
-          style={styles.button}
+          style={isLargeText ? styles.stackedButton : styles.button}
           onPress={() => router.push(`/lesson/${nextLessonId}`)}
         />
       )}
@@ -86,5 +91,6 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: radius.lg,
   },
+  stackedButton: { margin: 12, marginTop: 0 },
   button: { marginRight: 12, paddingHorizontal: 12 },
 });

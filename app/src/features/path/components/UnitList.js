@@ -3,6 +3,7 @@ import { Fragment, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Header } from '../../../shared/components/Header';
 import { LEVELS } from '../../../shared/course/levels';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { selectCourseProgress, selectFullAccess, selectReason } from '../../../shared/store';
 import { space } from '../../../shared/theme';
 import { UnitCard } from './UnitCard';
@@ -22,7 +23,8 @@ function LevelHeading({ level }) {
 }
 
 /** Every unit under its level. A unit's stars are the average of its lessons' best. */
-export function UnitList({ units, next, onUnitLayout }) {
+export function UnitList({ units, next, nextButtonRef, onUnitLayout }) {
+  const isLargeText = useLargeText();
   const progress = useSelector(selectCourseProgress);
   const fullAccess = useSelector(selectFullAccess);
   const reason = useSelector(selectReason);
@@ -43,6 +45,8 @@ export function UnitList({ units, next, onUnitLayout }) {
           skipped={isSkipped(progress, unit)}
           forYou={isForYou(unit, reason)}
           nextLessonId={isNext ? next.lesson.id : undefined}
+          isLargeText={isLargeText}
+          buttonRef={nextButtonRef}
           onLayout={isNext ? onUnitLayout : undefined}
         />
       </Fragment>

@@ -56,6 +56,7 @@ function LockedPlacement({ catalogue }) {
 function Path({ catalogue }) {
   const scroll = useRef(null);
   const nextUnitTop = useRef(0);
+  const nextButtonRef = useRef(null);
   const animated = !useReducedMotion();
   const next = useSelector((state) => selectNextLesson(state, catalogue));
   // Read ahead, so that the next lesson opens at once.
@@ -65,8 +66,12 @@ function Path({ catalogue }) {
     (event) => (nextUnitTop.current = event.nativeEvent.layout.y),
     [],
   );
-  const showNextUnit = () =>
+
+  function showNextUnit() {
+    // Without this, Tab would go on from unit 1.
+    nextButtonRef.current?.focus({ preventScroll: true });
     scroll.current.scrollTo({ y: nextUnitTop.current - 3 * space.xl, animated });
+  }
 
   return (
     <Screen gap={12} scrollRef={scroll}>
@@ -83,7 +88,12 @@ function Path({ catalogue }) {
           onPress={showNextUnit}
         />
       )}
-      <UnitList units={catalogue.units} next={next} onUnitLayout={noteNextUnit} />
+      <UnitList
+        units={catalogue.units}
+        next={next}
+        nextButtonRef={nextButtonRef}
+        onUnitLayout={noteNextUnit}
+      />
     </Screen>
   );
 }

@@ -7,11 +7,14 @@ import { Picture } from '../../../shared/course/Picture';
 import { makeStyles, space } from '../../../shared/theme';
 import { SpokenLine } from '../../../shared/words/SpokenLine';
 import { StressedText } from '../../../shared/words/StressedText';
+import { useFittedVariant } from '../../../shared/words/useFittedVariant';
 import { WordGrammar } from '../../../shared/words/WordGrammar';
 
 const MAX_DISPLAY_LENGTH = 11;
+const TEXT_INSET = 66;
 
-const getTextVariant = (text) => (text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display');
+const useCardVariant = (text) =>
+  useFittedVariant(text, TEXT_INSET, text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display');
 
 function WordPicture({ word: { imageFile } }) {
   const size = Math.min(112, Math.round(useWindowDimensions().height / 9));
@@ -20,7 +23,7 @@ function WordPicture({ word: { imageFile } }) {
 
 function Headword({ word }) {
   return (
-    <StressedText stressed={word.stressed} variant={getTextVariant(word.albanian)} align="center" />
+    <StressedText stressed={word.stressed} variant={useCardVariant(word.albanian)} align="center" />
   );
 }
 
@@ -29,6 +32,7 @@ function WordPlayButton({ word }) {
 }
 
 export function CardFront({ item: { word, front }, onFlip }) {
+  const englishVariant = useCardVariant(word.english);
   const styles = useStyles();
   return (
     // The footer's button does the same for keyboards and screen readers.
@@ -43,7 +47,7 @@ export function CardFront({ item: { word, front }, onFlip }) {
         ) : (
           <>
             <WordPicture word={word} />
-            <Text variant={getTextVariant(word.english)} color="text" align="center">
+            <Text variant={englishVariant} color="text" align="center">
               {word.english}
             </Text>
             <Text variant="small">{word.partOfSpeech}</Text>

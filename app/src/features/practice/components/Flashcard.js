@@ -4,9 +4,9 @@ import { Animated, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSaidOnArrival } from '../../../shared/audio/useVoice';
 import { Button } from '../../../shared/components/Button';
-import { Header } from '../../../shared/components/Header';
 import { Row } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
+import { QuestionHeading } from '../../../shared/exercise/QuestionHeading';
 import { haptics } from '../../../shared/haptics';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useKeys } from '../../../shared/hooks/useKeys';
@@ -61,7 +61,7 @@ export function Flashcard({ item, retry, caption, header, onAnswer, onContinue }
   );
 
   const footer = isFlipped ? (
-    <Row gap={12} align="stretch">
+    <Row wrap align="stretch">
       <Button
         variant="outline"
         title="I missed it"
@@ -82,7 +82,7 @@ export function Flashcard({ item, retry, caption, header, onAnswer, onContinue }
 
   return (
     <Screen header={header} footer={footer}>
-      <Header caption={caption} title={isFlipped ? 'Did you know it?' : PROMPTS[front]} />
+      <QuestionHeading caption={caption} title={isFlipped ? 'Did you know it?' : PROMPTS[front]} />
       {isFlipped ? (
         <FlipAnimation>
           <CardBack item={item} />
@@ -96,5 +96,5 @@ export function Flashcard({ item, retry, caption, header, onAnswer, onContinue }
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1 },
-  half: { flex: 1 },
+  half: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useCourse } from '../../../shared/course/useCourse';
 import { formatCount } from '../../../shared/formatCount';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import {
   reconcileCards,
@@ -44,6 +45,7 @@ function describeDeck(dueCount, msUntilNextDue) {
 export function FlashcardsCard() {
   const dispatch = useDispatch();
   const router = useRouter();
+  const isLargeText = useLargeText();
   const lexicon = useCourse(packPaths.lexicon).data;
   const dueCount = useSelector(selectDueCount);
   const nextDueAt = useSelector(selectNextDueAt);
@@ -66,7 +68,7 @@ export function FlashcardsCard() {
           <Text variant="title">{title}</Text>
           <Text variant="small">{detail}</Text>
         </Stack>
-        <Mascot size={84} />
+        {!isLargeText && <Mascot size={84} />}
       </Row>
       <Button icon="albums" title={action} onPress={() => router.push('/practice/flashcards')} />
     </Card>

@@ -3,7 +3,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Choices } from '../../../shared/exercise/Choices';
-import { ListenButtons } from '../../../shared/exercise/ListenButtons';
+import { ListenPrompt } from '../../../shared/exercise/ListenPrompt';
 import { PromptBubble } from '../../../shared/exercise/PromptBubble';
 import { WordPair } from './WordPair';
 
@@ -14,13 +14,11 @@ export function ContrastQuestion(props) {
 
   return (
     <>
-      <PromptBubble mood={mood}>
-        {item.audioFile ? (
-          <ListenButtons sound={item.audioFile} />
-        ) : (
-          <Text variant="strong">{`The one that means “${item.promptText}”`}</Text>
-        )}
-      </PromptBubble>
+      {item.audioFile ? (
+        <ListenPrompt sound={item.audioFile} mood={mood} />
+      ) : (
+        <PromptBubble mood={mood} text={`The one that means “${item.promptText}”`} />
+      )}
       {verdict ? (
         <Stack>
           <Text variant="caption">Tap to compare</Text>

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useDialogueScroll } from '../../../shared/characters/useDialogueScroll';
 import { Chip } from '../../../shared/components/Chip';
 import { Header } from '../../../shared/components/Header';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -11,7 +12,6 @@ import { Text } from '../../../shared/components/Text';
 import { AlbanianButton } from '../../../shared/exercise/AlbanianButton';
 import { useKeys } from '../../../shared/hooks/useKeys';
 import { useLeave } from '../../../shared/hooks/useLeave';
-import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
 import { ResultScreen } from '../../../shared/result/ResultScreen';
 import { finishStory } from '../../../shared/store';
 import { useStoryTelling } from '../hooks/useStoryTelling';
@@ -20,16 +20,11 @@ import { StoryLine } from './StoryLine';
 export function Story({ unit: { id, index, level, story }, catalogue }) {
   const dispatch = useDispatch();
   const leave = useLeave(`/unit/${id}`);
-  const scroll = useRef(null);
-  const animated = !useReducedMotion();
   const telling = useStoryTelling(story.lines);
   const [showEnglish, setShowEnglish] = useState(level === 'A1');
   const [result, setResult] = useState(null);
-
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => scroll.current?.scrollToEnd({ animated }));
-    return () => cancelAnimationFrame(frame);
-  }, [telling.shown, animated]);
+  const { scrollRef, anchorRef } = useDialogueScroll(`${telling.shown} ${showEnglish}`);
+  const latestIndex = telling.shown - 1;
 
   function goOn() {
     if (!telling.isLast) return telling.next();
@@ -79,18 +74,19 @@ export function Story({ unit: { id, index, level, story }, catalogue }) {
   );
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scroll}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <Stack gap="xs">
         <Header title={story.title} />
         <Text color="quiet">{story.scene}</Text>
       </Stack>
       <Stack role="list" gap={12}>
-        {story.lines.slice(0, telling.shown).map((line, at) => (
+        {story.lines.slice(0, telling.shown).map((line, index) => (
           <StoryLine
-            key={at}
+            key={index}
+            ref={index === latestIndex && index > 0 ? anchorRef : null}
             line={line}
             speaker={catalogue.characters.find((character) => character.id === line.characterId)}
-            isLatest={at === telling.shown - 1}
+            isLatest={index === latestIndex}
             showEnglish={showEnglish}
           />
         ))}

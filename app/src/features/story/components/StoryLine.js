@@ -1,25 +1,21 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { useIsPlaying } from '../../../shared/audio/useVoice';
-import { CharacterFace } from '../../../shared/characters/CharacterFace';
-import { Card } from '../../../shared/components/Card';
-import { Row } from '../../../shared/components/Row';
-import { Text } from '../../../shared/components/Text';
+import { SpeechBubble } from '../../../shared/characters/SpeechBubble';
+import { useCompactLayout } from '../../../shared/exercise/useCompactLayout';
 import { SpokenLine } from '../../../shared/words/SpokenLine';
 
-export const StoryLine = memo(function StoryLine({ line, speaker, isLatest, showEnglish }) {
-  const speaking = useIsPlaying(line.audioFile);
+export const StoryLine = memo(function StoryLine({ ref, line, speaker, isLatest, showEnglish }) {
+  const isCompact = useCompactLayout();
   return (
-    <Row role="listitem" align="flex-end">
-      <CharacterFace id={line.characterId} size={52} speaking={speaking} />
-      <Card selected={isLatest} padding={12} gap={0} style={styles.bubble}>
-        <Text variant="caption">{speaker.name}</Text>
-        <SpokenLine phrase={line} showEnglish={showEnglish} />
-      </Card>
-    </Row>
+    <SpeechBubble
+      ref={ref}
+      role="listitem"
+      characterId={line.characterId}
+      name={speaker.name}
+      audioFile={line.audioFile}
+      faceSize={isCompact ? 40 : 52}
+      selected={isLatest}
+    >
+      <SpokenLine phrase={line} showEnglish={showEnglish} />
+    </SpeechBubble>
   );
-});
-
-const styles = StyleSheet.create({
-  bubble: { flex: 1, borderBottomLeftRadius: 4, paddingRight: 4 },
 });

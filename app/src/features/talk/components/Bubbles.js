@@ -1,36 +1,30 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useIsPlaying } from '../../../shared/audio/useVoice';
-import { CharacterFace } from '../../../shared/characters/CharacterFace';
+import { StyleSheet } from 'react-native';
+import { SpeechBubble } from '../../../shared/characters/SpeechBubble';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { Row } from '../../../shared/components/Row';
 import { Text } from '../../../shared/components/Text';
+import { useCompactLayout } from '../../../shared/exercise/useCompactLayout';
 import { space } from '../../../shared/theme';
 import { SpokenLine } from '../../../shared/words/SpokenLine';
 
-const MIN_WIDTH_FOR_LARGE_TEXT = 360;
-const MAX_LENGTH_FOR_LARGE_TEXT = 45;
+const MAX_PHRASE_VARIANT_LENGTH = 45;
 
-const getTextVariant = ({ albanian }) =>
-  albanian.length > MAX_LENGTH_FOR_LARGE_TEXT ? 'subheading' : 'phrase';
+const getTextVariant = ({ albanian }, isEnlarged) =>
+  isEnlarged && albanian.length <= MAX_PHRASE_VARIANT_LENGTH ? 'phrase' : 'subheading';
 
-/** The teacher's `phrase` beside her drawing, enlarged while `isCurrent`. */
-export function TeacherBubble({ phrase, isCurrent }) {
-  const { width } = useWindowDimensions();
-  const isLarge = isCurrent && width >= MIN_WIDTH_FOR_LARGE_TEXT;
-  const speaking = useIsPlaying(phrase.audioFile);
+/** The teacher's `phrase` beside her drawing, enlarged while `isCurrent` if there is room. */
+export function TeacherBubble({ ref, phrase, isCurrent }) {
+  const isEnlarged = !useCompactLayout() && isCurrent;
   return (
-    <Row align="flex-end">
-      <CharacterFace id="teacher" size={isLarge ? 76 : 48} speaking={speaking} />
-      <Card padding={12} gap={0} style={styles.teacher}>
-        {isCurrent && (
-          <Text variant="caption" lang="sq">
-            Mësuesja
-          </Text>
-        )}
-        <SpokenLine phrase={phrase} variant={isLarge ? getTextVariant(phrase) : 'subheading'} />
-      </Card>
-    </Row>
+    <SpeechBubble
+      ref={ref}
+      characterId="teacher"
+      name={isCurrent && 'Mësuesja'}
+      audioFile={phrase.audioFile}
+      faceSize={isEnlarged ? 76 : 40}
+    >
+      <SpokenLine phrase={phrase} variant={getTextVariant(phrase, isEnlarged)} />
+    </SpeechBubble>
   );
 }
 
@@ -44,9 +38,10 @@ export function AnswerBubble({ phrase }) {
 }
 
 /** The turn's English cue, and its Albanian answer when `isRevealed`. */
-export function CueBubble({ turn: { cue, answer }, isRevealed, onReveal }) {
+export function CueBubble({ ref, turn: { cue, answer }, isRevealed, onReveal }) {
+  const isEnlarged = !useCompactLayout();
   return (
-    <Card selected padding={12} gap="xs" style={styles.learner}>
+    <Card ref={ref} selected padding={12} gap="xs" style={styles.learner}>
       <Text variant="caption" level={2}>
         Your turn
       </Text>
@@ -54,7 +49,7 @@ export function CueBubble({ turn: { cue, answer }, isRevealed, onReveal }) {
         {cue}
       </Text>
       {isRevealed ? (
-        <SpokenLine phrase={answer} variant={getTextVariant(answer)} />
+        <SpokenLine phrase={answer} variant={getTextVariant(answer, isEnlarged)} />
       ) : (
         <Button
           compact
@@ -70,7 +65,6 @@ export function CueBubble({ turn: { cue, answer }, isRevealed, onReveal }) {
 }
 
 const styles = StyleSheet.create({
-  teacher: { flex: 1, borderBottomLeftRadius: 4, paddingRight: space.xs },
   learner: { marginLeft: space.xl, borderBottomRightRadius: 4, paddingRight: space.xs },
   cue: { paddingRight: space.sm },
   reveal: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -space.sm },

@@ -4,6 +4,7 @@ import { useIsPlaying, useVoice } from '../../../shared/audio/useVoice';
 import { Button } from '../../../shared/components/Button';
 import { Row } from '../../../shared/components/Row';
 import { AlbanianButton } from '../../../shared/exercise/AlbanianButton';
+import { space } from '../../../shared/theme';
 
 function ReplayButton({ sound, onPress, ...props }) {
   const isPlaying = useIsPlaying(sound);
@@ -33,7 +34,7 @@ export function Comparison({ uri, modelAudioFile, onRetry, onDone }) {
 
   return (
     <>
-      <Row gap={12}>
+      <Row wrap>
         <ReplayButton
           sound={{ uri }}
           title="You"
@@ -49,7 +50,7 @@ export function Comparison({ uri, modelAudioFile, onRetry, onDone }) {
           />
         )}
       </Row>
-      <Row gap={12} align="stretch">
+      <Row wrap align="stretch">
         <AlbanianButton says="Retry" variant="outline" style={styles.half} onPress={onRetry} />
         <AlbanianButton says="I said it" style={styles.half} onPress={onDone} />
       </Row>
@@ -58,5 +59,5 @@ export function Comparison({ uri, modelAudioFile, onRetry, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  half: { flexGrow: 1, minWidth: 136, paddingHorizontal: space.sm },
 });

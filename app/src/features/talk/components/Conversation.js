@@ -1,10 +1,10 @@
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { preloadClips } from '../../../shared/audio/clips';
 import { useSaidOnArrival } from '../../../shared/audio/useVoice';
+import { useDialogueScroll } from '../../../shared/characters/useDialogueScroll';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { RoundBar } from '../../../shared/exercise/RoundBar';
-import { useReducedMotion } from '../../../shared/hooks/useReducedMotion';
 import { useMicrophone } from '../hooks/useMicrophone';
 import { PERMISSION_ACTION } from '../services/input';
 import { AnswerBubble, CueBubble, TeacherBubble } from './Bubbles';
@@ -14,8 +14,6 @@ import { TappedReply } from './TappedReply';
 
 /** The turns of `place` as a chat. The learner answers each by recording or by tapping. */
 export function Conversation({ place, onDone, onLeave }) {
-  const scrollRef = useRef(null);
-  const animated = !useReducedMotion();
   const microphone = useMicrophone();
   const [{ turnIndex, isRevealed, isTapped }, setTurnState] = useState({ turnIndex: 0 });
   const [prefersTapping, setPrefersTapping] = useState(false);
@@ -30,10 +28,12 @@ export function Conversation({ place, onDone, onLeave }) {
 
   useSaidOnArrival(turn.teacher.audioFile);
   useEffect(() => preloadClips(turns.map(({ answer }) => answer.audioFile)), [turns]);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated }));
-    return () => cancelAnimationFrame(frameId);
-  }, [turnIndex, isRevealed, status, isTapMode, animated]);
+  const isAnswering = isRevealed || status !== 'idle';
+  const { scrollRef, anchorRef } = useDialogueScroll(
+    `${turnIndex} ${isRevealed} ${status} ${isTapMode}`,
+  );
+  // The first turn has no anchor, so that the scene is read first.
+  const teacherRef = turnIndex > 0 && !isAnswering ? anchorRef : null;
 
   function finishTurn() {
     setPrefersTapping(isTapMode);
@@ -79,11 +79,20 @@ export function Conversation({ place, onDone, onLeave }) {
       <Scene place={place} />
       {turns.slice(0, turnIndex + 1).map(({ teacher, answer }, index) => (
         <Fragment key={index}>
-          <TeacherBubble phrase={teacher} isCurrent={index === turnIndex} />
+          <TeacherBubble
+            ref={index === turnIndex ? teacherRef : null}
+            phrase={teacher}
+            isCurrent={index === turnIndex}
+          />
           {index < turnIndex && <AnswerBubble phrase={answer} />}
         </Fragment>
       ))}
-      <CueBubble turn={turn} isRevealed={isRevealed} onReveal={revealAnswer} />
+      <CueBubble
+        ref={isAnswering ? anchorRef : null}
+        turn={turn}
+        isRevealed={isRevealed}
+        onReveal={revealAnswer}
+      />
       {status === 'unavailable' && (
         <Notice tone="warning" icon="mic-off" action={PERMISSION_ACTION}>
           The microphone is blocked or missing. Say the answer aloud, then tap it.

@@ -5,11 +5,13 @@ import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Stars } from '../../../shared/components/Stars';
 import { Text } from '../../../shared/components/Text';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { selectLessonStars, selectPausedLesson } from '../../../shared/store';
 
 export function LessonCard({ lesson, number, isNext, onPress }) {
   const stars = useSelector((state) => selectLessonStars(state, lesson.id));
   const paused = useSelector((state) => Boolean(selectPausedLesson(state, lesson.id)));
+  const isLargeText = useLargeText();
   const words = lesson.items.flatMap((item) => item.introduces ?? []).map((word) => word.albanian);
 
   return (
@@ -26,8 +28,9 @@ export function LessonCard({ lesson, number, isNext, onPress }) {
           <Text variant="small" lang="sq" numberOfLines={1}>
             {words.join(', ')}
           </Text>
+          {isLargeText && <Stars count={stars} size={24} />}
         </Stack>
-        <Stars count={stars} />
+        {!isLargeText && <Stars count={stars} />}
       </Row>
     </Card>
   );

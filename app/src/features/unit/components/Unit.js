@@ -10,11 +10,13 @@ import { Screen } from '../../../shared/components/Screen';
 import { Picture } from '../../../shared/course/Picture';
 import { AlbanianButton } from '../../../shared/exercise/AlbanianButton';
 import { useKeys } from '../../../shared/hooks/useKeys';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { selectCourseProgress, selectStoryRead } from '../../../shared/store';
 import { LessonCard } from './LessonCard';
 
 export function Unit({ unit }) {
   const router = useRouter();
+  const isLargeText = useLargeText();
   const progress = useSelector(selectCourseProgress);
   const storyRead = useSelector((state) => selectStoryRead(state, unit.story.id));
   const next = unit.lessons.find((lesson) => lessonStars(progress, lesson.id) === 0);
@@ -28,9 +30,11 @@ export function Unit({ unit }) {
       caption={`${unit.level} · Unit ${unit.index}`}
       title={unit.title}
       right={
-        <IconDisc size={52}>
-          <Picture imageFile={unit.imageFile} size={32} />
-        </IconDisc>
+        !isLargeText && (
+          <IconDisc size={52}>
+            <Picture imageFile={unit.imageFile} size={32} />
+          </IconDisc>
+        )
       }
     />
   );

@@ -3,17 +3,24 @@ import { makeStyles } from '../../theme';
 import { TappableText } from '../../words/TappableText';
 import { Choices } from '../Choices';
 import { PromptBubble } from '../PromptBubble';
+import { useCompactLayout } from '../useCompactLayout';
+
+const MAX_COMPACT_LENGTH = 44;
 
 export function CompleteQuestion(props) {
   const styles = useStyles();
   const { item, response, mood, hints } = props;
   const { phrase, gap } = item;
+  const isDense = useCompactLayout() && phrase.albanian.length > MAX_COMPACT_LENGTH;
   return (
     <>
-      <PromptBubble mood={mood}>
-        <Text variant="strong">{item.promptText}</Text>
-      </PromptBubble>
-      <Text variant="phrase" lang="sq" align="center" style={styles.sentence}>
+      <PromptBubble mood={mood} text={item.promptText} />
+      <Text
+        variant={isDense ? 'subheading' : 'phrase'}
+        lang="sq"
+        align="center"
+        style={isDense ? styles.denseSentence : styles.sentence}
+      >
         <TappableText phrase={phrase} to={gap.from} plain={!hints} />
         <Text color="action" style={styles.gap}>
           {`\u00a0${response ?? '_____'}\u00a0`}
@@ -27,5 +34,6 @@ export function CompleteQuestion(props) {
 
 const useStyles = makeStyles(({ colors }) => ({
   sentence: { lineHeight: 34 },
+  denseSentence: { lineHeight: 27 },
   gap: { backgroundColor: colors.tint, borderRadius: 6 },
 }));

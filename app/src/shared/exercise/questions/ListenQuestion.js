@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useSaidOnArrival } from '../../audio/useVoice';
 import { Button } from '../../components/Button';
 import { Choices } from '../Choices';
-import { ListenButtons } from '../ListenButtons';
-import { PromptBubble } from '../PromptBubble';
+import { ListenPrompt } from '../ListenPrompt';
 import { HeardPhrase } from './HeardPhrase';
 
 /** Without a voice to hear, a listening item is a reading item. */
@@ -18,13 +17,7 @@ export function ListenQuestion({ AnswerInput = Choices, ...props }) {
 
   return (
     <>
-      {reading ? (
-        <HeardPhrase {...props} />
-      ) : (
-        <PromptBubble mood={mood}>
-          <ListenButtons sound={item.audioFile} />
-        </PromptBubble>
-      )}
+      {reading ? <HeardPhrase {...props} /> : <ListenPrompt sound={item.audioFile} mood={mood} />}
       <AnswerInput {...props} />
       {!reading && !verdict && (
         <Button

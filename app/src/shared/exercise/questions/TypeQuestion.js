@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { PromptBubble } from '../PromptBubble';
 import { Tile } from '../tiles/Tile';
@@ -36,9 +35,7 @@ export function TypeQuestion({ item, response, verdict, mood, onChange, onSubmit
 
   return (
     <>
-      <PromptBubble mood={mood}>
-        <Text variant="strong">{item.promptText}</Text>
-      </PromptBubble>
+      <PromptBubble mood={mood} text={item.promptText} />
       <TextField
         ref={field}
         label="Your answer"

@@ -3,11 +3,11 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { makeStyles, radius, TARGET } from '../../theme';
 
-export function Tile({ word, ...props }) {
+export function Tile({ word, isDense, ...props }) {
   const styles = useStyles();
   return (
-    <Tappable style={styles.tile} {...props}>
-      <Text variant="subheading" lang="sq" selectable={false}>
+    <Tappable style={[styles.tile, isDense && styles.dense]} {...props}>
+      <Text variant={isDense ? 'label' : 'subheading'} color="heading" lang="sq" selectable={false}>
         {word}
       </Text>
     </Tappable>
@@ -15,11 +15,11 @@ export function Tile({ word, ...props }) {
 }
 
 /** The hole that a tile leaves, so that the others stay where the thumb expects them. */
-export function TileHole({ word }) {
+export function TileHole({ word, isDense }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.tile, styles.hole]}>
-      <Text variant="subheading" selectable={false} style={styles.unseen}>
+    <View aria-hidden style={[styles.tile, isDense && styles.dense, styles.hole]}>
+      <Text variant={isDense ? 'label' : 'subheading'} selectable={false} style={styles.unseen}>
         {word}
       </Text>
     </View>
@@ -39,6 +39,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.card,
   },
+  dense: { minHeight: TARGET, paddingHorizontal: 6 },
   hole: { borderColor: colors.well, backgroundColor: colors.well },
   unseen: { opacity: 0 },
 }));

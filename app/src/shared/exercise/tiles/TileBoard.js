@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useKeys } from '../../hooks/useKeys';
 import { lazyMotion } from '../../motion/lazyMotion';
 import { makeStyles, space } from '../../theme';
+import { KeyHint } from '../KeyHint';
+import { useCompactLayout } from '../useCompactLayout';
 import { useNumberKeys } from '../useNumberKeys';
 import { dropPosition, measureBox } from './dropPosition';
 import { TileHole } from './Tile';
@@ -10,9 +12,15 @@ import { TileHole } from './Tile';
 const DragArea = lazyMotion('DragArea');
 const DraggableTile = lazyMotion('DraggableTile');
 
+// On a compact layout, tiles with more characters than this in total are drawn smaller.
+const MAX_COMPACT_LENGTH = 40;
+
 /** A line to build a sentence on, over its tiles. A tile moves by tap, drag or number key. */
 export function TileBoard({ words, disabled, onChange }) {
   const styles = useStyles();
+  const isCompact = useCompactLayout();
+  const isDense = isCompact && words.join(' ').length > MAX_COMPACT_LENGTH;
+  const tilesStyle = [styles.tiles, isDense && styles.denseTiles];
   const line = useRef(null);
   const seats = useRef({});
   const [placed, setPlaced] = useState([]);
@@ -49,28 +57,39 @@ export function TileBoard({ words, disabled, onChange }) {
     >
       <DraggableTile
         word={words[tile]}
+        isDense={isDense}
         disabled={disabled}
         onPress={() => toggle(tile)}
         onLift={() => setLifted(tile)}
         onDrop={(point) => drop(tile, point)}
       />
+      {!placed.includes(tile) && <KeyHint index={tile} style={styles.keyHint} />}
     </View>
   );
 
   return (
-    <DragArea style={styles.board}>
+    <DragArea style={isCompact ? styles.compactBoard : styles.board}>
       <View
         ref={line}
         collapsable={false}
         role="group"
         aria-label="Your sentence"
-        style={[styles.tiles, styles.line, placed.includes(lifted) && styles.raised]}
+        style={[
+          tilesStyle,
+          styles.line,
+          isDense && styles.denseLine,
+          placed.includes(lifted) && styles.raised,
+        ]}
       >
         {placed.map(renderTile)}
       </View>
-      <View role="group" aria-label="Words" style={[styles.tiles, styles.bank]}>
+      <View role="group" aria-label="Words" style={[tilesStyle, styles.bank]}>
         {words.map((word, tile) =>
-          placed.includes(tile) ? <TileHole key={tile} word={word} /> : renderTile(tile),
+          placed.includes(tile) ? (
+            <TileHole key={tile} word={word} isDense={isDense} />
+          ) : (
+            renderTile(tile)
+          ),
         )}
       </View>
     </DragArea>
@@ -81,6 +100,10 @@ const useStyles = makeStyles(({ colors }) => ({
   board: { gap: space.lg },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', gap: space.sm },
   line: { minHeight: 110, paddingBottom: space.sm, borderBottomWidth: 2, borderColor: colors.line },
+  compactBoard: { gap: space.sm },
+  denseTiles: { gap: space.xs },
+  denseLine: { minHeight: 98, paddingBottom: space.xs },
+  keyHint: { top: 0, left: 6, fontSize: 10 },
   bank: { justifyContent: 'center' },
   raised: { zIndex: 1 },
 }));

@@ -1,0 +1,2 @@
+/** Phones have no key shortcuts. */
+export const KeyHint = () => null;
