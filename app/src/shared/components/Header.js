@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useKeys } from '../hooks/useKeys';
+import { useLargeText } from '../hooks/useLargeText';
 import { useLeave } from '../hooks/useLeave';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -10,6 +11,9 @@ const WAYS_OUT = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
 };
+
+// A header is often fixed, so at full scale it would leave little room for the content.
+const MAX_FONT_SCALE = 1.5;
 
 function LeaveButton({ kind, fallback, onLeave }) {
   const goBack = useLeave(fallback);
@@ -33,13 +37,23 @@ export function Header({
   right,
   style,
 }) {
+  const isLargeText = useLargeText();
+  const titleProps =
+    level === 1 || caption
+      ? { variant: 'title', maxFontSizeMultiplier: MAX_FONT_SCALE }
+      : { variant: 'heading' };
+
   return (
-    <Row style={style}>
+    <Row wrap={isLargeText} style={style}>
       {leave && <LeaveButton kind={leave} fallback={fallback} onLeave={onLeave} />}
-      <Stack grow gap={0}>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
+      <Stack grow gap={0} style={isLargeText && styles.wideTitle}>
+        {caption ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {caption}
+          </Text>
+        ) : null}
         {title ? (
-          <Text variant={level === 1 || caption ? 'title' : 'heading'} level={level} lang={lang}>
+          <Text level={level} lang={lang} {...titleProps}>
             {title}
           </Text>
         ) : null}
@@ -51,4 +65,6 @@ export function Header({
 
 const styles = StyleSheet.create({
   leave: { marginLeft: -10, marginRight: -4 },
+  // Wraps a wide `right` onto its own line.
+  wideTitle: { minWidth: '60%' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { radius, space } from '../theme';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -6,7 +7,10 @@ import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** A line of a list. With `onPress` it ends in a chevron, unless `right` takes that place. */
+/**
+ * A row of a list. With `onPress` it ends in a chevron, unless `right` replaces it. Large text
+ * hides the icon and wraps a wide `right` onto its own line.
+ */
 export function ListRow({
   icon,
   left,
@@ -19,14 +23,20 @@ export function ListRow({
   style,
   ...props
 }) {
-  const look = [styles.row, props.disabled && styles.disabled, style];
+  const isLargeText = useLargeText();
+  const look = [
+    styles.row,
+    isLargeText && styles.wrapping,
+    props.disabled && styles.disabled,
+    style,
+  ];
   const content = (
     <>
       {left}
-      {icon && (
+      {icon && !isLargeText && (
         <IconDisc icon={icon} size={36} {...(danger && { color: 'danger', tone: 'dangerTint' })} />
       )}
-      <Stack grow gap={0}>
+      <Stack grow gap={0} style={isLargeText && styles.wideTitle}>
         <Text variant="subheading" color={danger ? 'danger' : undefined}>
           {title}
         </Text>
@@ -61,6 +71,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.sm,
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  wideTitle: { minWidth: '45%' },
   disabled: { opacity: 0.6 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

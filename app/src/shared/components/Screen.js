@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
+import { useScrollTabStop } from '../hooks/useScrollTabStop';
+import { useWebPage } from '../hooks/useWebPage';
 import { column, makeStyles, radius, space, toPoints, useTheme } from '../theme';
 
 /**
@@ -27,9 +29,12 @@ export function Screen({
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const screenRef = useRef(null);
+  useWebPage(screenRef);
   const defaultScrollRef = useRef(null);
   const scrollViewRef = scrollRef ?? defaultScrollRef;
   const inputScrollProps = useFocusedInputScroll(scrollViewRef);
+  const tabStopProps = useScrollTabStop(scrollViewRef);
   const contentStyle = useContentStyle();
   const content = [
     !bare && [
@@ -43,7 +48,7 @@ export function Screen({
   ];
 
   return (
-    <View style={styles.page}>
+    <View ref={screenRef} style={styles.page}>
       {backdrop && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
       <KeyboardAvoidingView
         role="main"
@@ -59,6 +64,7 @@ export function Screen({
             contentContainerStyle={content}
             keyboardShouldPersistTaps="handled"
             {...inputScrollProps}
+            {...tabStopProps}
           >
             {children}
           </ScrollView>

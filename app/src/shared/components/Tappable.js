@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useFocusStyle } from '../hooks/useFocusStyle';
 import { isSecondTap } from './isSecondTap';
 
 const CHECKABLE = ['radio', 'checkbox', 'switch'];
@@ -8,6 +9,8 @@ const CHECKABLE = ['radio', 'checkbox', 'switch'];
  * With `once`, the second half of a double tap is dropped.
  */
 export function Tappable({ role = 'button', checked, once, disabled, onPress, style, ...props }) {
+  const focusStyle = useFocusStyle();
+
   function press(event) {
     if (!(once && isSecondTap(event))) onPress?.(event);
   }
@@ -26,7 +29,7 @@ export function Tappable({ role = 'button', checked, once, disabled, onPress, st
       disabled={disabled}
       onPress={press}
       onKeyDown={pressOnSpace}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [focusStyle, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { useId, useState } from 'react';
 import { TextInput } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFocusStyle } from '../hooks/useFocusStyle';
 import { fonts, makeStyles, radius, space, useTheme } from '../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -10,6 +11,7 @@ export function TextField({ label, hint, error, style, inputStyle, onFocus, onBl
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  const focusStyle = useFocusStyle();
   const noteId = useId();
   const note = error || hint;
   useAnnouncement(error);
@@ -32,7 +34,13 @@ export function TextField({ label, hint, error, style, inputStyle, onFocus, onBl
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, focused && styles.focused, error && styles.invalid, inputStyle]}
+        style={[
+          focusStyle,
+          styles.input,
+          focused && styles.focused,
+          error && styles.invalid,
+          inputStyle,
+        ]}
         {...props}
       />
       {note ? (

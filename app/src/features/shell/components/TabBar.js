@@ -99,6 +99,7 @@ export function TabBar({ state, navigation }) {
 const useStyles = makeStyles(({ colors }) => ({
   bar: {
     position: 'absolute',
+    zIndex: 1,
     alignSelf: 'center',
     height: TAB_BAR_HEIGHT,
     borderRadius: CORNER,

@@ -1,0 +1,2 @@
+/** Tab stops belong to the website: see `useScrollTabStop.web.js`. */
+export function useScrollTabStop() {}
