@@ -44,6 +44,7 @@ export function CodeBoxes({ value, invalid, onChange, ...props }) {
         aria-invalid={invalid}
         autoComplete="one-time-code"
         inputMode="numeric"
+        blurOnSubmit={false}
         value={value}
         onChangeText={(text) => onChange(digitsIn(text, value))}
         onFocus={() => setFocused(true)}

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { RestoreRow } from '../../../shared/billing/RestoreRow';
 import { useAccess } from '../../../shared/billing/useAccess';
-import { usePurchases } from '../../../shared/billing/usePurchases';
 import { Header } from '../../../shared/components/Header';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -15,15 +14,7 @@ import { SyncRow } from '../components/SyncRow';
 export function AccountScreen() {
   const user = useSelector(selectUser);
   const access = useAccess();
-  const purchases = usePurchases();
   const router = useRouter();
-  const [restoring, setRestoring] = useState(false);
-
-  async function restore() {
-    setRestoring(true);
-    await purchases.restore();
-    setRestoring(false);
-  }
 
   return (
     <Screen header={<Header title="Account" leave="back" fallback="/settings" />}>
@@ -50,12 +41,7 @@ export function AccountScreen() {
             onPress={() => router.push('/paywall')}
           />
         )}
-        <ListRow
-          icon="refresh"
-          title={restoring ? 'Restoring…' : 'Restore purchases'}
-          disabled={restoring}
-          onPress={user ? restore : () => router.push('/sign-in')}
-        />
+        <RestoreRow />
         {access.status !== 'student' && (
           <ListRow icon="school" title="I’m a student" onPress={() => router.push('/student')} />
         )}

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useApi } from '../../../shared/api/api';
@@ -39,23 +39,24 @@ export function StudentScreen() {
     );
   }
 
-  async function claim() {
+  async function claimAccess() {
     setProblem(null);
     try {
       dispatch(entitlementReceived(await api('POST /student/claim')));
     } catch (error) {
-      setProblem(error.message);
+      setProblem(error);
     }
   }
 
-  const footer = (
-    <>
-      {problem && <Notice tone="danger">{problem}</Notice>}
-      <Button title="Claim student access" onPress={claim} />
-    </>
-  );
+  const footer = <Button title="Claim student access" onPress={claimAccess} />;
+  const switchAccount = { title: 'Switch account', onPress: () => router.navigate('/account') };
   return (
     <Screen centered header={header} footer={footer}>
+      {problem && (
+        <Notice tone="danger" action={problem.kind === 'refused' && switchAccount}>
+          {problem.message}
+        </Notice>
+      )}
       <Intro
         mascot={{ mood: problem ? 'wrong' : 'greeting', wearing: CAP }}
         title="Free for our students"

@@ -4,6 +4,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { Mascot } from '../../../shared/mascot/Mascot';
 
 const BENEFITS = [
@@ -16,6 +17,7 @@ const BENEFITS = [
 const ROOM_FOR_WORDS = 240;
 
 export function Benefits() {
+  const isLargeText = useLargeText();
   const size = Math.min(148, useWindowDimensions().width - ROOM_FOR_WORDS);
   return (
     <Card tone="tint" style={styles.card}>
@@ -29,7 +31,7 @@ export function Benefits() {
           </Row>
         ))}
       </Stack>
-      <Mascot mood="greeting" size={size} />
+      {!isLargeText && <Mascot mood="greeting" size={size} />}
     </Card>
   );
 }

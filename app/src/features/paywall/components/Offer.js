@@ -38,7 +38,7 @@ export function Offer() {
     <>
       {problem && <Notice tone="warning">{problem}</Notice>}
       <Button title={chosen.freeWeek ? 'Start my free week' : 'Subscribe'} onPress={buy} />
-      <Text variant="small" align="center">
+      <Text variant="small" align="center" maxFontSizeMultiplier={1.5}>
         {termsOf(chosen)}
       </Text>
     </>
@@ -88,8 +88,10 @@ export function Offer() {
         />
         <Row wrap justify="center" gap={0}>
           <Link title="Restore purchases" onPress={restore} />
-          <Link title="Terms" onPress={() => router.push('/about?page=terms')} />
-          <Link title="Privacy" onPress={() => router.push('/about?page=privacy')} />
+          <Row gap={0}>
+            <Link title="Terms" onPress={() => router.push('/about?page=terms')} />
+            <Link title="Privacy" onPress={() => router.push('/about?page=privacy')} />
+          </Row>
         </Row>
       </Stack>
     </Screen>

@@ -32,7 +32,7 @@ function Figure({ label, select, ...disc }) {
       <Row wrap>
         <IconDisc size={36} {...disc} />
         <Stack gap={0} style={{ minWidth: 90 }}>
-          <Text variant="heading">{value}</Text>
+          <Text variant="heading">{value.toLocaleString('en-GB')}</Text>
           <Text variant="small">{label}</Text>
         </Stack>
       </Row>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
+import { useAccess } from '../../../shared/billing/useAccess';
 import { Card } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
 import { Header } from '../../../shared/components/Header';
@@ -13,6 +14,8 @@ import { Text } from '../../../shared/components/Text';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import { BalanceChip } from '../../../shared/shop/BalanceChip';
 import { selectStreak, selectUser } from '../../../shared/store';
+import { AccountRows } from '../components/AccountRows';
+import { AccountWarning } from '../components/AccountWarning';
 import { Figures } from '../components/Figures';
 import { Wardrobe } from '../components/Wardrobe';
 import { WeekChart } from '../components/WeekChart';
@@ -24,6 +27,7 @@ const goTo = (route) => () => router.push(route);
 export function ProfileScreen() {
   const user = useSelector(selectUser);
   const { current } = useSelector(selectStreak);
+  const access = useAccess();
   const schoolPages = useSchoolPages();
 
   return (
@@ -41,10 +45,16 @@ export function ProfileScreen() {
           />
         }
       />
+      <AccountWarning />
       <Card gap="xs" style={{ alignItems: 'center' }}>
         <IconDisc size={176} tone="halo">
           <Mascot size={160} />
         </IconDisc>
+        {user?.displayName ? (
+          <Text variant="heading" align="center" style={{ maxWidth: '100%' }}>
+            {user.displayName}
+          </Text>
+        ) : null}
         <Row wrap justify="center">
           <Chip
             icon="flame"
@@ -54,13 +64,14 @@ export function ProfileScreen() {
           />
           <BalanceChip onPress={goTo('/shop')} />
         </Row>
-        <Text variant="small" align="center" style={{ maxWidth: '100%' }}>
-          {user ? user.email : 'Guest · saved on this device'}
+        <Text variant="small" align="center">
+          {user ? `Signed in · ${access.title}` : 'Guest · saved on this device'}
         </Text>
       </Card>
       <Figures />
       <Wardrobe />
       <WeekChart />
+      <AccountRows />
       {schoolPages.length > 0 && (
         <ListGroup title="The school">
           {schoolPages.map((page) => (

@@ -7,12 +7,14 @@ import { Screen } from '../../../shared/components/Screen';
 import { Segmented } from '../../../shared/components/Segmented';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import { ABOUT_PAGES } from '../aboutPages';
 
 /** Credits, privacy and terms. A link picks one with `?page=`. */
 export function AboutScreen() {
   const params = useLocalSearchParams();
+  const isLargeText = useLargeText();
   const shown = ABOUT_PAGES.find(({ value }) => value === params.page) ?? ABOUT_PAGES[0];
 
   return (
@@ -27,7 +29,7 @@ export function AboutScreen() {
       }
     >
       <Row gap={12}>
-        <Mascot size={96} mood="greeting" />
+        {!isLargeText && <Mascot size={96} mood="greeting" />}
         <Text style={{ flex: 1 }}>
           <Text variant="strong" lang="sq">
             Fole

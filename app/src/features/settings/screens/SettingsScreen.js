@@ -1,6 +1,7 @@
 import { DAILY_GOALS } from '@fole/core';
 import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
+import { RestoreRow } from '../../../shared/billing/RestoreRow';
 import { Header } from '../../../shared/components/Header';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -100,8 +101,8 @@ export function SettingsScreen() {
         {user ? (
           <LinkRow
             icon="person"
-            title="Sign out or delete account"
-            subtitle={user.email}
+            title="Your account"
+            subtitle="Sync, access, sign out and delete"
             to="/account"
           />
         ) : (
@@ -112,7 +113,7 @@ export function SettingsScreen() {
             to="/sign-in"
           />
         )}
-        <LinkRow icon="refresh" title="Restore purchases" to="/account" />
+        <RestoreRow />
         <LinkRow icon="school" title="I’m a student" to="/student" />
       </ListGroup>
 
