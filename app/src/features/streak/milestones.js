@@ -1,4 +1,5 @@
 import { streakTier } from '@fole/core';
+import { formatCount } from '../../shared/formatCount';
 import { flames } from './drawings/flame';
 
 const UNLIT = { days: 0, flame: flames.unlit, picture: 'An unlit flame', glow: 'well' };
@@ -7,6 +8,7 @@ const UNLIT = { days: 0, flame: flames.unlit, picture: 'An unlit flame', glow: '
 export const MILESTONES = [
   {
     days: 1,
+    title: 'You started a streak!',
     albanian: 'Shkëndijë',
     english: 'Spark',
     flame: flames.spark,
@@ -15,6 +17,7 @@ export const MILESTONES = [
   },
   {
     days: 7,
+    title: 'A whole week!',
     albanian: 'Flakë',
     english: 'Flame',
     flame: flames.fire,
@@ -23,6 +26,7 @@ export const MILESTONES = [
   },
   {
     days: 30,
+    title: 'A whole month!',
     albanian: 'Zjarr',
     english: 'Fire',
     flame: flames.blue,
@@ -31,6 +35,7 @@ export const MILESTONES = [
   },
   {
     days: 100,
+    title: 'You won the crown!',
     albanian: 'Kurorë',
     english: 'Crown',
     flame: flames.crowned,
@@ -42,12 +47,14 @@ export const MILESTONES = [
 export const milestoneOf = (streak) =>
   MILESTONES.find(({ days }) => days === streakTier(streak)) ?? UNLIT;
 
-export const inDays = (count) => `${count} ${count === 1 ? 'day' : 'days'}`;
+/** The heading of the celebration for a streak that has just grown to `streak` days. */
+export const getCelebrationTitle = (streak) =>
+  MILESTONES.find(({ days }) => days === streak)?.title ?? 'Your streak grew!';
 
 /** A line about what the streak is heading for. */
 export function outlook(streak) {
   if (streak === 0) return 'Meet your daily goal to light the flame.';
   const next = MILESTONES.find(({ days }) => days > streak);
-  if (!next) return 'The crown is yours for as long as the streak lasts.';
-  return `${inDays(next.days - streak)} to go until the ${next.english}.`;
+  if (!next) return 'Keep the streak, keep the crown.';
+  return `${formatCount(next.days - streak, 'day')} to go until the ${next.english}.`;
 }

@@ -3,3 +3,5 @@
 export { SheetPanel } from '../components/SheetPanel';
 export { LightningStrike } from '../mascot/LightningStrike';
 export { DragArea, DraggableTile } from '../exercise/tiles/Draggable';
+// Renders only inside SheetPanel, so it shares that chunk.
+export { FittingRoom } from '../shop/FittingRoom';

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
@@ -21,6 +22,7 @@ export function FittingRoom({ item, onClose }) {
   const { albanian, about } = itemNotes[item.id];
   const wear = () => dispatch(equipItem(item.id));
   const mood = state === 'worn' ? 'right' : 'rest';
+  const haloSize = Math.round(Math.min(184, useWindowDimensions().height * 0.22));
 
   const notNow = { title: 'Not now', onPress: onClose };
   const [main, other] = {
@@ -50,9 +52,9 @@ export function FittingRoom({ item, onClose }) {
         right={<BalanceChip />}
       />
       <Stack align="center" gap="xs">
-        <IconDisc size={184} tone="halo">
+        <IconDisc size={haloSize} tone="halo">
           <Mascot
-            size={168}
+            size={haloSize - 16}
             mood={missing ? 'wrong' : mood}
             wearing={Object.values({ ...outfit, [item.slot]: item.id })}
           />

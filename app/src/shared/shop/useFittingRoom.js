@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { Sheet } from '../components/Sheet';
-import { FittingRoom } from './FittingRoom';
+import { lazyMotion } from '../motion/lazyMotion';
+
+const FittingRoom = lazyMotion('FittingRoom');
 
 /** `tryOn(item)` opens the fitting room in `sheet`, which the caller renders. */
 export function useFittingRoom() {

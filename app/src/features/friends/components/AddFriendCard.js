@@ -38,7 +38,7 @@ export function AddFriendCard() {
         key={added}
         rule="inviteCode"
         label="A friend’s invite code"
-        placeholder="8 letters and digits"
+        placeholder="ABCD 2345"
         autoCapitalize="characters"
         autoComplete="off"
         button={{ title: 'Add friend', icon: 'person-add', compact: true }}

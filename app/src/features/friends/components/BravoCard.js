@@ -1,6 +1,7 @@
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { useNow } from '../../../shared/store';
+import { formatNames } from '../services/formatNames';
 import { pastMoment } from '../services/timeWords';
 import { CardTitle } from './CardTitle';
 
@@ -19,7 +20,7 @@ export function BravoCard({ bravos: [latest, ...earlier] }) {
       />
       {earlier.length > 0 && (
         <Text variant="small">
-          {earlier.length} more in the last 7 days, from {names.join(', ')}.
+          {earlier.length} more in the last 7 days, from {formatNames(names)}.
         </Text>
       )}
     </Card>

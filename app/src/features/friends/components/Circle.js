@@ -5,6 +5,7 @@ import { Intro } from '../../../shared/components/Intro';
 import { Screen } from '../../../shared/components/Screen';
 import { StatusView } from '../../../shared/components/StatusView';
 import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
+import { useKeys } from '../../../shared/hooks/useKeys';
 import { useCircle } from '../hooks/useCircle';
 import { AddFriendCard } from './AddFriendCard';
 import { BravoCard } from './BravoCard';
@@ -25,7 +26,15 @@ export function Circle({ userId }) {
   const { circle, problem, isRefreshing, refresh } = useCircle();
   const [isRenaming, setRenaming] = useState(false);
   const scroll = useRef(null);
-  useAndroidBack(() => setRenaming(false), isRenaming);
+  const copyButtonRef = useRef(null);
+  const stopRenaming = () => setRenaming(false);
+  useAndroidBack(stopRenaming, isRenaming);
+  useKeys({ Escape: stopRenaming }, isRenaming);
+
+  function showInviteCard() {
+    copyButtonRef.current.focus({ preventScroll: true });
+    scroll.current.scrollToEnd();
+  }
 
   if (!circle) {
     const failure = problem?.kind === 'offline' ? 'offline' : 'error';
@@ -33,7 +42,7 @@ export function Circle({ userId }) {
       <Screen key="status" header={<FriendsHeader />}>
         <StatusView
           kind={problem ? failure : 'loading'}
-          message={problem?.message}
+          message={problem?.message ?? 'Finding your friends…'}
           onRetry={refresh}
         />
       </Screen>
@@ -44,7 +53,7 @@ export function Circle({ userId }) {
   if (isRenaming || !displayName) {
     return (
       <Screen key="name" header={<FriendsHeader />}>
-        <NameStep name={displayName} onDone={() => setRenaming(false)} />
+        <NameStep name={displayName} onDone={stopRenaming} />
       </Screen>
     );
   }
@@ -64,7 +73,7 @@ export function Circle({ userId }) {
         icon="person-add"
         label="Invite or add a friend"
         size={18}
-        onPress={() => scroll.current.scrollToEnd()}
+        onPress={showInviteCard}
       />
     </>
   );
@@ -75,15 +84,15 @@ export function Circle({ userId }) {
       {friends.length > 0 ? (
         <>
           <RaceCard race={race} userId={userId} />
-          <FriendList friends={friends} />
           <QuestCard quest={quest} userId={userId} />
+          <FriendList friends={friends} />
         </>
       ) : (
         <Intro mascot={{ mood: 'rest' }} title="Invite your first friend">
           Send them your code, or enter theirs, and the weekly race is on.
         </Intro>
       )}
-      <InviteCard inviteCode={inviteCode} />
+      <InviteCard inviteCode={inviteCode} copyButtonRef={copyButtonRef} />
       <AddFriendCard />
       <OwnRows displayName={displayName} onRename={() => setRenaming(true)} />
     </Screen>

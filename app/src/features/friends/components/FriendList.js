@@ -5,9 +5,10 @@ import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Row } from '../../../shared/components/Row';
 import { Sheet } from '../../../shared/components/Sheet';
+import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { formatCount } from '../../../shared/formatCount';
 import { queueFriendAction } from '../../../shared/sync/friendsSlice';
-import { dayCount } from '../services/timeWords';
 import { Avatar } from './Avatar';
 import { FriendRow } from './FriendRow';
 
@@ -25,9 +26,11 @@ function FriendDetails({ friend, onRemoved }) {
     <>
       <Row gap={12}>
         <Avatar person={friend} size={56} />
-        <Text variant="title" level={2} style={{ flex: 1 }}>
-          {name}
-        </Text>
+        <Stack grow>
+          <Text variant="heading" level={2}>
+            {name}
+          </Text>
+        </Stack>
       </Row>
       {isAsking ? (
         <Text role="alert">
@@ -35,12 +38,12 @@ function FriendDetails({ friend, onRemoved }) {
         </Text>
       ) : (
         <ListGroup>
-          <ListRow icon="flame" title="Streak" value={dayCount(friend.streak)} />
+          <ListRow icon="flame" title="Streak" value={formatCount(friend.streak, 'day')} />
           <ListRow
             icon="people"
             title="Shared streak"
             subtitle="Both met the goal"
-            value={dayCount(friend.sharedStreak)}
+            value={formatCount(friend.sharedStreak, 'day')}
           />
           <ListRow icon="flash" title="This week" value={`${friend.weeklyXp} XP`} />
         </ListGroup>

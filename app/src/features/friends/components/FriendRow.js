@@ -7,15 +7,16 @@ import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Tappable } from '../../../shared/components/Tappable';
 import { Text } from '../../../shared/components/Text';
+import { formatCount } from '../../../shared/formatCount';
 import { haptics } from '../../../shared/haptics';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNow } from '../../../shared/store';
 import { queueFriendAction } from '../../../shared/sync/friendsSlice';
 import { radius, space } from '../../../shared/theme';
-import { dayCount } from '../services/timeWords';
 import { Avatar } from './Avatar';
 
 const Figure = ({ icon, color, children }) => (
-  <Row gap={3}>
+  <Row gap={3} style={styles.figure}>
     <Icon name={icon} color={color} size={14} />
     <Text variant="small">{children}</Text>
   </Row>
@@ -24,6 +25,7 @@ const Figure = ({ icon, color, children }) => (
 export function FriendRow({ friend, onOpen }) {
   const dispatch = useDispatch();
   const { userId, displayName: name, streak, sharedStreak } = friend;
+  const isLargeText = useLargeText();
   const isCheered = friend.cheeredOn === utcDate(useNow());
 
   function cheer() {
@@ -32,21 +34,21 @@ export function FriendRow({ friend, onOpen }) {
   }
 
   return (
-    <Row>
+    <Row wrap={isLargeText} style={isLargeText && styles.stacked}>
       <Tappable
         once
-        aria-label={`${name}, streak ${dayCount(streak)}, ${sharedStreak} together`}
+        aria-label={`${name}, streak ${formatCount(streak, 'day')}, ${sharedStreak} together`}
         onPress={onOpen}
-        style={styles.person}
+        style={[styles.person, isLargeText && styles.fullWidth]}
       >
         <Avatar person={friend} />
         <Stack grow gap={0}>
           <Text variant="subheading" numberOfLines={1}>
             {name}
           </Text>
-          <Row wrap style={styles.figures}>
+          <Row wrap gap={0}>
             <Figure icon="flame" color={streak > 0 ? 'flame' : 'outline'}>
-              {dayCount(streak)}
+              {formatCount(streak, 'day')}
             </Figure>
             {sharedStreak > 0 && <Figure icon="people">{sharedStreak} together</Figure>}
           </Row>
@@ -58,7 +60,7 @@ export function FriendRow({ friend, onOpen }) {
         aria-label={isCheered ? `Bravo sent to ${name}` : `Send a Bravo to ${name}`}
         disabled={isCheered}
         onPress={cheer}
-        style={styles.bravo}
+        style={isLargeText ? styles.fullWidth : styles.bravo}
       />
     </Row>
   );
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.sm,
   },
-  figures: { rowGap: 0 },
+  stacked: { paddingBottom: space.sm },
+  fullWidth: { minWidth: '100%' },
+  figure: { marginRight: space.sm },
   bravo: { minWidth: 80 },
 });

@@ -8,7 +8,7 @@ import { Text } from '../../../shared/components/Text';
 import { useToast } from '../../../shared/components/Toast';
 import { canShare } from '../services/canShare';
 
-export function InviteCard({ inviteCode }) {
+export function InviteCard({ inviteCode, copyButtonRef }) {
   const toast = useToast();
   const code = `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
 
@@ -32,7 +32,13 @@ export function InviteCard({ inviteCode }) {
             {code}
           </Text>
         </Stack>
-        <IconButton icon="copy-outline" label="Copy invite code" size={22} onPress={copy} />
+        <IconButton
+          ref={copyButtonRef}
+          icon="copy-outline"
+          label="Copy invite code"
+          size={22}
+          onPress={copy}
+        />
         {canShare && (
           <IconButton
             once

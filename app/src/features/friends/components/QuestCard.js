@@ -6,6 +6,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Row } from '../../../shared/components/Row';
 import { Text } from '../../../shared/components/Text';
 import { queueFriendAction } from '../../../shared/sync/friendsSlice';
+import { formatNames } from '../services/formatNames';
 import { CardTitle } from './CardTitle';
 
 function noteOn({ joined, completed }, hasCompany) {
@@ -28,7 +29,9 @@ export function QuestCard({ quest, userId }) {
         title="Friend quest"
         note={noteOn(quest, others.length > 0)}
       />
-      {!joined && others.length > 0 && <Text variant="small">Already in: {others.join(', ')}</Text>}
+      {!joined && others.length > 0 && (
+        <Text variant="small">Already in: {formatNames(others)}</Text>
+      )}
       {joined && (
         <>
           <ProgressBar
@@ -38,7 +41,7 @@ export function QuestCard({ quest, userId }) {
           />
           <Row align="flex-start">
             <Text variant="small" style={{ flex: 1 }}>
-              {['You', ...others].join(', ')}
+              {formatNames(['You', ...others])}
             </Text>
             <Text variant="label">
               {progressXp} of {targetXp} XP

@@ -5,6 +5,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useNow } from '../../../shared/store';
 import { makeStyles, radius, space } from '../../../shared/theme';
 import { timeLeft } from '../../../shared/timeLeft';
@@ -15,6 +16,7 @@ const LEADERS = 5;
 
 function Racer({ racer, isSelf }) {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   const { rank, displayName, weeklyXp } = racer;
   const name = isSelf ? 'You' : displayName;
   return (
@@ -33,7 +35,7 @@ function Racer({ racer, isSelf }) {
           </Text>
         )}
       </Stack>
-      <Avatar person={racer} size={32} />
+      {!isLargeText && <Avatar person={racer} size={32} />}
       <Text variant="subheading" numberOfLines={1} style={styles.name}>
         {name}
       </Text>

@@ -9,5 +9,3 @@ export function pastMoment(time, now) {
     : moment.toLocaleDateString('en-GB', { day: 'numeric', month: 'short' });
   return `${day} at ${moment.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}`;
 }
-
-export const dayCount = (days) => `${days} ${days === 1 ? 'day' : 'days'}`;

@@ -6,6 +6,7 @@ import { Row } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { Mascot } from '../../../shared/mascot/Mascot';
 import { BalanceChip } from '../../../shared/shop/BalanceChip';
 import { FreezeCard } from '../../../shared/shop/FreezeCard';
@@ -16,6 +17,7 @@ const SHELVES = { head: 'For her head', neck: 'For her neck', icon: 'Badges' };
 
 export function ShopScreen() {
   const { tryOn, sheet } = useFittingRoom();
+  const BannerLayout = useLargeText() ? Stack : Row;
 
   return (
     <Screen
@@ -32,13 +34,13 @@ export function ShopScreen() {
       }
     >
       <Card tone="tint" padding={12}>
-        <Row>
+        <BannerLayout align="center">
           <Mascot size={112} mood="greeting" />
-          <Stack grow gap="xs">
+          <Stack gap="xs" style={{ flexShrink: 1 }}>
             <Text variant="subheading">Tap anything to try it on</Text>
             <Text variant="small">Stars, quests and the daily plan all earn lekë.</Text>
           </Stack>
-        </Row>
+        </BannerLayout>
       </Card>
       {SLOTS.map((slot) => (
         <Stack key={slot}>

@@ -3,8 +3,9 @@ import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Drawing } from '../../../shared/drawing/Drawing';
+import { formatCount } from '../../../shared/formatCount';
 import { FLAME_BOX } from '../drawings/flame';
-import { inDays, MILESTONES } from '../milestones';
+import { MILESTONES } from '../milestones';
 
 /** The four flames, faint until the streak reaches them. */
 export function MilestoneCard({ streak, longest }) {
@@ -14,7 +15,7 @@ export function MilestoneCard({ streak, longest }) {
         <Text variant="subheading" level={2}>
           Milestones
         </Text>
-        <Text variant="small">Best: {inDays(longest)}</Text>
+        <Text variant="small">Best: {formatCount(longest, 'day')}</Text>
       </Row>
       <Row gap={0} align="flex-start">
         {MILESTONES.map(({ days, english, flame }) => (
@@ -25,7 +26,7 @@ export function MilestoneCard({ streak, longest }) {
             align="center"
             accessible
             role="img"
-            aria-label={`${english} at ${inDays(days)}, ${streak >= days ? 'reached' : 'still ahead'}`}
+            aria-label={`${english} at ${formatCount(days, 'day')}, ${streak >= days ? 'reached' : 'still ahead'}`}
           >
             <Stack style={{ opacity: streak >= days ? 1 : 0.3 }}>
               <Drawing drawing={flame} box={FLAME_BOX} size={56} />
@@ -37,8 +38,8 @@ export function MilestoneCard({ streak, longest }) {
             >
               {english}
             </Text>
-            <Text variant="small" align="center">
-              {inDays(days)}
+            <Text variant="small" align="center" maxFontSizeMultiplier={1.3}>
+              {formatCount(days, 'day')}
             </Text>
           </Stack>
         ))}

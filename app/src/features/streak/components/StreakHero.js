@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../../shared/components/Row';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
@@ -10,25 +10,26 @@ import { milestoneOf, outlook } from '../milestones';
 /** The flame that a streak has reached, with Pupla beside it and the count beneath. */
 export function StreakHero({ streak, mood }) {
   const { flame, picture, albanian, english } = milestoneOf(streak);
+  const flameSize = Math.round(Math.min(170, useWindowDimensions().height * 0.24));
 
   return (
     <Stack align="center" gap="xs">
       <Row gap={0} align="flex-end">
         <View style={styles.level}>
-          <Mascot size={116} mood={mood} />
+          <Mascot size={Math.round(flameSize * 0.68)} mood={mood} />
         </View>
         <MovingDrawing
           drawing={flame}
           motion={burning}
           take={picture}
           box={FLAME_BOX}
-          size={170}
+          size={flameSize}
           label={picture}
         />
       </Row>
       {/* Not nested: Android applies one line height to a paragraph, which would clip the count. */}
       <Stack accessible role="heading" aria-level={2} align="center" gap={0}>
-        <Text variant="heading" style={styles.count}>
+        <Text variant="heading" maxFontSizeMultiplier={1.3} style={styles.count}>
           {streak}
         </Text>
         <Text variant="heading">day streak</Text>

@@ -61,7 +61,13 @@ export function Weeks({ weeks }) {
     <Stack gap={6}>
       <Row gap={0} aria-hidden>
         {WEEKDAYS.map((name) => (
-          <Text key={name} variant="small" align="center" style={styles.cell}>
+          <Text
+            key={name}
+            variant="small"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.cell}
+          >
             {name[0]}
           </Text>
         ))}

@@ -18,7 +18,7 @@ import { MilestoneCard } from '../components/MilestoneCard';
 import { MonthCard } from '../components/MonthCard';
 import { StreakHero } from '../components/StreakHero';
 import { Weeks } from '../components/Weeks';
-import { milestoneOf } from '../milestones';
+import { getCelebrationTitle, milestoneOf } from '../milestones';
 
 function Celebration({ streak, backdrop }) {
   const today = useToday();
@@ -32,7 +32,7 @@ function Celebration({ streak, backdrop }) {
       footer={<Button title="Vazhdo" subtitle="Continue" lang="sq" onPress={leave} />}
     >
       <Text variant="title" level={1} align="center">
-        {streak === 1 ? 'You started a streak!' : 'Your streak grew!'}
+        {getCelebrationTitle(streak)}
       </Text>
       <StreakHero streak={streak} mood="right" />
       <Card padding={12}>
