@@ -8,6 +8,11 @@ import { selectSettings } from '../../../shared/store';
 import { AppIconKeeper } from '../components/AppIconKeeper';
 import { AppIconScreen } from './AppIconScreen';
 
+// Node gives app.config.js's plugins this CommonJS module as a default export; Babel does not.
+jest.mock('expo/config-plugins.js', () => ({
+  __esModule: true,
+  default: jest.requireActual('expo/config-plugins.js'),
+}));
 jest.mock('expo-alternate-app-icons', () => ({
   getAppIconName: jest.fn(() => null),
   setAlternateAppIcon: jest.fn(),
@@ -22,7 +27,7 @@ async function choose(name) {
 
 test('the 14 icons differ in colour, and the phone is given a picture for each', () => {
   const config = describeApp('../../../..');
-  const [, others] = config.plugins.find(([name]) => name === 'expo-alternate-app-icons');
+  const [, others] = config.plugins.find((plugin) => plugin[0] === 'expo-alternate-app-icons');
   const icons = [{ ios: config.icon, android: config.android.adaptiveIcon }, ...others];
   const files = icons.flatMap(({ ios, android }) => [ios, android.foregroundImage]);
 
