@@ -32,8 +32,7 @@ export function Conversation({ place, onDone, onLeave }) {
   const { scrollRef, anchorRef } = useDialogueScroll(
     `${turnIndex} ${isRevealed} ${status} ${isTapMode}`,
   );
-  // The first turn has no anchor, so that the scene is read first.
-  const teacherRef = turnIndex > 0 && !isAnswering ? anchorRef : null;
+  const teacherRef = isAnswering ? null : anchorRef;
 
   function finishTurn() {
     setPrefersTapping(isTapMode);
