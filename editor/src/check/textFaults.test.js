@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
+import { createTempDirectory } from '@fole/server/testing/tempDirectory.js';
 import { loadCourse } from '../course/loadCourse.js';
 import { stampIds } from '../course/stampIds.js';
 import { textFaults } from './textFaults.js';
@@ -34,14 +32,8 @@ names: [Éma]
 `;
 
 function load(unit, guidebook = '', otherFiles = {}) {
-  const dir = mkdtempSync(join(tmpdir(), 'fole-course-'));
-  mkdirSync(join(dir, 'units'));
-  writeFileSync(join(dir, 'units/01.yaml'), unit);
-  writeFileSync(join(dir, 'units/01.md'), guidebook);
-  for (const [file, text] of Object.entries(otherFiles)) writeFileSync(join(dir, file), text);
-  const course = loadCourse(dir);
-  rmSync(dir, { recursive: true });
-  return course;
+  const files = { 'units/01.yaml': unit, 'units/01.md': guidebook, ...otherFiles };
+  return loadCourse(createTempDirectory(files));
 }
 
 const sentenceOf = (unit) => load(unit).units[0].lessons[0].sentences[0];
@@ -80,6 +72,10 @@ test('a file saved on Windows, or with combining accents, reads the same', () =>
   assert.equal(sentenceOf(saved).speech, sentenceOf(UNIT).speech);
 });
 
+test('a file that is not UTF-8 is reported at its first invalid line', () => {
+  assert.match(rows(load(Buffer.from(UNIT, 'latin1')))[0], /^units\/01.yaml:2: .*as UTF-8/);
+});
+
 for (const [written, changed, expected] of [
   ['nuk do verë', 'nuk pi verë', '15: "pi" has no meaning or stress'],
   ['sq: dúa', 'sq: dua', '9: "dua" has no stress'],
@@ -98,6 +94,8 @@ for (const [written, changed, expected] of [
   [' të mirë.\n        en', '.\n        en', '11: "i mírë" is in no sentence of its lesson'],
   ['en: good', 'en: good, fine', '11: unknown field "fine"'],
   ['title: Wine', 'title: Wine: red', '7: Nested mappings'],
+  ['title: Wine', 'title: *Wine*', '7: a value that starts with * needs quotes'],
+  ['[Éma]', '[&first Éma, *first]', '24: a value that starts with * needs quotes'],
   ['hot-beverage', 'espresso', '1: there is no picture named "espresso"'],
 ]) {
   test(`check reports line ${expected}`, () => {

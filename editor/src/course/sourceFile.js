@@ -1,16 +1,24 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isMap, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 
-/** A course file as text, with the ways to type an apostrophe or a stress made one. Null if absent. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+/** The normalised text of `file`. Null, with a fault appended, if it is missing or not UTF-8. */
 export function readText(courseDir, file, faults) {
   const path = join(courseDir, file);
   if (!existsSync(path)) {
     faults.push({ file, line: 1, cause: 'this file is missing' });
     return null;
   }
-  return new TextDecoder()
-    .decode(readFileSync(path))
+  const text = new TextDecoder().decode(readFileSync(path));
+  const invalidLine = text.split('\n').findIndex((line) => line.includes(REPLACEMENT_CHARACTER)) + 1;
+  if (invalidLine > 0) {
+    const cause = 'a character cannot be read: save the file as UTF-8';
+    faults.push({ file, line: invalidLine, cause, unreadable: true });
+    return null;
+  }
+  return text
     .replace(/\r\n?/g, '\n')
     .replaceAll('\u00a0', ' ')
     .replaceAll('´', '\u0301')
@@ -29,6 +37,17 @@ function locate(value, node, at) {
     atKey: { value: (key) => at(pairs.get(key)?.key ?? node) },
   });
   for (const [key, pair] of pairs) locate(value[key], pair.value, at);
+}
+
+/** YAML parses an unquoted `*word*` as an alias, which the course format does not support. */
+function listAliases(document) {
+  const aliases = [];
+  visit(document, {
+    Alias(_, node) {
+      aliases.push(node);
+    },
+  });
+  return aliases;
 }
 
 function describe(issue) {
@@ -52,6 +71,11 @@ export function readSource(courseDir, file, schema, faults) {
 
   const [error] = document.errors;
   if (error) return refuse([{ ...atOffset(error.pos[0]), cause: error.message }]);
+  const aliases = listAliases(document);
+  if (aliases.length > 0) {
+    const cause = 'a value that starts with * needs quotes';
+    return refuse(aliases.map((alias) => ({ ...at(alias), cause })));
+  }
 
   const reviver = (_, value) => (typeof value === 'string' ? straightenApostrophes(value) : value);
   const parsed = schema.safeParse(document.toJS({ reviver }));
