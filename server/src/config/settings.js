@@ -6,6 +6,15 @@ const DEFAULT_RELEASE_DIRECTORY = path.resolve(import.meta.dirname, '../../../ap
 const wholeNumber = (min, max) =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 
+// The Origin header is compared exactly, so a trailing slash or a capital would never match.
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must list addresses like https://example.com' })
+  .transform((url) => new URL(url).origin);
+const originList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(origin));
+
 const environment = z.object({
   DATABASE_URL: z
     .string()
@@ -16,10 +25,8 @@ const environment = z.object({
   HOST: z.string().optional(),
   PROXY_HOPS: wholeNumber(0, 10).default(0),
   CODES_PER_CALLER: wholeNumber(1, 1_000_000).default(100),
-  ALLOWED_ORIGINS: z.string().optional(),
+  ALLOWED_ORIGINS: originList.default([]),
 });
-
-export class SettingsError extends Error {}
 
 /** The output directories of `npm run build`, under `env.RELEASE_DIR` if that is set. */
 export function getReleaseDirectories(env) {
@@ -43,7 +50,7 @@ export function readSettings(env) {
     const faults = error.issues.map(
       ({ path: [name], message }) => `${name} ${given[name] ? message : 'is not set'}.`,
     );
-    throw new SettingsError(faults.join('\n'));
+    throw new Error([...new Set(faults)].join('\n'));
   }
   return {
     databaseUrl: data.DATABASE_URL,
@@ -53,7 +60,7 @@ export function readSettings(env) {
     host: data.HOST,
     proxyHops: data.PROXY_HOPS,
     codesPerCaller: data.CODES_PER_CALLER,
-    allowedOrigins: data.ALLOWED_ORIGINS?.split(/[\s,]+/) ?? [],
+    allowedOrigins: data.ALLOWED_ORIGINS,
     ...getReleaseDirectories(env),
   };
 }
