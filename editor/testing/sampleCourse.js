@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { REASONS } from '@fole/core';
 import { createTempDirectory } from '@fole/server/testing/tempDirectory.js';
 import { clipKey, openClipStore } from '../src/audio/clipStore.js';
-import { PHRASE_SETS } from '../src/course/schemas.js';
 
 export const UNIT_FILE = 'units/01.yaml';
 export const SENTENCE_KEY = clipKey({ voice: 'teacher', speech: 'Dúa çaj.' });
@@ -35,7 +35,7 @@ export function createSampleCourse() {
     [UNIT_FILE]: UNIT,
     'units/01.md': '',
     'characters.yaml': CHARACTERS,
-    'first-phrases.yaml': PHRASE_SETS.map((name) => `${name}: { title: Phrases }`).join('\n'),
+    'first-phrases.yaml': REASONS.map((name) => `${name}: { title: Phrases }`).join('\n'),
     'level-test.yaml': '{}',
     'sounds.yaml': '{}',
   });

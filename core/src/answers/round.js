@@ -23,7 +23,7 @@ export function resumeRound(paused, items) {
   return {
     ...paused,
     items,
-    // A lesson is paid on its final answer, so one item must remain.
+    // The final answer completes the lesson, so `queue` must not be empty.
     queue: queue.length > 0 ? queue : [items.length - 1],
     misses: oldIndexes.map((oldIndex) => paused.misses[oldIndex] ?? 0),
   };

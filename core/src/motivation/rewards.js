@@ -13,7 +13,7 @@ const LESSON_XP = 10;
 const PERFECT_XP = 5;
 const ROUND_XP = 5;
 
-export function starsFor(mistakes) {
+function starsFor(mistakes) {
   if (mistakes === 0) return 3;
   return mistakes <= 2 ? 2 : 1;
 }

@@ -23,10 +23,10 @@ function joinRuns(runs) {
   return joined;
 }
 
-const runsOfDates = ({ met, frozen = [] }) =>
+const runsOfDates = ({ met, frozen }) =>
   joinRuns([
-    ...[...new Set(met)].map((date) => ({ from: date, to: date, length: 1, lastMet: date })),
-    ...[...frozen].map((date) => ({ from: date, to: date, length: 0, lastMet: null })),
+    ...met.map((date) => ({ from: date, to: date, length: 1, lastMet: date })),
+    ...frozen.map((date) => ({ from: date, to: date, length: 0, lastMet: null })),
   ]);
 
 const runsInMonth = remembered((bucket) => runsOfDates(monthSummary(bucket)));
@@ -42,15 +42,6 @@ function streakOfRuns(runs, today) {
     longest: longestOf(runs),
     lastActiveDate: runs.reduce((date, run) => run.lastMet ?? date, null),
   };
-}
-
-/** The streak that lists of `met` and `frozen` dates give on the local date `today`. */
-export const streakOf = (dates, today) => streakOfRuns(runsOfDates(dates), today);
-
-/** The live run of dates on which two learners both met their goal. */
-export function sharedStreak(metDatesA, metDatesB, today) {
-  const others = new Set(metDatesB);
-  return streakOf({ met: [...metDatesA].filter((date) => others.has(date)) }, today).current;
 }
 
 /** Which streak screen a count gets: 0, 1, 7, 30 or 100. */

@@ -3,7 +3,7 @@ import { addDays, weekOf } from '../time.js';
 import { QUEST_MARKS, TALLIES } from './format.js';
 import { addressOf, recordOf, remembered } from './records.js';
 
-export const PLAN_LEKE = 5;
+const PLAN_LEKE = 5;
 export const QUEST_LEKE = 10;
 
 export function lekeForMark(mark) {
@@ -16,14 +16,13 @@ export const friendQuestReward = (week) => ({ [`day/${week}`]: ['friendQuest'] }
 
 /** One month's totals. `leke` is what was earned, less what was spent on freezes. */
 export const monthSummary = remembered((bucket) => {
-  const month = { xp: 0, leke: 0, xpByWeek: {}, met: [], frozen: [], freezesBought: [] };
+  const month = { xp: 0, leke: 0, met: [], frozen: [], freezesBought: [] };
   for (const [key, value] of Object.entries(bucket)) {
-    const [kind, date, week] = key.split('/');
+    const [kind, date] = key.split('/');
     if (kind === 'earned') {
       const { xp = 0, leke = 0 } = value;
       month.xp += xp;
       month.leke += leke;
-      month.xpByWeek[week] = (month.xpByWeek[week] ?? 0) + xp;
     } else if (kind === 'freeze') {
       month.leke -= value.leke;
       month.freezesBought.push({ date, count: value.count });
@@ -40,10 +39,6 @@ export const monthSummary = remembered((bucket) => {
 export const monthSummaries = (progress) => Object.values(progress.days).map(monthSummary);
 
 export const totalXp = (progress) => sumOf(monthSummaries(progress), (month) => month.xp);
-
-/** The XP earned in the UTC week that starts on the Monday `week`. */
-export const xpInWeek = (progress, week) =>
-  sumOf(monthSummaries(progress), (month) => month.xpByWeek[week] ?? 0);
 
 export const marksOn = (progress, date) => recordOf(progress, `day/${date}`) ?? [];
 

@@ -1,4 +1,5 @@
-import { belowHundred, CLOCK_PHRASES, unmarked, WORDS } from './pieces.js';
+import { withoutStress } from '../answers/spelling.js';
+import { belowHundred, CLOCK_PHRASES, WORDS } from './pieces.js';
 
 const isWithin = (number, most) => Number.isInteger(number) && number >= 0 && number <= most;
 
@@ -14,11 +15,11 @@ function clockParts(hour, minute) {
   }
   // After half past, Albanian counts down to the next hour.
   const spokenHour = (minute > 30 ? hour + 1 : hour) % 12 || 12;
-  return [belowHundred(spokenHour), ...minuteParts(minute)].map(unmarked);
+  return [belowHundred(spokenHour), ...minuteParts(minute)].map(withoutStress);
 }
 
 /** The spoken pieces of the sentence that tells a time: `['ora është', 'dy', 'e gjysmë']`. */
-export const timeParts = (hour, minute) => [unmarked(WORDS.itIs), ...clockParts(hour, minute)];
+export const timeParts = (hour, minute) => [withoutStress(WORDS.itIs), ...clockParts(hour, minute)];
 
 /** A time as it is read from a clock face: 14:30 is "dy e gjysmë". */
 export const spellTime = (hour, minute) => clockParts(hour, minute).join(' ');

@@ -1,4 +1,5 @@
-import { belowHundred, hundreds, unmarked, WORDS } from './pieces.js';
+import { withoutStress } from '../answers/spelling.js';
+import { belowHundred, hundreds, WORDS } from './pieces.js';
 
 export const LARGEST_NUMBER = 9_999_999;
 
@@ -20,13 +21,13 @@ export function numberParts(number) {
   if (!Number.isInteger(number) || number < 0 || number > LARGEST_NUMBER) {
     throw new RangeError(`${number} is not a whole number from 0 to ${LARGEST_NUMBER}`);
   }
-  return markedParts(number).map(unmarked);
+  return markedParts(number).map(withoutStress);
 }
 
 /** The spoken pieces of a price: `['një', 'lek']`, `['dyqind', 'lekë']`. */
 export const priceParts = (amount) => [
   ...numberParts(amount),
-  unmarked(amount === 1 ? WORDS.lek : WORDS.leke),
+  withoutStress(amount === 1 ? WORDS.lek : WORDS.leke),
 ];
 
 /** A whole number in words, in the masculine form that is used for counting. */

@@ -1,14 +1,9 @@
 // The pieces from which numbers, prices and times are joined, with their stress marked.
 // Each piece is one clip, so any number can be heard.
 
-const UNITS = 'zéro një dy tre kátër pésë gjáshtë shtátë tétë në\u0301ntë'.split(' ');
+import { withoutStress } from '../answers/spelling.js';
 
-/** The ordinary spelling of a stress-marked piece. */
-export const unmarked = (piece) =>
-  piece
-    .normalize('NFD')
-    .replace(/\u0301/g, '')
-    .normalize('NFC');
+const UNITS = 'zéro një dy tre kátër pésë gjáshtë shtátë tétë në\u0301ntë'.split(' ');
 
 const IRREGULAR_TENS = { 1: 'dhjétë', 2: 'njëzét', 3: 'tridhjétë', 4: 'dyzét' };
 
@@ -16,12 +11,12 @@ const IRREGULAR_TENS = { 1: 'dhjétë', 2: 'njëzét', 3: 'tridhjétë', 4: 'dyz
 export function belowHundred(number) {
   if (number < 10) return UNITS[number];
   const [tens, units] = [Math.floor(number / 10), number % 10];
-  if (tens === 1 && units) return `${unmarked(UNITS[units])}mbëdhjétë`;
-  const round = IRREGULAR_TENS[tens] ?? `${unmarked(UNITS[tens])}dhjétë`;
+  if (tens === 1 && units) return `${withoutStress(UNITS[units])}mbëdhjétë`;
+  const round = IRREGULAR_TENS[tens] ?? `${withoutStress(UNITS[tens])}dhjétë`;
   return units ? `${round} e ${UNITS[units]}` : round;
 }
 
-export const hundreds = (count) => `${unmarked(UNITS[count])}qínd`;
+export const hundreds = (count) => `${withoutStress(UNITS[count])}qínd`;
 
 export const WORDS = {
   and: 'e',
@@ -56,5 +51,5 @@ export const SPOKEN_PARTS = Object.fromEntries(
     ...Array.from({ length: 9 }, (_, index) => hundreds(index + 1)),
     ...Object.values(WORDS),
     ...Object.values(CLOCK_PHRASES),
-  ].map((piece) => [unmarked(piece), piece]),
+  ].map((piece) => [withoutStress(piece), piece]),
 );

@@ -1,7 +1,7 @@
 import { addDays, HOUR, localDate, timeOn } from '../time.js';
 
-export const FREE_HEARTS = 5;
-export const DAILY_HEARTS = 200;
+const FREE_HEARTS = 5;
+const DAILY_HEARTS = 200;
 const REFILL_TIME = 4 * HOUR;
 
 /**

@@ -1,6 +1,7 @@
 import { sample } from '../random.js';
 
 export const LEVEL_TEST_LENGTH = 12;
+export const LEVEL_TEST_BANDS = ['earlyA1', 'lateA1', 'a2'];
 export const LATE_A1_UNIT = 7;
 
 // A band is asked until its score is reached, which proves the units before the next start.
@@ -21,10 +22,7 @@ export const startLevelTest = (bank, random) => ({
   asked: 0,
   score: 0,
   waiting: Object.fromEntries(
-    ['earlyA1', 'lateA1', 'a2'].map((band) => [
-      band,
-      sample(bank[band], LEVEL_TEST_LENGTH, random),
-    ]),
+    LEVEL_TEST_BANDS.map((band) => [band, sample(bank[band], LEVEL_TEST_LENGTH, random)]),
   ),
 });
 

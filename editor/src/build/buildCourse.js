@@ -1,15 +1,15 @@
+import { assignWordShards } from './assignWordShards.js';
 import { buildCommon, buildSpokenParts } from './common.js';
 import { buildLexicon } from './lexicon.js';
 import { createMedia } from './media.js';
 import { buildPlace } from './places.js';
-import { placeWordMedia } from './placeWordMedia.js';
 import { buildUnits } from './units.js';
 
 /** The course as the app reads it, the same every time. Free parts come first: see `createMedia`. */
 export function buildCourse(course, clipStore) {
   const media = createMedia(clipStore);
   const spokenParts = buildSpokenParts(media);
-  placeWordMedia(course, media);
+  assignWordShards(course, media);
   const lexicon = buildLexicon(course, media);
   const common = buildCommon(course, media);
   const placesThatAre = (free) =>

@@ -15,6 +15,7 @@ const MOST_ITEMS = 16;
 const FEWEST_RIVALS = 12;
 const NEW_WORDS_IN_PAIRS = 3;
 const NEW_FORM_EFFORT = 2;
+// A batch exceeds this only when a single sentence has more new forms.
 const MAX_FORMS_PER_SCREEN = 6;
 
 const overlap = (one, other) =>

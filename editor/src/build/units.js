@@ -66,7 +66,7 @@ export function buildUnits(course, lexicon, media) {
   return course.units.map((unit) => {
     const { id, index, level, title, titleSq, free, reasons, story, guidebook } = unit;
     const createBuilder = (kind) => createPhraseBuilder(course, media, shardOf(kind, unit));
-    const build = createBuilder('reading');
+    const readingBuilder = createBuilder('reading');
     return {
       id,
       index,
@@ -84,9 +84,15 @@ export function buildUnits(course, lexicon, media) {
         id: `${id}story`,
         title: story.title,
         scene: story.scene,
-        lines: story.lines.map((line) => ({ characterId: line.who, ...build.phrase(line) })),
+        lines: story.lines.map((line) => ({
+          characterId: line.who,
+          ...readingBuilder.phrase(line),
+        })),
       },
-      guidebook: { markdown: guidebook.markdown, phrases: guidebook.phrases.map(build.phrase) },
+      guidebook: {
+        markdown: guidebook.markdown,
+        phrases: guidebook.phrases.map(readingBuilder.phrase),
+      },
     };
   });
 }

@@ -1,7 +1,7 @@
 import { allSentences } from '../course/lines.js';
 
 /** Everything that carries an id, as `{id, at}`. */
-export const identified = (course) => [
+const identified = (course) => [
   ...course.units,
   ...course.units.flatMap((unit) => unit.lessons),
   ...course.dictionary.words.map((word) => word.entry),

@@ -1,25 +1,17 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
+import { createTempDirectory } from '@fole/server/testing/tempDirectory.js';
 import { startTestBackend } from '@fole/server/testing/testBackend.js';
-
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+import { runEditor } from '../../testing/runEditor.js';
 
 test('a roster is previewed, then applied whole or not at all', async (t) => {
   const backend = await startTestBackend();
-  const folder = mkdtempSync(join(tmpdir(), 'roster-'));
   t.after(backend.close);
-  t.after(() => rmSync(folder, { recursive: true }));
 
   function run(contents, ...flags) {
-    const file = join(folder, 'students.csv');
-    writeFileSync(file, contents);
-    const env = { ...process.env, DATABASE_URL: backend.databaseUrl };
-    return spawnSync(process.execPath, [CLI, 'roster', file, ...flags], { env, encoding: 'utf8' });
+    const file = join(createTempDirectory({ 'students.csv': contents }), 'students.csv');
+    return runEditor(['roster', file, ...flags], { DATABASE_URL: backend.databaseUrl });
   }
   const ana = await backend.signIn('ana@example.com');
   const claim = async () => (await ana.call('POST /student/claim')).status;

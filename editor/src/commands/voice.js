@@ -51,8 +51,8 @@ async function voiceCourse(courseDir, { files, voice, remake, jobs, engineUrl })
   const removedCount = removeUnusedClips(course, store);
   if (removedCount) console.log(`Unused synthetic clips removed: ${removedCount}.`);
 
-  const retained = remake ? store.recorded : store;
-  const pendingClips = clips.filter(({ key }) => !retained.has(key));
+  const retainedClips = remake ? store.recorded : store;
+  const pendingClips = clips.filter(({ key }) => !retainedClips.has(key));
   if (!pendingClips.length) {
     console.log('Nothing to voice.');
     return;

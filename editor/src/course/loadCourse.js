@@ -1,9 +1,9 @@
+import { LEVEL_TEST_BANDS, REASONS } from '@fole/core';
 import { Dictionary } from './dictionary.js';
 import { readGuidebook } from './guidebook.js';
 import { FREE_LEVEL, FREE_PLACES, levelOfPlace, levelOfUnit } from './levels.js';
 import { createLineReader } from './lineReader.js';
 import { readSources } from './readSources.js';
-import { PHRASE_SETS, TEST_BANDS } from './schemas.js';
 
 const coverOf = ({ title, titleSq, pic, reasons, at }) => ({ title, titleSq, pic, reasons, at });
 
@@ -80,12 +80,12 @@ export function loadCourse(courseDir) {
     characters,
     dictionary,
     faults,
-    levelTest: (levelTest ? TEST_BANDS : []).map((band) => ({
+    levelTest: (levelTest ? LEVEL_TEST_BANDS : []).map((band) => ({
       band,
       questions: levelTest[band].map(read.sentence),
       at: levelTest.atKey(band),
     })),
-    firstPhrases: (firstPhrases ? PHRASE_SETS : []).map((reason) => ({
+    firstPhrases: (firstPhrases ? REASONS : []).map((reason) => ({
       reason,
       title: firstPhrases[reason].title,
       phrases: firstPhrases[reason].phrases.map(read.sentence),

@@ -4,7 +4,7 @@ import * as schemas from './schemas.js';
 import { readSource } from './sourceFile.js';
 
 /** The YAML files of a folder of the course, in order. */
-export function filesIn(courseDir, folder) {
+function filesIn(courseDir, folder) {
   const path = join(courseDir, folder);
   const names = existsSync(path) ? readdirSync(path) : [];
   return names

@@ -1,8 +1,8 @@
+import { LEVEL_TEST_BANDS, REASONS } from '@fole/core';
 import { z } from 'zod';
 
 const PARTS_OF_SPEECH =
   'noun verb adjective adverb pronoun preposition conjunction number particle article interjection phrase';
-const REASONS = ['partner', 'family', 'roots', 'travel'];
 
 // YAML reads `en: 100` and `en: true` as a number and a boolean.
 const text = z
@@ -41,7 +41,7 @@ const vocabulary = z.strictObject({
   forms: z.record(z.string(), z.record(z.string(), text)).nullish(),
   names: list(text),
 });
-const cover = { title: text, titleSq: text, pic: text, reasons: list(z.enum(REASONS)) };
+const cover = { title: text, titleSq: text, pic: text, reasons: list(z.enum(REASONS).exclude(['other'])) };
 
 export const unitSchema = vocabulary.extend({
   id: optional,
@@ -61,14 +61,12 @@ export const placeSchema = vocabulary.extend({
   quiz: list(question),
 });
 
-export const TEST_BANDS = ['earlyA1', 'lateA1', 'a2'];
-export const PHRASE_SETS = [...REASONS, 'other'];
 const each = (keys, schema) => Object.fromEntries(keys.map((key) => [key, schema]));
 
-export const levelTestSchema = vocabulary.extend(each(TEST_BANDS, list(question)));
+export const levelTestSchema = vocabulary.extend(each(LEVEL_TEST_BANDS, list(question)));
 
 export const firstPhrasesSchema = vocabulary.extend(
-  each(PHRASE_SETS, z.strictObject({ title: text, phrases: list(sentence) })),
+  each(REASONS, z.strictObject({ title: text, phrases: list(sentence) })),
 );
 
 export const soundsSchema = vocabulary.extend({

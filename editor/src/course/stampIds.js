@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
+import { LEVEL_TEST_BANDS } from '@fole/core';
 import { isMap, isPair, parseDocument, visit } from 'yaml';
-import { TEST_BANDS } from './schemas.js';
 
 const PREFIX_IN_LIST = {
   lessons: 'l',
@@ -9,7 +9,7 @@ const PREFIX_IN_LIST = {
   sentences: 's',
   phrases: 's',
   quiz: 'q',
-  ...Object.fromEntries(TEST_BANDS.map((band) => [band, 'q'])),
+  ...Object.fromEntries(LEVEL_TEST_BANDS.map((band) => [band, 'q'])),
 };
 
 const newId = (prefix) => prefix + randomInt(36 ** 6, 36 ** 7).toString(36);

@@ -13,7 +13,6 @@ import {
   utcDate,
   utcWeek,
   withRecords,
-  xpInWeek,
 } from '@fole/core';
 import fc from 'fast-check';
 import { befriend } from '../../testing/apiClient.js';
@@ -80,9 +79,12 @@ test('three devices that study, buy and sync in any order end equal, with nothin
       const devices = ['a', 'b', 'c'].map((id) => new Device(learner, id));
       const bought = new Set();
       let xp = 0;
+      let weeklyXp = 0;
       for (const { device, action, ...details } of steps) {
         const outcome = await devices[device][action](details);
+        const isThisWeek = utcWeek(NOW - details.daysAgo * DAY) === utcWeek(NOW);
         if (action === 'study') xp += outcome;
+        if (action === 'study' && isThisWeek) weeklyXp += outcome;
         if (action === 'buy' && outcome) bought.add(details.itemId);
       }
       for (let round = 0; round < 2; round++)
@@ -98,7 +100,7 @@ test('three devices that study, buy and sync in any order end equal, with nothin
       const seen = (await watcher.get('/friends')).friends.find(
         ({ userId }) => userId === learner.id,
       );
-      assert.equal(seen.weeklyXp, xpInWeek(progress, utcWeek(NOW)));
+      assert.equal(seen.weeklyXp, weeklyXp);
       assert.equal(seen.streak, learnerStreak(progress, utcDate(NOW)).current);
     },
   );

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, mergeRecord, streakOf } from '@fole/core';
+import { addDays, EMPTY_PROGRESS, learnerStreak, mergeRecord, withRecords } from '@fole/core';
 import fc from 'fast-check';
 import { currentStreak, streakTogether, summaryAfter } from './summary.js';
 
@@ -29,26 +29,22 @@ async function summarise(marks, utcOffset) {
     summary = await summaryAfter(summary, { changed, stored, utcOffset, now, readDays });
     Object.assign(stored, changed);
   }
-  const datesOf = (wanted) => [
-    ...new Set(marks.filter(([, mark]) => mark === wanted).map(([date]) => date)),
-  ];
-  const met = datesOf('met');
-  return {
-    summary,
-    historyReads,
-    met,
-    frozen: datesOf('frozen').filter((date) => !met.includes(date)),
-  };
+  return { summary, historyReads, records: stored };
 }
+
+const getAppStreak = (records) =>
+  learnerStreak(withRecords(EMPTY_PROGRESS, records), TODAY).current;
 
 test('in whatever order dates arrive, friends see the streaks that the app works out', async () => {
   const property = fc.asyncProperty(arrivals, arrivals, async (mine, theirs) => {
     const [me, friend] = [await summarise(mine), await summarise(theirs)];
-    assert.equal(currentStreak(me.summary, now), streakOf(me, TODAY).current);
-    const both = me.met.filter((date) => friend.met.includes(date));
+    assert.equal(currentStreak(me.summary, now), getAppStreak(me.records));
+    const metByBoth = Object.entries(me.records).filter(
+      ([key, marks]) => marks.includes('met') && friend.records[key]?.includes('met'),
+    );
     assert.equal(
       streakTogether(me.summary, friend.summary, now),
-      streakOf({ met: both }, TODAY).current,
+      getAppStreak(Object.fromEntries(metByBoth)),
     );
   });
   await fc.assert(property, { numRuns: 500, seed: 7 });

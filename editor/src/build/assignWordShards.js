@@ -3,9 +3,9 @@ import { formUtterance } from '../course/utterances.js';
 import { commonShard } from './media.js';
 
 const UNITS_PER_PICTURE_SHARD = 6;
-const LAST_SPLIT_UNIT = 16;
+const LAST_UNIT_WITH_TWO_FORM_SHARDS = 16;
 
-function placePictures({ units, places }, media) {
+function assignPictureShards({ units, places }, media) {
   for (const { pic } of [...units, ...places]) media.picture(pic, commonShard('covers'));
   for (const unit of units) {
     const shard = commonShard(`words-${Math.ceil(unit.index / UNITS_PER_PICTURE_SHARD)}`);
@@ -16,7 +16,7 @@ function placePictures({ units, places }, media) {
 
 /** Early units teach the words with the most forms, so each has two shards, by lesson parity. */
 function getFormsShardKind({ taught }) {
-  if (!taught || taught.unit.number > LAST_SPLIT_UNIT) return 'forms';
+  if (!taught || taught.unit.number > LAST_UNIT_WITH_TWO_FORM_SHARDS) return 'forms';
   return `forms${(taught.unit.lessons.indexOf(taught.lesson) % 2) + 1}`;
 }
 
@@ -24,7 +24,7 @@ function getFormsShardKind({ taught }) {
  * A clip's shard is that of the unit that defines its word, not of the unit that first uses it.
  * Otherwise one edited sentence could move a common clip, and change every unit that refers to it.
  */
-function placeClips(course, media) {
+function assignClipShards(course, media) {
   const { words } = course.dictionary;
   const unitIdsByFile = new Map(course.units.map((unit) => [unit.at.file, unit.id]));
   const getShard = (kind, { entry }) =>
@@ -43,7 +43,7 @@ function placeClips(course, media) {
 }
 
 /** Puts each word's clips and picture in free shards, because cards outlast a subscription. */
-export function placeWordMedia(course, media) {
-  placePictures(course, media);
-  placeClips(course, media);
+export function assignWordShards(course, media) {
+  assignPictureShards(course, media);
+  assignClipShards(course, media);
 }
