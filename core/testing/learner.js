@@ -74,14 +74,19 @@ export const CATALOGUE = {
   })),
 };
 
-/** The records of a learner with 2,500 cards, every lesson, and ten years of days before `today`. */
-export function tenYearsOfRecords(today) {
+const WORD_IDS = range(2500).map((index) => `w${index}`);
+
+/** The records of a learner with every word, every lesson, and ten years of days before `today`. */
+export function buildTenYearRecords(today, { catalogue = CATALOGUE, wordIds = WORD_IDS } = {}) {
   const time = Date.parse(today);
   const card = { ease: 2.8, intervalDays: 182.25, lapses: 1, correctStreak: 6, reviewedAt: time };
   const day = { xp: 25, leke: 3, stars: 3, lessons: 1, talks: 1, reviews: 1, rounds: 1 };
   return Object.fromEntries([
-    ...range(2500).map((n) => [`card/w${n}`, { ...card, dueAt: time + (n - 30) * 100 * MINUTE }]),
-    ...CATALOGUE.units
+    ...wordIds.map((id, index) => [
+      `card/${id}`,
+      { ...card, dueAt: time + (index - 30) * 100 * MINUTE },
+    ]),
+    ...catalogue.units
       .flatMap((unit) => unit.lessons)
       .map(({ id }) => [`lesson/${id}`, { stars: 3, attempts: 9, at: time }]),
     ...datesFrom(addDays(today, -3650), 3650).flatMap((date) => [

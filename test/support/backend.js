@@ -36,3 +36,12 @@ export async function signIn(page, backend, email = newEmail()) {
   await expect(page).not.toHaveURL(/sign-in/);
   return email;
 }
+
+/** Signs in from Settings, which must be open, and claims student access. */
+export async function signInAsStudent(page, backend, email = newEmail()) {
+  await backend.db('roster').insert({ email });
+  await page.getByRole('button', { name: 'I’m a student' }).click();
+  await signIn(page, backend, email);
+  await button(page, 'Claim student access').click();
+  await button(page, 'Continue').click();
+}

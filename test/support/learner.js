@@ -54,20 +54,25 @@ async function matchPairs(page, { options, answer }, right) {
   }
 }
 
+/** Types or taps an answer without checking it. */
+export async function enterAnswer(page, item, { right = true } = {}) {
+  if (item.type === 'type') {
+    await page.getByLabel('Your answer').pressSequentially(right ? item.answer[0] : 'gabim');
+  } else if (item.type === 'build') {
+    const tiles = right ? rightTiles(item) : item.options;
+    for (const word of tiles) await tileIn(page, 'Words', word).click();
+  } else {
+    const option = item.options.find((text) => item.answer.includes(text) === right);
+    await page.getByRole('radio', named(option)).click();
+  }
+}
+
 /** Answers the item on screen by tapping and typing, and stops at its feedback. */
 export async function answer(page, item, { right = true } = {}) {
   if (item.type === 'pairs') {
     await matchPairs(page, item, right);
   } else {
-    if (item.type === 'type') {
-      await page.getByLabel('Your answer').pressSequentially(right ? item.answer[0] : 'gabim');
-    } else if (item.type === 'build') {
-      const tiles = right ? rightTiles(item) : item.options;
-      for (const word of tiles) await tileIn(page, 'Words', word).click();
-    } else {
-      const option = item.options.find((one) => item.answer.includes(one) === right);
-      await page.getByRole('radio', named(option)).click();
-    }
+    await enterAnswer(page, item, { right });
     await checkButton(page).click();
   }
   await expect(page.getByText(right ? 'Saktë!' : 'Jo tamam', { exact: true })).toBeVisible();

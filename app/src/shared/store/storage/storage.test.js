@@ -1,5 +1,5 @@
 import { allRecords } from '@fole/core';
-import { tenYearsOfRecords } from '@fole/core/testing/learner';
+import { buildTenYearRecords } from '@fole/core/testing/learner';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as app from '../index';
 import { recordsChanged } from '../slices/progress';
@@ -64,7 +64,7 @@ test('state saved in version 1 opens', async () => {
 });
 
 test('ten years are saved in small values, and an answer then writes just one', async () => {
-  const records = tenYearsOfRecords('2026-03-04');
+  const records = buildTenYearRecords('2026-03-04');
   (await launch()).dispatch(recordsChanged(records));
   const { dispatch, select } = await launch();
   expect(Math.max(...written().map(([, text]) => text.length))).toBeLessThan(10_000);
