@@ -1,16 +1,13 @@
 import { foldText, withoutStress } from '@fole/core';
 import { PlayButton } from '../audio/PlayButton';
-import { Header } from '../components/Header';
 import { ListGroup } from '../components/ListGroup';
 import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
-import { useKeys } from '../hooks/useKeys';
 import { space } from '../theme';
 import { StressedText } from '../words/StressedText';
 import { useOpenWord } from '../words/WordSheetContext';
-import { AlbanianButton } from './AlbanianButton';
+import { IntroductionScreen } from './IntroductionScreen';
 
 function NewForm({ form }) {
   const openWord = useOpenWord();
@@ -35,19 +32,19 @@ function NewForm({ form }) {
 
 /** Shows the word forms that the coming sentences need, before any item asks for them. */
 export function NewForms({ forms, header, onContinue }) {
-  useKeys({ Enter: onContinue });
   return (
-    <Screen
+    <IntroductionScreen
       header={header}
-      gap={12}
-      footer={<AlbanianButton says="Continue" onPress={onContinue} />}
+      caption="In the next sentences"
+      title="New forms"
+      hint="Tap a form to see the word that it comes from."
+      onContinue={onContinue}
     >
-      <Header caption="In the next sentences" title="New forms" />
       <ListGroup>
         {forms.map((form) => (
           <NewForm key={`${form.wordId} ${form.stressed}`} form={form} />
         ))}
       </ListGroup>
-    </Screen>
+    </IntroductionScreen>
   );
 }

@@ -4,20 +4,17 @@ import { PlayButton } from '../audio/PlayButton';
 import { useReadOut } from '../audio/useReadOut';
 import { useIsPlaying } from '../audio/useVoice';
 import { Card } from '../components/Card';
-import { Header } from '../components/Header';
 import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { Picture } from '../course/Picture';
-import { useKeys } from '../hooks/useKeys';
 import { useLargeText } from '../hooks/useLargeText';
-import { Mascot } from '../mascot/Mascot';
 import { StressedText } from '../words/StressedText';
 import { useFittedVariant } from '../words/useFittedVariant';
 import { WordGrammar } from '../words/WordGrammar';
 import { useOpenWord } from '../words/WordSheetContext';
-import { AlbanianButton, LevelContext } from './AlbanianButton';
+import { LevelContext } from './AlbanianButton';
+import { IntroductionScreen } from './IntroductionScreen';
 import { useCompactLayout } from './useCompactLayout';
 
 const WORD_INSET = { withPicture: 182, withoutPicture: 122 };
@@ -51,24 +48,17 @@ function NewWord({ word }) {
 /** Shows and says words before any item asks for them. */
 export function NewWords({ words, header, onContinue }) {
   useReadOut(words);
-  useKeys({ Enter: onContinue });
   return (
-    <Screen
+    <IntroductionScreen
       header={header}
-      gap={12}
-      footer={<AlbanianButton says="Continue" onPress={onContinue} />}
+      caption="Fjalë të reja"
+      title="New words"
+      hint="Say each one aloud. The underlined vowel is stressed."
+      onContinue={onContinue}
     >
-      <Header
-        caption="Fjalë të reja"
-        title="New words"
-        right={<Mascot mood="greeting" size={64} />}
-      />
       {words.map((word) => (
         <NewWord key={word.id} word={word} />
       ))}
-      <Text variant="small" align="center">
-        Say each one aloud. The underlined vowel is stressed.
-      </Text>
-    </Screen>
+    </IntroductionScreen>
   );
 }
