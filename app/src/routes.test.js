@@ -41,7 +41,7 @@ const STUDENT = {
 
 const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
 
-async function press(label) {
+async function pressButton(label) {
   fireEvent.press(screen.getByLabelText(label));
   await flushUpdates();
 }
@@ -90,13 +90,13 @@ afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 test('a new learner goes from Welcome through Path to a right answer', async () => {
   await launchApp();
-  await press('Fillo, Start');
+  await pressButton('Fillo, Start');
   fireEvent.press(screen.getByText('Travel'));
-  await press('Start from zero');
-  await press('Fillo: next lesson');
-  await press('Vazhdo, Continue');
-  await press(unit.lessons[0].items[0].answer[0]);
-  await press('Kontrollo, Check');
+  await pressButton('Start from zero');
+  await pressButton('Fillo: next lesson');
+  await pressButton('Vazhdo, Continue');
+  await pressButton(unit.lessons[0].items[0].answer[0]);
+  await pressButton('Kontrollo, Check');
 
   expect(screen.getByText('Saktë!')).toBeOnTheScreen();
 });
@@ -161,7 +161,7 @@ if (Platform.OS === 'android') {
   test('Back in the level test returns to its introduction', async () => {
     await launchApp();
     await openUrl('/level-test');
-    await press('Take the level test');
+    await pressButton('Take the level test');
     expect(screen.getByText('Question 1 of 12')).toBeOnTheScreen();
 
     pressAndroidBack();

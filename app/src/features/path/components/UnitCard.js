@@ -32,7 +32,7 @@ export const UnitCard = memo(function UnitCard({
     skipped && 'Skipped',
     forYou && !skipped && done === 0 && 'For you',
   ];
-  const standing = locked ? (
+  const statusIndicator = locked ? (
     <Icon name="lock-closed" size={18} color="quiet" label="Locked" />
   ) : (
     <Stars count={stars} />
@@ -62,9 +62,9 @@ export const UnitCard = memo(function UnitCard({
           <Text variant="small" lang="sq">
             {unit.titleSq}
           </Text>
-          {(nextLessonId ? done > 0 : isLargeText) && standing}
+          {(nextLessonId ? done > 0 : isLargeText) && statusIndicator}
         </Stack>
-        {!nextLessonId && !isLargeText && standing}
+        {!nextLessonId && !isLargeText && statusIndicator}
       </Tappable>
       {nextLessonId && (
         <Button

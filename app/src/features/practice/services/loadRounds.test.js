@@ -16,7 +16,7 @@ const BREAK_DAYS = { first: 100, last: 159 };
 let catalogue;
 let store;
 
-const select = (selector, ...args) => selector(store.getState(), ...args);
+const selectFromStore = (selector, ...args) => selector(store.getState(), ...args);
 const listWordIds = ({ items }) => items.flatMap((item) => item.wordIds);
 
 function setDay(dayIndex) {
@@ -63,7 +63,7 @@ describe('a year of daily study with a 60-day break always has a playable Today'
       setDay(dayIndex);
       setFullAccess(fullAccess);
 
-      const plan = select(app.selectTodayPlan, catalogue);
+      const plan = selectFromStore(app.selectTodayPlan, catalogue);
       const { items } = await store.dispatch(loaders.loadTodayReviewRound());
       expect(canOpen(plan.lesson.unit, fullAccess)).toBe(true);
       expect(canOpen(plan.talk.place, fullAccess)).toBe(true);
@@ -109,10 +109,10 @@ describe('a card whose word is missing from the lexicon', () => {
   });
 
   test('is not counted as due', () => {
-    expect(select(app.selectDueCount)).toBe(0);
+    expect(selectFromStore(app.selectDueCount)).toBe(0);
   });
 
   test('is kept', () => {
-    expect(cardCount(select(app.selectProgress))).toBe(1);
+    expect(cardCount(selectFromStore(app.selectProgress))).toBe(1);
   });
 });

@@ -17,7 +17,9 @@ const FIRST_SCREEN_HEAD_START_MS = 2000;
 function Ready({ children }) {
   useEffect(() => {
     hideSplash();
-    const timer = setTimeout(loadMotion, FIRST_SCREEN_HEAD_START_MS);
+    // A failed preload is retried, and reported, when a component needs the code.
+    const preloadMotion = () => loadMotion().catch(() => {});
+    const timer = setTimeout(preloadMotion, FIRST_SCREEN_HEAD_START_MS);
     return () => clearTimeout(timer);
   }, []);
 

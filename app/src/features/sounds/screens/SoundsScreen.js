@@ -50,8 +50,12 @@ function SoundsGuide({ letters, contrasts }) {
           <Letters letters={letters} />
         </>
       ) : (
-        contrasts.map((contrast, at) => (
-          <ContrastCard key={contrast.title} contrast={contrast} onDrill={() => startDrill(at)} />
+        contrasts.map((contrast, index) => (
+          <ContrastCard
+            key={contrast.title}
+            contrast={contrast}
+            onDrill={() => startDrill(index)}
+          />
         ))
       )}
     </Screen>

@@ -32,10 +32,13 @@ export const addToReview = timed((wordId, { progress, moment, change }) =>
 );
 
 // These two only read, so a screen may call them while it first renders.
-const reading = (read) => () => (dispatch, getState) => read(selectReviewableProgress(getState()));
+const createProgressReader = (read) => () => (dispatch, getState) =>
+  read(selectReviewableProgress(getState()));
 
-export const drawDueWords = reading((progress) => core.dueWords(progress, Date.now()));
-export const drawWeakestWords = reading((progress) => core.weakestWords(progress, Math.random));
+export const drawDueWords = createProgressReader((progress) => core.dueWords(progress, Date.now()));
+export const drawWeakestWords = createProgressReader((progress) =>
+  core.weakestWords(progress, Math.random),
+);
 
 /** Records which cards are missing from `lexicon`, and invalidates Today's plan if that changed. */
 export const reconcileCards = (lexicon) => (dispatch, getState) => {
