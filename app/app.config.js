@@ -47,7 +47,7 @@ export function describeApp(home) {
     },
     web: { output: 'single', favicon: asset('favicon.png') },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-audio',
         {

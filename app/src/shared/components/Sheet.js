@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { lazyMotion } from '../motion/lazyMotion';
+import { createMotionComponent } from '../motion/lazyMotion';
 import { Overlay } from './Overlay';
 
-const SheetPanel = lazyMotion('SheetPanel');
+const SheetPanel = createMotionComponent('SheetPanel');
 const SLIDE_MS = 200;
 
 /**

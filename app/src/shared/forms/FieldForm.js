@@ -1,9 +1,9 @@
-import { lazy, Suspense } from 'react';
 import { StyleSheet } from 'react-native';
+import { createLazyComponent } from '../components/createLazyComponent';
 import { StatusView } from '../components/StatusView';
 
 // The one import() that keeps zod and react-hook-form out of the first load.
-const CheckedForm = lazy(async () => ({ default: (await import('./CheckedForm')).CheckedForm }));
+const CheckedForm = createLazyComponent(async () => (await import('./CheckedForm')).CheckedForm);
 
 /**
  * A form of one text field and its button. `rule` (email, displayName or inviteCode) cleans and
@@ -11,11 +11,7 @@ const CheckedForm = lazy(async () => ({ default: (await import('./CheckedForm'))
  * the text stays. Other props go to the field.
  */
 export function FieldForm(props) {
-  return (
-    <Suspense fallback={<StatusView kind="loading" style={styles.waiting} />}>
-      <CheckedForm {...props} />
-    </Suspense>
-  );
+  return <CheckedForm fallback={<StatusView kind="loading" style={styles.waiting} />} {...props} />;
 }
 
 const styles = StyleSheet.create({

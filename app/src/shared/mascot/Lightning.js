@@ -1,4 +1,4 @@
-import { lazyMotion } from '../motion/lazyMotion';
+import { createMotionComponent } from '../motion/lazyMotion';
 
 /** `LightningStrike`, fetched with the animation libraries. Takes `combo` and `onDone`. */
-export const Lightning = lazyMotion('LightningStrike');
+export const Lightning = createMotionComponent('LightningStrike');

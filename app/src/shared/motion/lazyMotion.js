@@ -1,21 +1,13 @@
-import { lazy, Suspense, useState } from 'react';
+import { createLazyComponent } from '../components/createLazyComponent';
 
-let parts;
+const motionComponents = [];
 
 /** Fetches the animation libraries, ahead of their first use. */
-export const loadMotion = async () => (parts ??= await import('./parts'));
+export const loadMotion = () => Promise.all(motionComponents.map(({ preload }) => preload()));
 
-/** Stands for a component of `parts.js`, showing its `fallback` prop until that has loaded. */
-export function lazyMotion(name) {
-  const Awaited = lazy(async () => ({ default: (await loadMotion())[name] }));
-
-  return function LazyMotion({ fallback, ...props }) {
-    // A lazy component shows its fallback once, even when its code is already here.
-    const [Part] = useState(() => parts?.[name] ?? Awaited);
-    return (
-      <Suspense fallback={fallback}>
-        <Part {...props} />
-      </Suspense>
-    );
-  };
+/** Returns a lazy component for the export `name` of `parts.js`. */
+export function createMotionComponent(name) {
+  const Component = createLazyComponent(async () => (await import('./parts'))[name]);
+  motionComponents.push(Component);
+  return Component;
 }

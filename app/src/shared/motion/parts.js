@@ -1,4 +1,4 @@
-// Everything that needs Reanimated or Gesture Handler. Reach it only through `lazyMotion`: on the
+// Everything that needs Reanimated or Gesture Handler. Reach it only through lazyMotion.js: on the
 // web, a library that two lazy chunks import is moved into the first load.
 export { SheetPanel } from '../components/SheetPanel';
 export { LightningStrike } from '../mascot/LightningStrike';

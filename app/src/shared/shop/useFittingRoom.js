@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Sheet } from '../components/Sheet';
-import { lazyMotion } from '../motion/lazyMotion';
+import { createMotionComponent } from '../motion/lazyMotion';
 
-const FittingRoom = lazyMotion('FittingRoom');
+const FittingRoom = createMotionComponent('FittingRoom');
 
 /** `tryOn(item)` opens the fitting room in `sheet`, which the caller renders. */
 export function useFittingRoom() {

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { Header } from '../../../shared/components/Header';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Intro } from '../../../shared/components/Intro';
 import { Screen } from '../../../shared/components/Screen';
@@ -10,16 +9,13 @@ import { useCircle } from '../hooks/useCircle';
 import { AddFriendCard } from './AddFriendCard';
 import { BravoCard } from './BravoCard';
 import { FriendList } from './FriendList';
+import { FriendsHeader } from './FriendsHeader';
 import { InviteCard } from './InviteCard';
 import { NameStep } from './NameStep';
 import { OwnRows } from './OwnRows';
 import { QuestCard } from './QuestCard';
 import { RaceCard } from './RaceCard';
 import { StaleNotice } from './StaleNotice';
-
-export const FriendsHeader = (props) => (
-  <Header caption="Learn together" title="Friends" {...props} />
-);
 
 /** The Friends tab of a signed-in learner. */
 export function Circle({ userId }) {

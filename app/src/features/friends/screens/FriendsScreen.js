@@ -2,17 +2,23 @@ import { useRouter } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { selectUserId } from '../../../shared/api/api';
 import { Button } from '../../../shared/components/Button';
+import { createLazyComponent } from '../../../shared/components/createLazyComponent';
 import { Intro } from '../../../shared/components/Intro';
 import { ListGroup } from '../../../shared/components/ListGroup';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
-import { Circle, FriendsHeader } from '../components/Circle';
+import { FriendsHeader } from '../components/FriendsHeader';
+
+// Keeps React Query out of the first load.
+const Circle = createLazyComponent(async () => (await import('../components/Circle')).Circle);
 
 export function FriendsScreen() {
   const userId = useSelector(selectUserId);
   const router = useRouter();
 
-  if (userId) return <Circle key={userId} userId={userId} />;
+  if (userId) {
+    return <Circle key={userId} userId={userId} fallback={<Screen header={<FriendsHeader />} />} />;
+  }
   return (
     <Screen header={<FriendsHeader />}>
       <Intro mascot={{ mood: 'greeting' }} title="Better with company">

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useKeys } from '../../hooks/useKeys';
-import { lazyMotion } from '../../motion/lazyMotion';
+import { createMotionComponent } from '../../motion/lazyMotion';
 import { makeStyles, space } from '../../theme';
 import { KeyHint } from '../KeyHint';
 import { useCompactLayout } from '../useCompactLayout';
@@ -9,8 +9,8 @@ import { useNumberKeys } from '../useNumberKeys';
 import { dropPosition, measureBox } from './dropPosition';
 import { TileHole } from './Tile';
 
-const DragArea = lazyMotion('DragArea');
-const DraggableTile = lazyMotion('DraggableTile');
+const DragArea = createMotionComponent('DragArea');
+const DraggableTile = createMotionComponent('DraggableTile');
 
 // On a compact layout, tiles with more characters than this in total are drawn smaller.
 const MAX_COMPACT_LENGTH = 40;
