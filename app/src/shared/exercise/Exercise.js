@@ -1,7 +1,8 @@
 import { gradeAnswer } from '@fole/core';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
@@ -16,6 +17,10 @@ import { useCompactLayout } from './useCompactLayout';
 import { useKnownForms } from './useKnownForms';
 
 const isBlank = (response) => response === null || response.trim?.() === '';
+
+const MemoizedQuestion = memo(function MemoizedQuestion({ Question, ...props }) {
+  return <Question {...props} />;
+});
 
 /**
  * One item, from question to feedback; give it a new `key` for each.
@@ -39,9 +44,11 @@ export function Exercise({
   const knownForms = useKnownForms();
   const [response, setResponse] = useState(null);
   const [verdict, setVerdict] = useState(null);
+  // The feedback paints first. The question, the mascot and the overlay update a frame later.
+  const deferredVerdict = useDeferredValue(verdict);
   const { Question, title, grade = gradeAnswer } = questions?.[item.type] ?? QUESTIONS[item.type];
 
-  function check(given = response) {
+  const checkAnswer = useLatestCallback((given = response) => {
     if (verdict || isBlank(given)) return;
     const graded = grade(item, given, knownForms);
     Keyboard.dismiss();
@@ -49,13 +56,13 @@ export function Exercise({
     setVerdict(graded);
     const wordIds = item.type === 'pairs' && !graded.right ? given : item.wordIds;
     onAnswer({ correct: graded.right, wordIds });
-  }
+  });
 
-  const advance = () => (verdict ? onContinue() : check());
+  const advance = () => (verdict ? onContinue() : checkAnswer());
   useKeys({ Enter: advance });
 
   const praise = celebrating ? 'lightning' : 'right';
-  const mood = verdict ? (verdict.right ? praise : 'wrong') : 'rest';
+  const mood = deferredVerdict ? (deferredVerdict.right ? praise : 'wrong') : 'rest';
   const footer = (
     <>
       {verdict && <Feedback item={item} verdict={verdict} isCompact={isCompact} />}
@@ -70,7 +77,7 @@ export function Exercise({
         )}
         <AlbanianButton
           says={verdict ? 'Continue' : 'Check'}
-          variant={mood === 'wrong' ? 'danger' : 'main'}
+          variant={verdict && !verdict.right ? 'danger' : 'main'}
           disabled={!verdict && isBlank(response)}
           style={styles.button}
           onPress={advance}
@@ -85,19 +92,20 @@ export function Exercise({
       header={header}
       footer={footer}
       footerTone={verdict && (verdict.right ? 'tint' : 'dangerTint')}
-      overlay={overlay}
+      overlay={deferredVerdict && overlay}
     >
       <QuestionHeading caption={caption} title={title(item, voiceOn)} />
       <Stack gap={gap} testID={`exercise ${item.id}`}>
-        <Question
+        <MemoizedQuestion
+          Question={Question}
           item={item}
           response={response}
-          verdict={verdict}
+          verdict={deferredVerdict}
           mood={mood}
           voiceOn={voiceOn}
-          hints={hints || Boolean(verdict)}
+          hints={hints || Boolean(deferredVerdict)}
           onChange={setResponse}
-          onSubmit={check}
+          onSubmit={checkAnswer}
         />
       </Stack>
     </Screen>

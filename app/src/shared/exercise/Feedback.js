@@ -1,4 +1,5 @@
 import { foldText } from '@fole/core';
+import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSaidOnArrival } from '../audio/useVoice';
 import { Icon } from '../components/Icon';
@@ -39,7 +40,9 @@ export function Feedback({ item, verdict: { right, remark, expected, marks }, is
     : phrase
       ? 'The right answer:'
       : 'Some pairs took a second try.';
-  useSaidOnArrival(right && ASKED_IN_ALBANIAN.includes(type) ? null : phrase?.audioFile);
+  const sound = right && ASKED_IN_ALBANIAN.includes(type) ? null : phrase?.audioFile;
+  // Playback starts after the first paint, which it would otherwise delay.
+  useSaidOnArrival(useDeferredValue(sound, null));
   useAnnouncement(right || !phrase ? look.english : `${look.english}. ${lead} ${expected}`);
 
   const content = (

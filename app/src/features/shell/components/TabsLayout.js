@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBarCoverContext } from '../../../shared/hooks/useContentStyle';
+import { renderScreenLayout } from './FocusedStoreProvider';
 import { TAB_BAR_HEIGHT, TabBar, useTabBarLift } from './TabBar';
 
 // Off by default on the web, where the keyboard could then reach the tabs that are out of sight.
@@ -17,6 +18,7 @@ export function TabsLayout() {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition }}
+        screenLayout={renderScreenLayout}
         tabBar={(props) => <TabBar {...props} />}
       />
     </TabBarCoverContext>
