@@ -21,6 +21,8 @@ export default defineConfig({
     launchOptions,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Without a GPU, animations take most of the CPU. Journeys that check them opt back in.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -13,7 +13,10 @@ const UNTRANSPILED = [
   'p-map',
 ];
 
-const phone = (platform) => ({
+// Tests of code with no platform branch and no native module run under one preset only.
+const PLATFORM_NEUTRAL_TESTS = ['/practice/services/', '/shared/(store|theme|characters)/'];
+
+const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,device}/**/*.test.js'],
@@ -31,4 +34,11 @@ const phone = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
 
-export default { projects: [phone('ios'), phone('android')], testTimeout: 60_000 };
+export default {
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: PLATFORM_NEUTRAL_TESTS },
+  ],
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

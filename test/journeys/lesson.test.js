@@ -17,6 +17,7 @@ async function openFirstLesson(page) {
 test('a faultless lesson is heard, flashes at five in a row and earns three stars', async ({
   page,
 }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const heard = await listenTo(page);
   await openFirstLesson(page);
   await expect.poll(async () => (await heard())[0]?.seconds).toBeGreaterThan(0.2);

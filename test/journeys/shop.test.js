@@ -45,6 +45,7 @@ test('the flower crown is refused at 40 lekë, bought after a lesson, and worn e
   await page.keyboard.press('Escape');
 
   await openTab(page, 'Path');
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.reload();
   await expect(crowned(page)).toBeVisible();
   await expect(crowned(page).locator('canvas')).toBeVisible();
@@ -78,6 +79,7 @@ test('without her animation engine Pupla keeps still, and no other site is asked
   allowConsoleError,
 }) => {
   allowConsoleError(/\.wasm/);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.route('**/*.wasm', (route) => route.abort());
   await Promise.all([page.waitForEvent('requestfailed'), page.goto('/shop')]);
 

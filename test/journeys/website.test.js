@@ -117,6 +117,7 @@ test('Chromium finds the website installable', async ({ page, context }) => {
 });
 
 test('the content security policy allows the animation player', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.goto('/');
   await page.waitForFunction(() => {
     const canvas = document.querySelector('canvas');

@@ -2,8 +2,11 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 /** What axe finds serious or critical on the page as it stands, one line for each element. */
-export async function findAccessFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+async function findAccessFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

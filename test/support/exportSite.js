@@ -8,5 +8,6 @@ export const siteDirectory = path.resolve(process.env.JOURNEY_SITE ?? path.join(
 
 export default async function exportSite() {
   if (process.env.JOURNEY_SKIP_EXPORT) return;
-  await runExpo(dev, ['export', '--platform', 'web', '--output-dir', siteDirectory]);
+  // Minifying doubles the export time. The release journeys cover minified code.
+  await runExpo(dev, ['export', '--platform', 'web', '--no-minify', '--output-dir', siteDirectory]);
 }
