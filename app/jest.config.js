@@ -26,7 +26,8 @@ const createProject = (platform) => ({
       'babel-jest',
       {
         caller: { name: 'metro', bundler: 'metro', platform },
-        presets: ['babel-preset-expo'],
+        // Reanimated is mocked, so its slow worklet transform is not needed.
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
         plugins: ['@babel/plugin-transform-dynamic-import'],
       },
     ],
