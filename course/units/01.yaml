@@ -104,7 +104,7 @@ lessons:
   - id: lqpmyzm4
     title: "What's your name?"
     words:
-      - { id: w1mrt0gh, sq: qúhem, en: my name is; I am called, pos: verb, past: u qúajta, part: qúajtur, pic: name-badge }
+      - { id: w1mrt0gh, sq: qúhem, en: my name is; I am called, pos: verb, past: u qúajta, part: qúajtur }
       - { id: wiqu2gpc, sq: gëzóhem, en: pleased to meet you; I am glad, pos: verb, past: u gëzóva, pic: handshake }
       - { id: wk2cez8w, sq: kush, en: who, pos: pronoun }
       - { id: w727hn7z, sq: dhe, en: and, pos: conjunction }

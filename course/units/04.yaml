@@ -107,7 +107,7 @@ lessons:
       - { id: wh1urr5i, sq: búrrë, en: man; husband, pos: noun, gender: m, def: búrri, pl: búrra, pic: man }
       - { id: wczotvk4, sq: grúa, en: woman; wife, pos: noun, gender: f, def: grúaja, pl: gra, pic: woman }
       - { id: w9kj814l, sq: yt, en: your (informal), pos: pronoun, note: 'With a feminine noun it is "jote".', also: [ jote ] }
-      - { id: wnuxg3dn, sq: émër, en: name, pos: noun, gender: m, def: émri, pl: émra, pic: name-badge }
+      - { id: wnuxg3dn, sq: émër, en: name, pos: noun, gender: m, def: émri, pl: émra }
     sentences:
       - id: s5ej98x8
         sq: Ky është burri yt?
